@@ -1,0 +1,67 @@
+import { type } from 'arktype';
+import { Count, Day, HttpsUrl, Instant, Province } from './basics.ts';
+
+export const STAGES = ['notStarted', 'counting', 'complete', 'validated', 'recounted'] as const;
+export const Stage = type.enumerated(...STAGES);
+export type Stage = typeof Stage.infer;
+
+/** Throughout the model, `null` is "not published", which is never the same as zero or false. */
+export const CandidateResult = type({
+  name: 'string',
+  partyId: 'string',
+  votes: Count.or('null'),
+  incumbent: 'boolean | null',
+});
+export type CandidateResult = typeof CandidateResult.infer;
+
+/** What became of a contest, apart from its count. */
+export const Outcome = type({
+  kind: "'acclaimed' | 'annulled' | 'postponed'",
+  sourceUrl: HttpsUrl,
+  'noteEn?': 'string',
+  'noteFr?': 'string',
+  'followedBy?': { contestId: 'string', date: Day },
+});
+export type Outcome = typeof Outcome.infer;
+
+export const Contest = type({
+  id: 'string',
+  electionId: 'string',
+  ridingId: 'string',
+  ridingCode: 'string',
+  nameEn: 'string',
+  nameFr: 'string',
+  province: Province,
+  stage: Stage,
+  outcome: Outcome.or('null'),
+  pollsReported: Count.or('null'),
+  pollsTotal: Count.or('null'),
+  rejected: Count.or('null'),
+  electors: Count.or('null'),
+  turnout: type('number | null').describe('a percentage, as published for a finished count'),
+  updatedAt: Instant.describe("the source's time for these figures, else when they were read"),
+  sourceUrl: HttpsUrl,
+  entered: type('boolean').describe(
+    "true when the figures were copied into a table, not read from the authority's own file",
+  ),
+  candidates: CandidateResult.array().describe('candidates, most votes first'),
+});
+export type Contest = typeof Contest.infer;
+
+/** The archived bytes that a revision was read from. */
+export const Receipt = type({ format: 'string', url: 'string', fetchedAt: Instant, sha256: 'string' });
+export type Receipt = typeof Receipt.infer;
+
+export const HistoryEntry = Contest.pick(
+  'stage',
+  'pollsReported',
+  'pollsTotal',
+  'updatedAt',
+  'candidates',
+).and({
+  revision: Count,
+  correction: type('boolean').describe('true when votes, polls reporting or the stage went down'),
+  withdrawn: type('boolean').describe('true when the operator took these figures down'),
+  receipt: Receipt,
+});
+export type HistoryEntry = typeof HistoryEntry.infer;

@@ -1,0 +1,22 @@
+import { type } from 'arktype';
+import { Count, Day, HttpsUrl, Instant, Jurisdiction } from './basics.ts';
+
+export const Election = type({
+  id: 'string',
+  jurisdiction: Jurisdiction,
+  kind: "'general' | 'by'",
+  date: Day,
+  authority: type('string').describe('the id of an entry of /v1/sources'),
+  sourceUrl: HttpsUrl,
+  status: type("'scheduled' | 'counting' | 'complete' | 'validated'").describe(
+    'the least advanced stage among the contests held; scheduled while there are no figures, even for a past vote',
+  ),
+  mapId: 'string',
+  pollsCloseAt: Instant.describe('when the first polls close'),
+  ridingCount: Count.describe('how many ridings vote'),
+  ridingCodes: type('string[] | null').describe(
+    'the ridings of a by-election; null when the whole map votes',
+  ),
+  contestCount: Count.describe('how many contests are held: 0 means that results are not available'),
+});
+export type Election = typeof Election.infer;

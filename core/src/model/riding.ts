@@ -1,0 +1,25 @@
+import { type } from 'arktype';
+import { Jurisdiction, Province } from './basics.ts';
+
+/** A riding is a map and a code: numbers are reused from one map to the next. */
+export const Riding = type({
+  id: 'string',
+  electionSetId: type('string').describe('the id of its map'),
+  code: 'string',
+  nameEn: 'string',
+  nameFr: 'string',
+  formerNames: 'string[]',
+  province: Province,
+  jurisdiction: Jurisdiction,
+  current: type('boolean').describe('false once a newer map has replaced its own'),
+});
+export type Riding = typeof Riding.infer;
+
+export const ridingIdOf = (mapId: string, code: string): string => `${mapId}-${code}`;
+export const contestIdOf = (electionId: string, code: string): string => `${electionId}-${code}`;
+
+/** Splits a contest or riding id. Codes hold no hyphen, while election and map ids may. */
+export function splitId(id: string): { parentId: string; code: string } {
+  const cut = id.lastIndexOf('-');
+  return { parentId: id.slice(0, Math.max(cut, 0)), code: id.slice(cut + 1) };
+}

@@ -1,0 +1,29 @@
+import { type } from 'arktype';
+import { Count, Instant } from './basics.ts';
+
+export const SourceHealth = type({
+  id: type('string').describe('the id of an entry of /v1/sources'),
+  state: "'ok' | 'failing' | 'paused'",
+  checkedAt: Instant.or('null').describe('when it last gave a good answer'),
+  changedAt: Instant.or('null').describe('when its figures last changed'),
+});
+export type SourceHealth = typeof SourceHealth.infer;
+
+export const Status = type({
+  counting: type('string[]').describe('the elections that are checked every minute now'),
+  nextCheckAt: Instant.or('null').describe(
+    'when the next publication is due; long past means that ingestion has stopped; null when no source is polled',
+  ),
+  intervalMs: Count.describe('the time between publications'),
+  spreadMs: Count.describe('clients ask at a random moment within this long after nextCheckAt'),
+  revisions: type({ '[string]': Count }).describe(
+    "each shared document's revision by its path, and each election's tallies by its id",
+  ),
+  sources: SourceHealth.array(),
+  'notice?': type({ en: 'string', fr: 'string' }).describe('a message from the operator'),
+  'degraded?': type('boolean').describe(
+    'true when the server has lost its database and serves its last documents',
+  ),
+  'replayOf?': type('string').describe('in a replay, the id of the election that is played'),
+});
+export type Status = typeof Status.infer;

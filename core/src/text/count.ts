@@ -1,0 +1,109 @@
+import type { Lead } from '../count/lead.ts';
+import type { Mode } from '../model/basics.ts';
+import type { Outcome, Stage } from '../model/contest.ts';
+import type { Election } from '../model/election.ts';
+import { countEn, countFr, formatCount, NBSP } from './numbers.ts';
+import { inPlace, placeNames } from './places.ts';
+import { defineText } from './text.ts';
+
+type Vote = Pick<Election, 'jurisdiction' | 'kind' | 'ridingCount'>;
+
+/** The words for a count that the app, the pages, the cards and the alerts share. */
+export const countText = defineText(
+  {
+    stage: {
+      notStarted: 'No results yet',
+      counting: 'Still counting',
+      complete: 'Count complete',
+      validated: 'Validated',
+      recounted: 'Judicial recount',
+    } satisfies Record<Stage, string>,
+    stageMeaning: {
+      notStarted: 'No poll has reported. Figures appear here as they are published.',
+      counting:
+        'These figures are preliminary and can still change. Once counted, they go to the returning officer to be checked.',
+      complete:
+        'Every poll has reported, but the figures are unofficial. The returning officer checks them next, and they can still change.',
+      validated:
+        'The returning officer has checked these figures. A judicial recount can still change a close result.',
+      recounted: 'A judge has recounted the ballots and certified these figures.',
+    } satisfies Record<Stage, string>,
+    outcome: {
+      acclaimed: 'Acclamation: no vote was held',
+      annulled: 'Election annulled',
+      postponed: 'Vote postponed',
+    } satisfies Record<Outcome['kind'], string>,
+    /** Empty for the modes that show real, current figures. */
+    modeMark: {
+      saved: '',
+      live: '',
+      replay: 'Replay of a past count',
+      rehearsal: 'Rehearsal: invented figures',
+    } satisfies Record<Mode, string>,
+    election: ({ jurisdiction, kind, ridingCount }: Vote): string =>
+      `${jurisdiction === 'federal' ? 'Federal' : placeNames.en[jurisdiction]} ${kind === 'general' ? 'general election' : ridingCount > 1 ? 'by-elections' : 'by-election'}`,
+    votes: (count: number): string => countEn(count, 'vote'),
+    ridings: (count: number): string => countEn(count, 'riding'),
+    polls: (reported: number, total: number): string =>
+      `${formatCount(reported, 'en')} of ${countEn(total, 'poll')}`,
+    margin: (lead: Lead<unknown>): string =>
+      lead.kind === 'tied'
+        ? 'Tied'
+        : lead.kind === 'noVotes'
+          ? 'No votes counted'
+          : lead.margin === null
+            ? ''
+            : `Margin: ${countEn(lead.margin, 'vote')}`,
+    others: (count: number, votes: number): string => `${countEn(count, 'other')}, ${countEn(votes, 'vote')}`,
+    incumbent: 'Incumbent',
+    source: (name: string): string => `Source: ${name}`,
+  },
+  {
+    stage: {
+      notStarted: 'Aucun résultat',
+      counting: 'Dépouillement en cours',
+      complete: 'Dépouillement terminé',
+      validated: 'Résultats validés',
+      recounted: 'Dépouillement judiciaire',
+    },
+    stageMeaning: {
+      notStarted: 'Aucun bureau n’a encore été dépouillé. Les chiffres paraîtront ici dès leur publication.',
+      counting:
+        'Ces résultats sont préliminaires et peuvent encore changer. La direction du scrutin les vérifiera après le dépouillement.',
+      complete:
+        'Tous les bureaux sont dépouillés, mais les résultats ne sont pas officiels. La direction du scrutin doit les vérifier, et ils peuvent encore changer.',
+      validated:
+        'La direction du scrutin a vérifié ces résultats. Un dépouillement judiciaire peut encore modifier un résultat serré.',
+      recounted: 'Les bulletins ont été recomptés devant un juge, qui a certifié ces résultats.',
+    },
+    outcome: {
+      acclaimed: `Par acclamation${NBSP}: aucun scrutin n’a eu lieu`,
+      annulled: 'Élection annulée',
+      postponed: 'Scrutin reporté',
+    },
+    modeMark: {
+      saved: '',
+      live: '',
+      replay: 'Reprise d’un dépouillement passé',
+      rehearsal: `Répétition${NBSP}: chiffres inventés`,
+    },
+    election: ({ jurisdiction, kind, ridingCount }) => {
+      const s = kind === 'by' && ridingCount > 1 ? 's' : '';
+      return `Élection${s} ${kind === 'general' ? 'générale' : `partielle${s}`} ${jurisdiction === 'federal' ? `fédérale${s}` : inPlace.fr[jurisdiction]}`;
+    },
+    votes: (count) => countFr(count, 'vote'),
+    ridings: (count) => countFr(count, 'circonscription'),
+    polls: (reported, total) => `${countFr(reported, 'bureau', 'bureaux')} sur ${formatCount(total, 'fr')}`,
+    margin: (lead) =>
+      lead.kind === 'tied'
+        ? 'Égalité'
+        : lead.kind === 'noVotes'
+          ? 'Aucun vote compté'
+          : lead.margin === null
+            ? ''
+            : `Écart${NBSP}: ${countFr(lead.margin, 'vote')}`,
+    others: (count, votes) => `${countFr(count, 'autre')}, ${countFr(votes, 'vote')}`,
+    incumbent: 'Mandat sortant',
+    source: (name) => `Source${NBSP}: ${name}`,
+  },
+);

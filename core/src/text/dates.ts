@@ -1,0 +1,71 @@
+import type { Language } from '../model/basics.ts';
+import { dayOf, offsetOf, wallClock, withOffset } from '../time/instant.ts';
+import { NBSP } from './numbers.ts';
+import { defineText } from './text.ts';
+
+// Month and day names are our own: on iOS, Hermes can return none for another language.
+const words = defineText(
+  {
+    months: 'January February March April May June July August September October November December'.split(
+      ' ',
+    ),
+    shortMonths: 'Jan. Feb. March April May June July Aug. Sept. Oct. Nov. Dec.'.split(' '),
+    weekdays: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' '),
+  },
+  {
+    months: 'janvier février mars avril mai juin juillet août septembre octobre novembre décembre'.split(' '),
+    shortMonths: 'janv. févr. mars avr. mai juin juill. août sept. oct. nov. déc.'.split(' '),
+    weekdays: 'lundi mardi mercredi jeudi vendredi samedi dimanche'.split(' '),
+  },
+);
+
+export const monthNames = (language: Language): readonly string[] => words[language].months;
+
+export interface DayStyle {
+  readonly short?: boolean;
+  readonly weekday?: boolean;
+  readonly year?: boolean;
+}
+
+/** "April 28, 2025", "1er mars 2027". Takes a day, or an instant, which is read on its own wall clock. */
+export function formatDay(dayOrInstant: string, language: Language, style: DayStyle = {}): string {
+  const { year, month, day, weekday } = wallClock(`${dayOf(dayOrInstant)}T00:00:00Z`);
+  const { months, shortMonths, weekdays } = words[language];
+  const monthName = (style.short ? shortMonths : months)[month - 1];
+  const date =
+    language === 'fr' ? `${day === 1 ? '1er' : day}${NBSP}${monthName}` : `${monthName}${NBSP}${day}`;
+  const parts = [style.weekday && weekdays[weekday - 1], date, style.year !== false && year];
+  return parts.filter(Boolean).join(language === 'fr' ? ' ' : ', ');
+}
+
+/** "9:05 p.m.", "21 h 05". */
+export function formatTime(instant: string, language: Language): string {
+  const { hour, minute } = wallClock(instant);
+  const minutes = String(minute).padStart(2, '0');
+  if (language === 'fr') return minute === 0 ? `${hour}${NBSP}h` : `${hour}${NBSP}h${NBSP}${minutes}`;
+  return `${hour % 12 || 12}:${minutes}${NBSP}${hour < 12 ? 'a.m.' : 'p.m.'}`;
+}
+
+/** "April 28, 2025 at 9:05 p.m.", "28 avril 2025 à 21 h 05". */
+export function formatDateTime(instant: string, language: Language, style?: DayStyle): string {
+  return `${formatDay(instant, language, style)} ${language === 'fr' ? 'à' : 'at'} ${formatTime(instant, language)}`;
+}
+
+/** Whether it is still that day in the place that the instant concerns. */
+export const isToday = (instant: string, nowMs: number): boolean =>
+  dayOf(instant) === dayOf(withOffset(nowMs, offsetOf(instant)));
+
+/** The time alone today; with its date on any other day. */
+export function formatMoment(instant: string, nowMs: number, language: Language): string {
+  return isToday(instant, nowMs)
+    ? formatTime(instant, language)
+    : formatDateTime(instant, language, { short: true });
+}
+
+/** "UTC−2:30", for a time that is quoted away from the screen. Zone letters are ambiguous since 2026. */
+export function formatOffset(instant: string): string {
+  const offset = offsetOf(instant);
+  if (offset === 0) return 'UTC';
+  const minutes = Math.abs(offset) % 60;
+  return `UTC${offset < 0 ? '−' : '+'}${Math.floor(Math.abs(offset) / 60)}${minutes ? `:${minutes}` : ''}`;
+}

@@ -1,0 +1,24 @@
+import type { Language } from '../model/basics.ts';
+
+export type Text<Table> = Readonly<Record<Language, Table>>;
+
+/** A table of whole sentences in both languages. A key that French lacks, or adds, fails the type check. */
+export function defineText<Table>(en: Table, fr: NoInfer<Table>): Text<Table> {
+  return { en, fr };
+}
+
+/** The text in the chosen language, or in the other where it is missing. */
+export function either(
+  language: Language,
+  en: string | null | undefined,
+  fr: string | null | undefined,
+): string {
+  return (language === 'fr' ? fr || en : en || fr) ?? '';
+}
+
+export function nameOf(
+  named: { readonly nameEn: string; readonly nameFr: string },
+  language: Language,
+): string {
+  return either(language, named.nameEn, named.nameFr);
+}

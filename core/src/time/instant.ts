@@ -1,0 +1,24 @@
+import { DateTime } from 'luxon';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The instant on its own wall clock. No zone is looked up. */
+export const wallClock = (instant: string): DateTime => DateTime.fromISO(instant, { setZone: true });
+
+/** Minutes east of UTC. This and `withOffset` run for every contest of every refresh, so they avoid luxon. */
+export function offsetOf(instant: string): number {
+  if (instant.endsWith('Z')) return 0;
+  const minutes = Number(instant.slice(-5, -3)) * 60 + Number(instant.slice(-2));
+  return instant.at(-6) === '-' ? -minutes : minutes;
+}
+
+/** An instant to the second, written for a place that is `offset` minutes east of UTC. */
+export function withOffset(epochMs: number, offset: number): string {
+  const clock = new Date(epochMs + offset * MINUTE_MS).toISOString().slice(0, 19);
+  if (offset === 0) return `${clock}Z`;
+  return `${clock}${offset < 0 ? '-' : '+'}${new Date(Math.abs(offset) * MINUTE_MS).toISOString().slice(11, 16)}`;
+}
+
+export const dayOf = (instant: string): string => instant.slice(0, 10);
