@@ -25,7 +25,7 @@ export function defineResource<Schema extends Type>(
   summary: string,
   data: Schema,
 ): Resource<Schema['infer']> {
-  return { path, summary, data: data as Type<Schema['infer']> };
+  return { path, summary, data: data as unknown as Type<Schema['infer']> };
 }
 
 export function pathOf(resource: { readonly path: string }, id = ''): string {
