@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import './src/features/alerts/background';
+import { App } from './src/shell/app';
+
+registerRootComponent(App);

@@ -1,0 +1,26 @@
+import type { Document, Resource } from '@election-tracker/core/api/document';
+import { disk } from './disk';
+import { Documents } from './documents';
+import { addressOf, type Held } from './held';
+import { RefreshLoop } from './refresh-loop';
+import { request } from './request';
+
+export const documents = new Documents((path) => request('GET', path), disk);
+export const refreshLoop = new RefreshLoop(documents);
+
+/** The time by the server's clock, which a phone set to the wrong time does not disturb. */
+export const serverNow = (): number => Date.now() + (documents.status?.clockOffsetMs ?? 0);
+
+/**
+ * For code outside React. Gives the newest copy to be had, else the saved one, else undefined; it never throws.
+ * Await `documents.checkStatus()` first, since status is what tells that a saved copy is behind.
+ */
+export async function loadDocument<Data>(
+  resource: Resource<Data>,
+  id?: string,
+): Promise<Document<Data> | undefined> {
+  await documents.restore();
+  const options = documents.optionsFor(addressOf(resource, id));
+  await documents.queries.prefetchQuery(options);
+  return documents.queries.getQueryData<Held<Data>>(options.queryKey)?.document;
+}

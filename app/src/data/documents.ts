@@ -1,0 +1,167 @@
+import { statusResource } from '@election-tracker/core/api/results';
+import type { Status } from '@election-tracker/core/model/status';
+import { MINUTE_MS } from '@election-tracker/core/time/instant';
+import { type Query, QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import type { Disk } from './disk';
+import { DownloadError, download, downloadUpdate, type Get } from './download';
+import { type Address, addressOf, announcedRevision, type Held, sameStore } from './held';
+import { readSaved, save } from './saved-documents';
+
+const STATUS = addressOf(statusResource);
+
+/** How long a document that status does not list, such as a history, is shown again without asking. */
+const UNLISTED_FRESH_MS = 15_000;
+
+/** No cache or replica lags this long, so a revision that stays lower means that the store was put back. */
+const LONGEST_LAG_MS = 5 * MINUTE_MS;
+
+export type DocumentOptions<Data> = UseQueryOptions<Held<Data>, DownloadError>;
+
+export const addressOfQuery = (query: Pick<Query, 'meta'>): Address<unknown> =>
+  query.meta?.address as Address<unknown>;
+
+/**
+ * Every document that the app holds, in memory and on disk. Status rules them all: it names the store that they
+ * must come from, and the revision below which each is fetched again.
+ */
+export class Documents {
+  readonly queries = new QueryClient({
+    defaultOptions: {
+      queries: {
+        retry: false,
+        networkMode: 'always',
+        refetchOnWindowFocus: false,
+        refetchOnReconnect: false,
+        gcTime: 30 * MINUTE_MS,
+      },
+    },
+  });
+  readonly #get: Get;
+  readonly #disk: Disk;
+  #restored: Promise<void> | undefined;
+
+  constructor(get: Get, disk: Disk) {
+    this.#get = get;
+    this.#disk = disk;
+  }
+
+  get status(): Held<Status> | undefined {
+    return this.#held(STATUS);
+  }
+
+  /** Observers of status never ask for it: the refresh loop decides when. */
+  readonly statusOptions: DocumentOptions<Status> = {
+    queryKey: [STATUS.path],
+    queryFn: () => this.#fetchStatus(),
+    meta: { address: STATUS },
+    gcTime: Number.POSITIVE_INFINITY,
+    enabled: false,
+  };
+
+  optionsFor<Data>(address: Address<Data>): DocumentOptions<Data> {
+    if (address.path === STATUS.path) return this.statusOptions as unknown as DocumentOptions<Data>;
+    return {
+      queryKey: [address.path],
+      queryFn: ({ signal }) => this.#fetch(address, signal),
+      meta: { address },
+      staleTime: () => {
+        if (announcedRevision(address, this.status) === undefined) return UNLISTED_FRESH_MS;
+        return this.isBehind(address) ? 0 : Number.POSITIVE_INFINITY;
+      },
+    };
+  }
+
+  /** Reads the saved status, once. */
+  restore(): Promise<void> {
+    this.#restored ??= readSaved(this.#disk, STATUS).then((saved) => {
+      if (saved) this.queries.setQueryData([STATUS.path], saved);
+    });
+    return this.#restored;
+  }
+
+  /** Asks for status, and says whether it came. Calls that overlap share one request. */
+  checkStatus(): Promise<boolean> {
+    return this.queries.fetchQuery({ ...this.statusOptions, staleTime: 0 }).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  isBehind(address: Address<unknown>): boolean {
+    const announced = announcedRevision(address, this.status);
+    return announced !== undefined && (this.#held(address)?.document.revision ?? -1) < announced;
+  }
+
+  /** The documents that a screen is showing. */
+  onScreen(): Query[] {
+    return this.queries.getQueryCache().findAll({ type: 'active' });
+  }
+
+  /** Fetches what is on screen and behind or failed; with `unlisted`, also what status says nothing of. */
+  async catchUp({ unlisted = false } = {}): Promise<void> {
+    const isDue = (query: Query): boolean => {
+      const address = addressOfQuery(query);
+      if (announcedRevision(address, this.status) === undefined) return unlisted || hasFailed(query);
+      return this.isBehind(address) || hasFailed(query);
+    };
+    await this.queries.refetchQueries({ type: 'active', predicate: isDue }, { cancelRefetch: false });
+  }
+
+  /** Forgets every document but status, which says nothing about the user. What is on screen is fetched again. */
+  async clear(): Promise<void> {
+    const cleared = this.#disk.clear();
+    void this.queries.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== STATUS.path });
+    await cleared;
+  }
+
+  #held<Data>({ path }: Address<Data>): Held<Data> | undefined {
+    return this.queries.getQueryData([path]);
+  }
+
+  async #fetchStatus(): Promise<Held<Status>> {
+    await this.restore();
+    const fresh = await download(this.#get, STATUS);
+    const held = this.status;
+    if (held) {
+      const isSameStore = sameStore(held.document, fresh.document);
+      const wentBack = isSameStore && fresh.document.revision < held.document.revision;
+      if (wentBack && Math.abs(fresh.fetchedAt - held.fetchedAt) < LONGEST_LAG_MS) return held;
+      if (wentBack || !isSameStore) {
+        this.queries.setQueryData([STATUS.path], fresh);
+        await this.clear().catch(() => undefined);
+      }
+    }
+    void save(this.#disk, STATUS.path, fresh);
+    return fresh;
+  }
+
+  async #fetch<Data>(address: Address<Data>, signal: AbortSignal): Promise<Held<Data>> {
+    await this.restore();
+    let held = this.#held(address);
+    if (!held) {
+      const saved = await readSaved(this.#disk, address);
+      if (saved && this.#isOfStore(saved) && !signal.aborted) {
+        held = saved;
+        this.queries.setQueryData([address.path], saved);
+        // Records that an earlier version of the app left out may be readable now.
+        const isListed = announcedRevision(address, this.status) !== undefined;
+        if (isListed && saved.skipped === 0 && !this.isBehind(address)) return saved;
+      }
+    }
+    const fresh = await downloadUpdate(this.#get, address, held);
+    if (!this.#isOfStore(fresh)) await this.checkStatus();
+    if (!this.#isOfStore(fresh) || signal.aborted) throw new DownloadError('unreachable', address.path);
+    if (held && fresh.document.revision < held.document.revision) return held;
+    void save(this.#disk, address.path, fresh);
+    return fresh;
+  }
+
+  #isOfStore({ document }: Held<unknown>): boolean {
+    return this.status !== undefined && sameStore(document, this.status.document);
+  }
+}
+
+/** Whether the last try got no usable answer. "There is no such document" is an answer. */
+export function hasFailed({ state }: Pick<Query, 'state'>): boolean {
+  return state.error !== null && (state.error as DownloadError).problem !== 'missing';
+}

@@ -1,0 +1,74 @@
+import {
+  contestsResource,
+  electionsResource,
+  partiesResource,
+  ridingsResource,
+  sourcesResource,
+  statusResource,
+} from '@election-tracker/core/api/results';
+import type { Mode } from '@election-tracker/core/model/basics';
+import type { Contest } from '@election-tracker/core/model/contest';
+import type { Election } from '@election-tracker/core/model/election';
+import { NEUTRAL_COLOUR, type Party } from '@election-tracker/core/model/party';
+import type { Riding } from '@election-tracker/core/model/riding';
+import type { Source } from '@election-tracker/core/model/source';
+import type { Status } from '@election-tracker/core/model/status';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { documents } from './client';
+import { type Loadable, useDocument } from './use-document';
+
+export const useStatus = (): Loadable<Status> => useDocument(statusResource);
+export const useElections = (): Loadable<Election[]> => useDocument(electionsResource);
+export const useParties = (): Loadable<Party[]> => useDocument(partiesResource);
+export const useRidings = (): Loadable<Riding[]> => useDocument(ridingsResource);
+export const useSources = (): Loadable<Source[]> => useDocument(sourcesResource);
+
+/** An election's contests. One that a refresh did not change keeps its identity. */
+export const useContests = (electionId: string | null | undefined): Loadable<Contest[]> =>
+  useDocument(contestsResource, electionId ?? null);
+
+export const useElection = (electionId: string | undefined): Election | undefined =>
+  useElections().data?.find(({ id }) => id === electionId);
+
+export const useSource = (sourceId: string | undefined): Source | undefined =>
+  useSources().data?.find(({ id }) => id === sourceId);
+
+/** Part of status. Unlike `useStatus`, it draws again only when that part changes. */
+export function useFromStatus<Part>(pick: (status: Status, mode: Mode) => Part): Part | undefined {
+  return useQuery(
+    { ...documents.statusOptions, select: ({ document }) => pick(document.data, document.mode) },
+    documents.queries,
+  ).data;
+}
+
+export const useMode = (): Mode | undefined => useFromStatus((_, mode) => mode);
+
+export type PartyOf = (partyId: string) => Omit<Party, 'jurisdiction'>;
+
+/** A party that the list lacks shows in grey under its id. */
+export function partyLookup(parties: readonly Party[] | undefined): PartyOf {
+  const known = new Map<string, ReturnType<PartyOf>>(parties?.map((party) => [party.id, party]));
+  return (id) => {
+    const name = parties ? id : '';
+    const party = known.get(id) ?? {
+      id,
+      nameEn: name,
+      nameFr: name,
+      shortEn: name,
+      shortFr: name,
+      lettersEn: name,
+      lettersFr: name,
+      colour: NEUTRAL_COLOUR,
+      independent: false,
+    };
+    known.set(id, party);
+    return party;
+  };
+}
+
+/** Call it once for a list, and hand the parties to the rows. */
+export function usePartyOf(): PartyOf {
+  const { data } = useParties();
+  return useMemo(() => partyLookup(data), [data]);
+}

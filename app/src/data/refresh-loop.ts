@@ -1,0 +1,64 @@
+import { addressOfQuery, type Documents, hasFailed } from './documents';
+import { backoffMs, nextWaitMs } from './schedule';
+
+/** A shared cache can hold a document a little longer than the status that announces its successor. */
+const CATCH_UP_WAITS_MS = [2000, 4000, 6000];
+
+/** Keeps what is on screen up to date while the app is in the foreground. */
+export class RefreshLoop {
+  readonly #documents: Documents;
+  /** Drawn once, so that this phone's requests stay one interval apart. */
+  readonly #luck: number;
+  #running = false;
+  #failures = 0;
+  #timer: ReturnType<typeof setTimeout> | undefined;
+  #catchUpTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(documents: Documents, luck: number = Math.random()) {
+    this.#documents = documents;
+    this.#luck = luck;
+  }
+
+  start(): void {
+    if (this.#running) return;
+    this.#running = true;
+    void this.refresh();
+  }
+
+  stop(): void {
+    this.#running = false;
+    clearTimeout(this.#timer);
+    clearTimeout(this.#catchUpTimer);
+  }
+
+  /** Refreshes now. With `pulled`, the documents that status does not list are fetched too. */
+  async refresh({ pulled = false } = {}): Promise<void> {
+    const reached = await this.#documents.checkStatus();
+    if (reached) await this.#documents.catchUp({ unlisted: pulled });
+    this.#failures = reached ? 0 : this.#failures + 1;
+    if (!this.#running) return;
+    clearTimeout(this.#timer);
+    this.#timer = setTimeout(() => void this.refresh(), this.#waitMs());
+    if (reached) this.#catchUpLater(0);
+  }
+
+  #waitMs(): number {
+    const { status } = this.#documents;
+    if (this.#failures > 0 || !status) return backoffMs(Math.max(1, this.#failures), this.#luck);
+    const waitMs = nextWaitMs(status.document.data, Date.now() + status.clockOffsetMs, this.#luck);
+    return this.#documents.onScreen().some(hasFailed) ? Math.min(waitMs, backoffMs(1, this.#luck)) : waitMs;
+  }
+
+  #catchUpLater(attempt: number): void {
+    clearTimeout(this.#catchUpTimer);
+    const waitMs = CATCH_UP_WAITS_MS[attempt];
+    const lags = this.#documents
+      .onScreen()
+      .some((query) => !hasFailed(query) && this.#documents.isBehind(addressOfQuery(query)));
+    if (!this.#running || waitMs === undefined || !lags) return;
+    this.#catchUpTimer = setTimeout(async () => {
+      await this.#documents.catchUp();
+      this.#catchUpLater(attempt + 1);
+    }, waitMs);
+  }
+}

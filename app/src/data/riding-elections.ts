@@ -1,0 +1,42 @@
+import type { Election } from '@election-tracker/core/model/election';
+import { splitId } from '@election-tracker/core/model/riding';
+
+const hasFigures = ({ contestCount, status }: Election): boolean =>
+  contestCount > 0 && status !== 'scheduled';
+
+/** Elections with contests to show: those being counted first, then the latest with figures, then those to come. */
+export function byRelevance(elections: readonly Election[], counting: readonly string[]): Election[] {
+  const rank = (election: Election) => (counting.includes(election.id) ? 0 : hasFigures(election) ? 1 : 2);
+  return elections
+    .filter(({ contestCount }) => contestCount > 0)
+    .sort((a, b) => rank(a) - rank(b) || Date.parse(b.date) - Date.parse(a.date));
+}
+
+/**
+ * Every election that any riding of a map could be showing. The list is the same for all who follow a riding of
+ * that map, so fetching it tells the server nothing about which.
+ */
+export function electionsOfMap(
+  mapId: string,
+  elections: readonly Election[],
+  counting: readonly string[],
+): Election[] {
+  const relevant = byRelevance(
+    elections.filter((election) => election.mapId === mapId),
+    counting,
+  );
+  const general = relevant.findIndex(({ ridingCodes }) => ridingCodes === null);
+  return general < 0 ? relevant : relevant.slice(0, general + 1);
+}
+
+/** The election that a riding shows: the one being counted, else the latest. */
+export function electionOfRiding(
+  ridingId: string,
+  elections: readonly Election[],
+  counting: readonly string[],
+): Election | undefined {
+  const { parentId, code } = splitId(ridingId);
+  return electionsOfMap(parentId, elections, counting).find(
+    ({ ridingCodes }) => ridingCodes?.includes(code) ?? true,
+  );
+}

@@ -1,0 +1,23 @@
+import { type } from 'arktype';
+import type { Disk } from './disk';
+import type { Address, Held } from './held';
+import { readDocument } from './read-document';
+
+const Saved = type({ document: 'unknown', skipped: 'number', fetchedAt: 'number', clockOffsetMs: 'number' });
+
+/** A copy that is missing, cut off or of another shape is simply not there. */
+export async function readSaved<Data>(disk: Disk, address: Address<Data>): Promise<Held<Data> | undefined> {
+  try {
+    const saved: unknown = JSON.parse((await disk.read(address.path)) ?? '');
+    if (!Saved.allows(saved)) return undefined;
+    const read = readDocument(address.resource, saved.document);
+    return read ? { ...saved, document: read.document, skipped: saved.skipped + read.skipped } : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** A full disk costs the offline copy and nothing else. */
+export async function save(disk: Disk, path: string, held: Held<unknown>): Promise<void> {
+  await disk.write(path, JSON.stringify(held)).catch(() => undefined);
+}

@@ -1,0 +1,49 @@
+import type { Document, Resource } from '@election-tracker/core/api/document';
+import { type UseQueryResult, useQueries, useQuery } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+import { documents, refreshLoop } from './client';
+import type { DownloadError, Problem } from './download';
+import { addressOf, type Held } from './held';
+
+/** False under a screen that is covered or in another tab: its documents are then left alone until it returns. */
+export const OnScreenContext = createContext(true);
+
+export interface Loadable<Data> {
+  /** Undefined until there is something to show. It stays through a failed refresh. */
+  readonly data: Data | undefined;
+  readonly document: Document<Data> | undefined;
+  readonly state: 'loading' | 'ready' | Problem;
+  /** Records that this version of the app could not read. Show no total while it is above zero. */
+  readonly skipped: number;
+  retry(): Promise<void>;
+}
+
+const retry = (): Promise<void> => refreshLoop.refresh({ pulled: true });
+
+function loadableOf<Data>({ data: held, error }: UseQueryResult<Held<Data>, DownloadError>): Loadable<Data> {
+  // A document that the server has taken down must not live on from the cache.
+  const shown = error?.problem === 'missing' ? undefined : held;
+  return {
+    data: shown?.document.data,
+    document: shown?.document,
+    state: shown ? 'ready' : error ? (error.problem ?? 'unreadable') : 'loading',
+    skipped: shown?.skipped ?? 0,
+    retry,
+  };
+}
+
+/** A document, from the device first, kept up to date while it is on screen. An `id` of null asks for nothing. */
+export function useDocument<Data>(resource: Resource<Data>, id?: string | null): Loadable<Data> {
+  const options = documents.optionsFor(addressOf(resource, id ?? ''));
+  const subscribed = useContext(OnScreenContext);
+  return loadableOf(
+    useQuery({ ...options, subscribed, ...(id === null && { enabled: false }) }, documents.queries),
+  );
+}
+
+/** Several documents of one kind, in the order of their ids. */
+export function useDocuments<Data>(resource: Resource<Data>, ids: readonly string[]): Loadable<Data>[] {
+  const queries = ids.map((id) => documents.optionsFor(addressOf(resource, id)));
+  const subscribed = useContext(OnScreenContext);
+  return useQueries({ queries, subscribed }, documents.queries).map(loadableOf);
+}

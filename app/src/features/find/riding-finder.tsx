@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RidingFinder(_props: { readonly onDone?: () => void }): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../ui/screen';
+
+export function SourcesScreen(): ReactNode {
+  return <Screen title="Sources" />;
+}

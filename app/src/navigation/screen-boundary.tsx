@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Component, type ReactNode } from 'react';
+import { OnScreenContext } from '../data/use-document';
+import { useText } from '../preferences/language';
+import { Screen } from '../ui/screen';
+import { EmptyState } from '../ui/states';
+import { uiText } from '../ui/ui-text';
+import { navigationText } from './text';
+
+function Broken({ onRetry }: { readonly onRetry: () => void }): ReactNode {
+  const text = useText(navigationText);
+  const { retry } = useText(uiText);
+  return (
+    <Screen title={text.broken}>
+      <EmptyState message={text.brokenHelp} action={{ label: retry, onPress: onRetry }} />
+    </Screen>
+  );
+}
+
+class Catch extends Component<{ readonly children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.failed ? (
+      <Broken onRetry={() => this.setState({ failed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+/** Tells a screen whether it is in front, and keeps a fault in it from taking the other screens down. */
+export function ScreenBoundary({ children }: { readonly children: ReactNode }): ReactNode {
+  return (
+    <OnScreenContext value={useIsFocused()}>
+      <Catch>{children}</Catch>
+    </OnScreenContext>
+  );
+}

@@ -1,0 +1,58 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { documents } from '../data/client';
+import { loadFonts } from '../design/fonts';
+import { LayoutContext, layoutFor } from '../design/layout';
+import { SchemeContext, useScheme } from '../design/theme';
+import { palettes } from '../design/tokens';
+import { AlertsEffects } from '../features/alerts/alerts-effects';
+import { Navigator } from '../navigation/navigator';
+import { useLanguage } from '../preferences/language';
+import { loadPreferences } from '../preferences/persisted';
+import { ToastHost } from '../ui/toast';
+import { ModeMark, useModeMark } from './mode-mark';
+import { usePage } from './page';
+import { useRefreshLoop } from './use-refresh-loop';
+
+function Started(): ReactNode {
+  const scheme = useScheme();
+  const mark = useModeMark();
+  usePage(useLanguage(), scheme);
+  useRefreshLoop();
+  return (
+    <>
+      <StatusBar style={(scheme === 'dark') === (mark === '') ? 'light' : 'dark'} />
+      <ModeMark mark={mark}>
+        <Navigator />
+      </ModeMark>
+      <AlertsEffects />
+      <ToastHost />
+    </>
+  );
+}
+
+export function App(): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { width, fontScale } = useWindowDimensions();
+  const { wide, cramped, textScale } = layoutFor(width, fontScale);
+  const layout = useMemo(() => ({ wide, cramped, textScale }), [wide, cramped, textScale]);
+
+  // All three read the device alone: nothing on the network holds up the first screen.
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    void Promise.allSettled([loadPreferences(), documents.restore(), loadFonts()]).then(() => setReady(true));
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].paper }}>
+      <SafeAreaProvider>
+        <SchemeContext value={scheme}>
+          <LayoutContext value={layout}>{ready && <Started />}</LayoutContext>
+        </SchemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,50 @@
+import { countText } from '@election-tracker/core/text/count';
+import { formatDay } from '@election-tracker/core/text/dates';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useElection, useFromStatus, useMode } from '../data/hooks';
+import { makeStyles } from '../design/theme';
+import { space } from '../design/tokens';
+import { useLanguage, useText } from '../preferences/language';
+import { Text } from '../ui/text';
+import { uiText } from '../ui/ui-text';
+
+/** The words that mark figures as not current; empty when they are. */
+export function useModeMark(): string {
+  const language = useLanguage();
+  const mode = useMode();
+  const replayed = useElection(useFromStatus(({ replayOf }) => replayOf));
+  const { replayOf } = useText(uiText);
+  if (mode === 'replay' && replayed) return replayOf(formatDay(replayed.date, language));
+  return mode ? countText[language].modeMark[mode] : '';
+}
+
+/** Puts the mark above every screen, where it takes over the status bar's space. */
+export function ModeMark({
+  mark,
+  children,
+}: {
+  readonly mark: string;
+  readonly children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const remaining = useMemo(() => (mark ? { ...insets, top: 0 } : insets), [mark, insets]);
+  return (
+    <>
+      {mark !== '' && (
+        <View role="banner" style={[styles.mark, { paddingTop: insets.top + space.sm }]}>
+          <Text variant="small" tone="onInk" align="center">
+            {mark}
+          </Text>
+        </View>
+      )}
+      <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  mark: { backgroundColor: colours.ink, paddingHorizontal: space.lg, paddingBottom: space.sm },
+}));

@@ -1,0 +1,64 @@
+import { formatMoment } from '@election-tracker/core/text/dates';
+import { either, nameOf } from '@election-tracker/core/text/text';
+import { withOffset } from '@election-tracker/core/time/instant';
+import { useAtomValue } from 'jotai';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { refreshLoop } from '../data/client';
+import { useFromStatus, useSources } from '../data/hooks';
+import { useFreshness } from '../data/use-freshness';
+import { useLanguage, useText } from '../preferences/language';
+import { storageFailedAtom } from '../preferences/persisted';
+import { TextLink } from './link';
+import { Note } from './note';
+import { uiText } from './ui-text';
+
+/** A moment of the phone's own, on the phone's own clock. */
+export const phoneInstant = (epochMs: number): string =>
+  withOffset(epochMs, -new Date(epochMs).getTimezoneOffset());
+
+function FreshnessBanner(): ReactNode {
+  const language = useLanguage();
+  const text = useText(uiText);
+  const freshness = useFreshness();
+  const sources = useSources().data;
+  if (freshness.kind === 'current') return null;
+  if (freshness.kind === 'sourceLost') {
+    const names = (sources ?? [])
+      .filter(({ id }) => freshness.sourceIds.includes(id))
+      .map((source) => nameOf(source, language));
+    return (
+      <Note
+        live
+        icon={TriangleAlert}
+        message={names.length > 0 ? text.sourceLost(names.join(', ')) : text.serverStopped}
+      />
+    );
+  }
+  const message =
+    freshness.kind === 'saved'
+      ? text.saved(formatMoment(phoneInstant(freshness.asOf), Date.now(), language))
+      : text.nothingSaved;
+  return (
+    <Note live icon={CloudOff} message={message}>
+      <TextLink label={text.retry} onPress={() => refreshLoop.refresh({ pulled: true })} />
+    </Note>
+  );
+}
+
+/** What every screen must say before its figures: that they are old, or what the operator has announced. */
+export function Banners(): ReactNode {
+  const language = useLanguage();
+  const text = useText(uiText);
+  const notice = useFromStatus((status) => status.notice);
+  const storageFailed = useAtomValue(storageFailedAtom);
+  return (
+    <>
+      <FreshnessBanner />
+      {notice && <Note live icon={Info} message={either(language, notice.en, notice.fr)} />}
+      {storageFailed && <Note live icon={TriangleAlert} message={text.storageFailed} />}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { makeStyles, useColours } from '../design/theme';
+import { radius, size } from '../design/tokens';
+
+const PITCH = 7;
+const TALLEST = 28;
+
+// Plain lines rather than a pattern, which iOS draws wrongly when it is turned.
+const STRIPES = Array.from(
+  { length: Math.ceil((size.wideWidth + TALLEST) / PITCH) },
+  (_, index) => `M${index * PITCH + 2} -2l-${TALLEST + 4} ${TALLEST + 4}`,
+).join('');
+
+/** The stripes that mean "counting". They fill their parent, which must hide its overflow and be 28 points high at most. */
+export const Hatch = memo(function Hatch(): ReactNode {
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Path d={STRIPES} stroke={useColours().paper} strokeWidth={1.7} />
+    </Svg>
+  );
+});
+
+interface Paint {
+  readonly colour: string;
+  readonly hatched?: boolean;
+}
+
+/** A share from 0 to 1 on a track. It is decoration: the figure must be in text beside it. */
+export function VoteBar({ share, colour, hatched }: Paint & { readonly share: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.track}>
+      {share > 0 && (
+        <View style={[styles.filled, { width: `${Math.min(1, share) * 100}%`, backgroundColor: colour }]}>
+          {hatched && <Hatch />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export interface Segment extends Paint {
+  readonly key: string;
+  readonly value: number;
+}
+
+/** Parts of a whole, side by side. What `total` leaves over stays empty. */
+export function StackedBar({
+  segments,
+  total,
+}: {
+  readonly segments: readonly Segment[];
+  readonly total?: number;
+}): ReactNode {
+  const styles = useStyles();
+  const rest = (total ?? 0) - segments.reduce((sum, { value }) => sum + value, 0);
+  return (
+    <View aria-hidden style={styles.stack}>
+      {segments
+        .filter(({ value }) => value > 0)
+        .map(({ key, value, colour, hatched }) => (
+          <View key={key} style={[styles.segment, { flexGrow: value, backgroundColor: colour }]}>
+            {hatched && <Hatch />}
+          </View>
+        ))}
+      {rest > 0 && <View style={[styles.segment, styles.rest, { flexGrow: rest }]} />}
+    </View>
+  );
+}
+
+/** A party's colour, to stand beside its name. */
+export function Swatch({ colour, hatched }: Paint): ReactNode {
+  return (
+    <View aria-hidden style={[useStyles().swatch, { backgroundColor: colour }]}>
+      {hatched && <Hatch />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  track: { height: size.bar, borderRadius: radius.sm, backgroundColor: colours.fill, overflow: 'hidden' },
+  filled: { height: size.bar, minWidth: 2, borderRadius: radius.sm, overflow: 'hidden' },
+  stack: { flexDirection: 'row', gap: 2, height: 16, borderRadius: radius.sm, overflow: 'hidden' },
+  segment: { flexBasis: 0, minWidth: 2, overflow: 'hidden' },
+  rest: { backgroundColor: colours.fill },
+  swatch: { width: 12, height: 12, borderRadius: 3, overflow: 'hidden' },
+}));

@@ -1,0 +1,46 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { makeStyles } from '../design/theme';
+import { radius, space } from '../design/tokens';
+import { type Action, Touchable } from './touchable';
+
+interface Props extends Action {
+  readonly children: ReactNode;
+  /** For `Row`s and `Toggle`s: no padding above or below, and a hairline between children. */
+  readonly rows?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A card that can be tapped must hold nothing else that can. */
+export function Card({ children, rows, style, ...action }: Props): ReactNode {
+  const styles = useStyles();
+  const Frame = action.to || action.onPress ? Touchable : View;
+  return (
+    <Frame {...action} style={[styles.card, !rows && styles.padded, style]}>
+      {rows
+        ? Children.toArray(children).map((child, index) => (
+            <Fragment key={isValidElement(child) ? child.key : String(child)}>
+              {index > 0 && <Divider />}
+              {child}
+            </Fragment>
+          ))
+        : children}
+    </Frame>
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = makeStyles((colours) => ({
+  card: {
+    backgroundColor: colours.card,
+    borderColor: colours.line,
+    borderWidth: 1,
+    borderRadius: radius.lg,
+    paddingHorizontal: space.lg,
+  },
+  padded: { paddingVertical: space.lg, gap: space.md },
+  divider: { height: 1, backgroundColor: colours.line },
+}));

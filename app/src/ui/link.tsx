@@ -1,0 +1,67 @@
+import { nameOf } from '@election-tracker/core/text/text';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSource } from '../data/hooks';
+import { size, space, typography } from '../design/tokens';
+import { useLanguage, useText } from '../preferences/language';
+import { Icon } from './icon';
+import { openLink } from './open-link';
+import { Text } from './text';
+import { type Action, Touchable } from './touchable';
+import { uiText } from './ui-text';
+
+interface Props extends Action {
+  readonly label: string;
+  /** An outside page to open. */
+  readonly url?: string;
+}
+
+/** An underlined link that takes one line's room, with a target of full height around it. */
+export function TextLink({ label, url, ...action }: Props): ReactNode {
+  const text = useText(uiText);
+  return (
+    <Touchable
+      {...(url && { role: 'link', 'aria-label': text.opensOutside(label), onPress: () => openLink(url) })}
+      {...action}
+      style={styles.link}
+    >
+      <Text variant="small" tone="muted" style={styles.label}>
+        {label}
+      </Text>
+      {url ? <Icon icon={ArrowUpRight} tone="muted" small /> : null}
+    </Touchable>
+  );
+}
+
+interface SourceProps {
+  /** An entry of the sources document, which gives the name and, unless `url` is given, the page. */
+  readonly sourceId?: string;
+  /** For a source that is not in that document. */
+  readonly name?: string;
+  readonly url?: string;
+}
+
+/** Names where figures come from, and opens that page. Until the name is known, the site's own stands in. */
+export function SourceLink({ sourceId, name, url }: SourceProps): ReactNode {
+  const language = useLanguage();
+  const source = useSource(sourceId);
+  const page = url ?? source?.url;
+  const label = name ?? (source ? nameOf(source, language) : page?.split('/')[2]);
+  return label && page ? <TextLink label={label} url={page} /> : null;
+}
+
+const OVERHANG = (size.touch - typography.small.line) / 2;
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.xxs,
+    paddingVertical: OVERHANG,
+    marginVertical: -OVERHANG,
+  },
+  label: { flexShrink: 1, textDecorationLine: 'underline' },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../design/theme';
+import { radius, space } from '../design/tokens';
+import { Icon, type IconShape } from './icon';
+import { Text } from './text';
+
+interface Props {
+  readonly message: string;
+  readonly icon?: IconShape;
+  /** A `TextLink` or two. */
+  readonly children?: ReactNode;
+  /** Screen readers say it when it appears. */
+  readonly live?: boolean;
+}
+
+/** A tinted box for something that qualifies the figures around it. */
+export function Note({ message, icon, children, live }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={live ? 'status' : undefined} style={styles.note}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon icon={icon} small />
+        </View>
+      )}
+      <View style={styles.body}>
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  note: {
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colours.fill,
+  },
+  icon: { paddingTop: space.xxs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  message: { flexShrink: 1 },
+}));

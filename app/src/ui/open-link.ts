@@ -1,0 +1,27 @@
+import { HttpsUrl } from '@election-tracker/core/model/basics';
+import { Linking } from 'react-native';
+import { documents } from '../data/client';
+import { languageAtom } from '../preferences/language';
+import { preferenceStore } from '../preferences/persisted';
+import { showToast } from './toast';
+import { uiText } from './ui-text';
+
+/**
+ * Opens an https page in the browser, and says whether it did. A rehearsal's links are invented and could belong
+ * to anyone, so they are not opened; `real` is for an address that the app itself wrote.
+ */
+export async function openLink(url: string, { real = false } = {}): Promise<boolean> {
+  const text = uiText[preferenceStore.get(languageAtom)];
+  if (!real && documents.status?.document.mode === 'rehearsal') {
+    showToast(text.inventedLink);
+    return false;
+  }
+  const opened =
+    HttpsUrl.allows(url) &&
+    (await Linking.openURL(url).then(
+      () => true,
+      () => false,
+    ));
+  if (!opened) showToast(text.linkFailed);
+  return opened;
+}

@@ -1,0 +1,58 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../design/tokens';
+import { Icon, type IconShape } from './icon';
+import { openLink } from './open-link';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface RowProps extends Omit<TouchableProps, 'children'> {
+  readonly title: string;
+  readonly detail?: string;
+  readonly icon?: IconShape;
+  /** Takes the place of the chevron. */
+  readonly trailing?: ReactNode;
+  /** An outside page to open. */
+  readonly url?: string;
+}
+
+/** One line of a list or of `<Card rows>`. */
+export function Row({ title, detail, icon, trailing, url, style, ...rest }: RowProps): ReactNode {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} />}
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? ((url || rest.to) && <Icon icon={url ? ArrowUpRight : ChevronRight} tone="muted" small />)}
+    </>
+  );
+  if (!url && !rest.to && !rest.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <Touchable
+      {...(url && { role: 'link', onPress: () => openLink(url) })}
+      {...rest}
+      style={[styles.row, style]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,146 @@
+import { useRoute } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { type ReactNode, useContext, useEffect } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OnScreenContext } from '../data/use-document';
+import { useLayout } from '../design/layout';
+import { makeStyles } from '../design/theme';
+import { size, space } from '../design/tokens';
+import { goBack } from '../navigation/go';
+import { isTab } from '../navigation/routes';
+import { useText } from '../preferences/language';
+import { Banners } from './banners';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+import { uiText } from './ui-text';
+
+export interface FrameProps {
+  readonly title: string;
+  /** A quiet line above the title. */
+  readonly eyebrow?: string;
+  /** `IconButton`s. */
+  readonly actions?: ReactNode;
+  /** Makes the title a button with a chevron, which opens a choice. `label` says what it chooses. */
+  readonly titleAction?: { readonly label: string; readonly onPress: () => void };
+  /** How far the content may spread in a large window. */
+  readonly width?: 'reading' | 'wide' | 'full';
+}
+
+const useIsFirstScreen = (): boolean => isTab(useRoute().name);
+
+/** The centred column that holds a screen's content. */
+export function useColumn(width: FrameProps['width'] = 'reading'): ViewStyle {
+  const paddingHorizontal = useLayout().wide ? space.xxl : space.lg;
+  const maxWidth = { reading: size.readingWidth, wide: size.wideWidth, full: undefined }[width];
+  return { width: '100%', maxWidth, alignSelf: 'center', paddingHorizontal };
+}
+
+/** The safe area and, on a detail screen, the bar that stays put: back, the title once it has scrolled away, actions. */
+export function ScreenFrame({
+  title,
+  actions,
+  width,
+  scrolled,
+  children,
+}: FrameProps & { readonly scrolled?: boolean; readonly children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const text = useText(uiText);
+  const { top, left, right } = useSafeAreaInsets();
+  const column = useColumn(width);
+  const isFirst = useIsFirstScreen();
+  const onScreen = useContext(OnScreenContext);
+
+  useEffect(() => {
+    if (Platform.OS === 'web' && onScreen) document.title = [title, text.appName].filter(Boolean).join(' · ');
+  }, [onScreen, title, text]);
+
+  // A browser would otherwise let the keyboard reach the links of a tab that is behind this one.
+  const covered = Platform.OS === 'web' && !onScreen;
+  return (
+    <View
+      role="main"
+      style={[
+        styles.frame,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+        covered && styles.covered,
+      ]}
+    >
+      {!isFirst && (
+        <View style={[styles.bar, scrolled && styles.barOverContent]}>
+          <View style={[column, styles.line]}>
+            <IconButton icon={ChevronLeft} label={text.back} onPress={goBack} style={styles.back} />
+            <Text aria-hidden variant="strong" numberOfLines={1} style={styles.grow}>
+              {scrolled ? title : ''}
+            </Text>
+            <View style={styles.actions}>{actions}</View>
+          </View>
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** The title and the banners, which scroll with the content. */
+export function ScreenHeading({ title, eyebrow, actions, titleAction }: FrameProps): ReactNode {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const isFirst = useIsFirstScreen();
+  const heading = title !== '' && (
+    <Text variant="display" heading={1} style={styles.shrink}>
+      {title}
+    </Text>
+  );
+  return (
+    <View style={[styles.heading, isFirst && { paddingTop: wide ? space.xl : space.lg }]}>
+      <View style={styles.line}>
+        <View style={styles.grow}>
+          {eyebrow ? (
+            <Text variant="small" tone="muted">
+              {eyebrow}
+            </Text>
+          ) : null}
+          {titleAction ? (
+            <Touchable
+              aria-label={`${title}. ${titleAction.label}`}
+              onPress={titleAction.onPress}
+              style={styles.titleButton}
+            >
+              {heading}
+              <Icon icon={ChevronDown} />
+            </Touchable>
+          ) : (
+            heading
+          )}
+        </View>
+        {isFirst && <View style={styles.actions}>{actions}</View>}
+      </View>
+      <Banners />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  frame: { flex: 1, backgroundColor: colours.paper },
+  covered: { visibility: 'hidden' } as ViewStyle,
+  bar: { paddingTop: space.xs, borderBottomWidth: 1, borderColor: 'transparent' },
+  barOverContent: { borderColor: colours.line },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  back: { marginLeft: -space.lg + space.xxs },
+  actions: { flexDirection: 'row', marginRight: -space.md + space.xxs },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  heading: { gap: space.md },
+  titleButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.sm,
+    minHeight: size.touch,
+  },
+}));

@@ -1,0 +1,134 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  Platform,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { refreshLoop } from '../data/client';
+import { space } from '../design/tokens';
+import { Divider } from './card';
+import { PullToRefresh } from './pull-to-refresh';
+import { type FrameProps, ScreenFrame, ScreenHeading, useColumn } from './screen-frame';
+
+const TITLE_HEIGHT = 56;
+
+function useScrolling(width: FrameProps['width']) {
+  const ref = useRef<never>(null);
+  useScrollToTop(ref);
+  const [scrolled, setScrolled] = useState(false);
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = () => {
+    setRefreshing(true);
+    void refreshLoop.refresh({ pulled: true }).finally(() => setRefreshing(false));
+  };
+  const scrollProps = {
+    refreshControl: <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />,
+    onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > TITLE_HEIGHT),
+    scrollEventThrottle: 50,
+    keyboardShouldPersistTaps: 'handled',
+    automaticallyAdjustKeyboardInsets: true,
+    // On the web any scroll counts as a drag, and would take the focus out of a field as its results change.
+    ...(Platform.OS === 'web' ? { tabIndex: 0 } : { keyboardDismissMode: 'on-drag' }),
+  } satisfies ScrollViewProps;
+  return { ref, scrolled, scrollProps, column: useColumn(width) };
+}
+
+interface ScreenProps extends FrameProps {
+  readonly children?: ReactNode;
+  /** False for a screen that fills the window and scrolls its own parts, such as a map. */
+  readonly scroll?: boolean;
+}
+
+/** A screen: title, back, actions, banners, pull to refresh and safe areas. Children stand 16 points apart. */
+export function Screen({ children, scroll = true, ...frame }: ScreenProps): ReactNode {
+  const { ref, scrolled, scrollProps, column } = useScrolling(frame.width);
+  const content = (
+    <>
+      <ScreenHeading {...frame} />
+      {children}
+    </>
+  );
+  return (
+    <ScreenFrame {...frame} scrolled={scrolled}>
+      {scroll ? (
+        <ScrollView ref={ref} {...scrollProps} contentContainerStyle={[column, styles.stack, styles.end]}>
+          {content}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.stack, styles.fill]}>{content}</View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+interface ListScreenProps<Item>
+  extends FrameProps,
+    Pick<FlatListProps<Item>, 'initialNumToRender' | 'extraData'> {
+  readonly items: readonly Item[];
+  readonly keyOf: (item: Item, index: number) => string;
+  readonly renderItem: (item: Item, index: number) => ReactNode;
+  readonly header?: ReactNode;
+  readonly footer?: ReactNode;
+  /** Shown in place of the items when there are none. */
+  readonly empty?: ReactNode;
+  /** What stands between two items. */
+  readonly separator?: 'line' | 'space' | 'none';
+}
+
+const Space = (): ReactNode => <View style={styles.space} />;
+const SEPARATORS = { line: Divider, space: Space, none: undefined };
+
+/** A `Screen` for a long list: only the rows near the window are drawn. */
+export function ListScreen<Item>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  empty,
+  separator = 'line',
+  initialNumToRender = 14,
+  extraData,
+  ...frame
+}: ListScreenProps<Item>): ReactNode {
+  const { ref, scrolled, scrollProps, column } = useScrolling(frame.width);
+  return (
+    <ScreenFrame {...frame} scrolled={scrolled}>
+      <FlatList
+        ref={ref}
+        {...scrollProps}
+        contentContainerStyle={[column, styles.end]}
+        data={items}
+        extraData={extraData}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => <>{renderItem(item, index)}</>}
+        initialNumToRender={initialNumToRender}
+        windowSize={9}
+        ItemSeparatorComponent={SEPARATORS[separator]}
+        ListHeaderComponent={
+          <View style={[styles.stack, separator === 'space' ? styles.aboveCards : styles.aboveRows]}>
+            <ScreenHeading {...frame} />
+            {header}
+          </View>
+        }
+        ListEmptyComponent={<View>{empty}</View>}
+        ListFooterComponent={footer ? <View style={[styles.stack, styles.footer]}>{footer}</View> : undefined}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.lg },
+  fill: { flex: 1 },
+  end: { paddingBottom: space.xxl },
+  space: { height: space.md },
+  aboveCards: { paddingBottom: space.lg },
+  aboveRows: { paddingBottom: space.xs },
+  footer: { paddingTop: space.lg },
+});

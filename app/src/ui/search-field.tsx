@@ -1,0 +1,78 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { makeStyles, useColours } from '../design/theme';
+import { MAX_TEXT_SCALE, radius, space } from '../design/tokens';
+import { useText } from '../preferences/language';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { Text, textStyles } from './text';
+import { uiText } from './ui-text';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  /** What a screen reader says, and the placeholder unless one is given. */
+  readonly label: string;
+  readonly value: string;
+  readonly onChangeText: (text: string) => void;
+  readonly error?: string;
+}
+
+export function SearchField({ label, error, onFocus, onBlur, ...input }: Props): ReactNode {
+  const styles = useStyles();
+  const colours = useColours();
+  const text = useText(uiText);
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={styles.group}>
+      <View style={[styles.field, focused && styles.focused, error ? styles.invalid : null]}>
+        <Icon icon={Search} tone="muted" />
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colours.muted}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          maxLength={200}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[textStyles.body, styles.input]}
+        />
+        {input.value !== '' && (
+          <IconButton icon={X} label={text.clear} onPress={() => input.onChangeText('')} />
+        )}
+      </View>
+      {error ? (
+        <Text role="alert" variant="small" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  group: { gap: space.xs },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
+  },
+  focused: { borderColor: colours.ink, boxShadow: `0 0 0 1px ${colours.ink}` },
+  invalid: { borderColor: colours.danger },
+  input: { flex: 1, minWidth: 0, minHeight: 46, color: colours.ink, outlineWidth: 0, outlineStyle: 'solid' },
+}));

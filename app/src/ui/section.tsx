@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../design/layout';
+import { space } from '../design/tokens';
+import { Text } from './text';
+
+interface Props {
+  readonly title: string;
+  /** Shown at the end of the title's line, such as a `TextLink`. */
+  readonly action?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+export function Section({ title, action, children }: Props): ReactNode {
+  return (
+    <View style={styles.section}>
+      <View style={styles.head}>
+        <Text variant="label" tone="muted" heading={2} style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Two columns in a wide window; otherwise the second follows the first. */
+export function Columns({
+  first,
+  second,
+}: {
+  readonly first: ReactNode;
+  readonly second: ReactNode;
+}): ReactNode {
+  const { wide } = useLayout();
+  return (
+    <View style={wide ? styles.columns : styles.column}>
+      <View style={[styles.column, wide && styles.first]}>{first}</View>
+      <View style={[styles.column, wide && styles.second]}>{second}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm, paddingTop: space.xs },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  title: { flexShrink: 1 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xxl },
+  column: { gap: space.lg },
+  first: { flex: 6 },
+  second: { flex: 5 },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
+import { browserTextScale, faces } from '../design/fonts';
+import { makeStyles } from '../design/theme';
+import { MAX_TEXT_SCALE, type TextVariant, typography } from '../design/tokens';
+import { useLanguage } from '../preferences/language';
+
+export type Tone = 'ink' | 'muted' | 'onInk' | 'danger';
+
+export interface TextProps extends NativeTextProps {
+  readonly variant?: TextVariant;
+  readonly tone?: Tone;
+  readonly align?: 'left' | 'center' | 'right';
+  /** Figures of equal width, for numbers that line up or change. */
+  readonly figures?: boolean;
+  /** Makes it a heading of this level for screen readers. */
+  readonly heading?: 1 | 2 | 3;
+  /** Ignores the text size setting: for tab labels and images only. */
+  readonly fixedSize?: boolean;
+}
+
+/** Titles are large already. At twice their size, one word of a riding's name would not fit a phone. */
+const mostScaleOf = (variant: TextVariant): number =>
+  variant === 'display' ? 1.3 : variant === 'title' ? 1.6 : MAX_TEXT_SCALE;
+
+function sheetAt(textScale: number): Record<TextVariant, TextStyle> {
+  const entries = Object.entries(typography).map(([variant, { face, size, line }]) => {
+    const scale = Math.min(textScale, mostScaleOf(variant as TextVariant));
+    const capitals = variant === 'label' && { textTransform: 'uppercase', letterSpacing: 0.7 };
+    return [variant, { ...faces[face], fontSize: size * scale, lineHeight: line * scale, ...capitals }];
+  });
+  return StyleSheet.create(Object.fromEntries(entries)) as Record<TextVariant, TextStyle>;
+}
+
+export const textStyles: Readonly<Record<TextVariant, TextStyle>> = sheetAt(browserTextScale);
+const fixedStyles = sheetAt(1);
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  align,
+  figures,
+  heading,
+  fixedSize,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <NativeText
+      accessibilityLanguage={`${useLanguage()}-CA`}
+      allowFontScaling={!fixedSize}
+      maxFontSizeMultiplier={mostScaleOf(variant)}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+      style={[
+        (fixedSize ? fixedStyles : textStyles)[variant],
+        styles[tone],
+        align && styles[align],
+        figures && styles.figures,
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  ink: { color: colours.ink },
+  muted: { color: colours.muted },
+  onInk: { color: colours.onInk },
+  danger: { color: colours.danger },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  figures: { fontVariant: ['tabular-nums'] },
+}));

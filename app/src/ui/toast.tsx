@@ -1,0 +1,90 @@
+import { atom, getDefaultStore, useAtom } from 'jotai';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../design/theme';
+import { radius, size, space } from '../design/tokens';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ToastAction {
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+const SHOWN_MS = 6000;
+const ABOVE_TAB_BAR = 68;
+
+const toastAtom = atom<{ message: string; action?: ToastAction } | null>(null);
+const sheetHostsAtom = atom(0);
+
+/** A short message at the foot of the screen. A new one replaces the last. */
+export function showToast(message: string, action?: ToastAction): void {
+  getDefaultStore().set(toastAtom, { message, action });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
+/** The shell mounts one. A sheet covers it, so an open sheet mounts its own and takes over. */
+export function ToastHost({ overSheet = false }: { readonly overSheet?: boolean }): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [toast, setToast] = useAtom(toastAtom);
+  const [sheetHosts, setSheetHosts] = useAtom(sheetHostsAtom);
+
+  useEffect(() => {
+    if (!overSheet) return;
+    setSheetHosts((count) => count + 1);
+    return () => setSheetHosts((count) => count - 1);
+  }, [overSheet, setSheetHosts]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
+
+  return (
+    <View aria-live="polite" style={[styles.host, { bottom: bottom + ABOVE_TAB_BAR }]}>
+      {toast && (overSheet || sheetHosts === 0) && (
+        <View style={styles.toast}>
+          <Text variant="small" tone="onInk" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Touchable
+              style={styles.action}
+              onPress={() => {
+                setToast(null);
+                toast.action?.onPress();
+              }}
+            >
+              <Text variant="smallStrong" tone="onInk">
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  host: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderRadius: radius.md,
+    backgroundColor: colours.ink,
+  },
+  message: { flexShrink: 1, maxWidth: 480, paddingHorizontal: space.lg, paddingVertical: space.md },
+  action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.lg },
+}));

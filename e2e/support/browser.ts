@@ -1,0 +1,127 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Language } from '@election-tracker/core/model/basics';
+import { type Browser, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const chromiumPath = [
+  process.env.CHROMIUM_PATH ?? '',
+  ...(process.env.PATH ?? '').split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name))),
+].find((path) => path !== '' && existsSync(path));
+
+/** For `describe.skipIf(!hasBrowser)`. */
+export const hasBrowser: boolean = chromiumPath !== undefined;
+
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch({
+    executablePath: chromiumPath,
+    args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+  });
+}
+
+export interface VisitOptions {
+  /** The browser's language, from which the app presets its own. */
+  readonly language?: Language;
+  readonly dark?: boolean;
+  /** Text at 200%, through the browser's own setting. */
+  readonly largeText?: boolean;
+  readonly width?: number;
+  readonly height?: number;
+  readonly onboarded?: boolean;
+  /** Saved preferences by name, at version 1. They are written once, so a reload keeps what the app changed. */
+  readonly preferences?: Readonly<Record<string, unknown>>;
+  /** Service workers are blocked unless this allows them, since they hide requests from `page.route`. */
+  readonly context?: BrowserContextOptions;
+  /** Runs before the first address is opened. */
+  readonly prepare?: (page: Page) => Promise<unknown>;
+}
+
+export interface Visit {
+  readonly page: Page;
+  /** Console errors, uncaught errors and requests to another origin, which are also blocked. */
+  readonly faults: string[];
+  /** Addresses that the app opened in a new window. Nothing is fetched from them. */
+  readonly opened: string[];
+}
+
+/** Opens the web app at phone size in a fresh profile. Tests use `openApp`, which also fails on faults. */
+export async function visit(browser: Browser, url: string, options: VisitOptions = {}): Promise<Visit> {
+  const { origin } = new URL(url);
+  const { width = 390, height = 844, onboarded = true } = options;
+  const localStorage = Object.entries({ onboarded, ...options.preferences }).map(([name, value]) => ({
+    name: `preference:${name}`,
+    value: JSON.stringify({ version: 1, value }),
+  }));
+  const context = await browser.newContext({
+    viewport: { width, height },
+    hasTouch: width < 900,
+    locale: `${options.language ?? 'en'}-CA`,
+    timezoneId: 'America/Toronto',
+    colorScheme: options.dark ? 'dark' : 'light',
+    serviceWorkers: 'block',
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    ...options.context,
+  });
+  const page = await context.newPage();
+  const faults: string[] = [];
+  const opened: string[] = [];
+  await context.route(
+    (address) => address.protocol.startsWith('http') && address.origin !== origin,
+    (route) => {
+      const request = route.request();
+      if (!request.isNavigationRequest()) {
+        faults.push(`Request to another origin: ${request.url()}`);
+        return route.abort();
+      }
+      opened.push(request.url());
+      return route.fulfill({ contentType: 'text/html', body: '' });
+    },
+  );
+  page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    // The browser logs every failed request, which is no fault in a test of being offline.
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+      faults.push(message.text());
+  });
+  if (options.largeText) {
+    const session = await context.newCDPSession(page);
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 32, fixed: 26 } });
+  }
+  await options.prepare?.(page);
+  await page.goto(url);
+  return { page, faults, opened };
+}
+
+/** Opens the web app for one test, which fails if the page logs an error or calls another origin. */
+export async function openApp(url: string, options?: VisitOptions): Promise<Visit> {
+  const { onTestFinished } = await import('vitest');
+  const browser = await launchBrowser();
+  let faults: readonly string[] = [];
+  onTestFinished(async () => {
+    await browser.close();
+    if (faults.length > 0) throw new Error(`The page had faults:\n${faults.join('\n')}`);
+  });
+  const visited = await visit(browser, url, options);
+  faults = visited.faults;
+  return visited;
+}
+
+/** Drags down from the top of the screen with one finger. */
+export async function pullToRefresh(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 200, y: 100 }] });
+  for (const y of [140, 200, 260, 300]) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 200, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** What axe finds against WCAG 2.2 A and AA, one line for each element. */
+export async function accessibilityFaults(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
