@@ -1,0 +1,79 @@
+import { Count, Day, HttpsUrl, Instant, Jurisdiction } from '@election-tracker/core/model/basics';
+import { Outcome } from '@election-tracker/core/model/contest';
+import { Party } from '@election-tracker/core/model/party';
+import { Source } from '@election-tracker/core/model/source';
+import { type } from 'arktype';
+
+const Id = type(/^[a-z0-9]+(?:-[a-z0-9]+)*$/).as<string>();
+
+export const Address = type({
+  format: 'string',
+  url: HttpsUrl,
+  /** A live address serves the latest vote alone; a lasting one serves this vote for good. */
+  when: "'live' | 'lasting'",
+  'options?': 'Record<string, unknown>',
+  '+': 'reject',
+});
+export type Address = typeof Address.infer;
+
+export const ElectionEntry = type({
+  id: Id,
+  jurisdiction: Jurisdiction,
+  kind: "'general' | 'by'",
+  date: Day,
+  mapId: 'string',
+  sourceUrl: HttpsUrl,
+  /** Defaults to the authority of the jurisdiction. */
+  'authority?': 'string',
+  /** Required of a by-election. */
+  'ridingCodes?': 'string[] > 0',
+  /** Defaults to the earliest hour at which the jurisdiction's polls close. */
+  'pollsCloseAt?': Instant,
+  'addresses?': Address.array(),
+  /** The final total: a settled file that disagrees is refused. */
+  'validVotes?': Count,
+  /** Ridings whose settled figures come from a judicial recount, which settled files do not say. */
+  'recounts?': 'string[]',
+  'outcomes?': type({ '[string]': Outcome }),
+  'checkedOn?': Day,
+  '+': 'reject',
+});
+export type ElectionEntry = typeof ElectionEntry.infer;
+
+export const MapEntry = type({
+  id: Id,
+  jurisdiction: Jurisdiction,
+  ridingCount: Count,
+  current: 'boolean',
+  '+': 'reject',
+});
+export type MapEntry = typeof MapEntry.infer;
+
+/** A riding that took a new name and kept its code and boundaries. */
+export const RenameEntry = type({
+  mapId: 'string',
+  code: 'string',
+  nameEn: 'string',
+  'nameFr?': 'string',
+  sourceUrl: HttpsUrl,
+  'checkedOn?': Day,
+  '+': 'reject',
+});
+export type RenameEntry = typeof RenameEntry.infer;
+
+/** `labels` are the party's spellings or codes in the authority's files. */
+export const PartyEntry = Party.and({ labels: 'string[]' });
+export type PartyEntry = typeof PartyEntry.infer;
+
+/** A source that `needsConsent` is polled only once the operator has recorded that consent. */
+export const SourceEntry = Source.and({ 'needsConsent?': 'boolean' });
+export type SourceEntry = typeof SourceEntry.infer;
+
+export const CataloguePart = type({
+  'sources?': SourceEntry.array(),
+  'parties?': PartyEntry.array(),
+  'maps?': MapEntry.array(),
+  'renames?': RenameEntry.array(),
+  'elections?': ElectionEntry.array(),
+});
+export type CataloguePart = typeof CataloguePart.infer;

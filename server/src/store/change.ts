@@ -1,0 +1,166 @@
+import { archive, lastId, type Origin } from './archive.ts';
+import { inBatches } from './batches.ts';
+import type { Database } from './tables.ts';
+import { type Head, type Topic, View } from './view.ts';
+
+/** One revision made by a change. `before` is undefined for a new record, and `after` for a removed one. */
+export interface Written<Body = unknown> {
+  readonly topic: string;
+  readonly key: string;
+  readonly revision: number;
+  readonly before: Body | undefined;
+  readonly after: Body | undefined;
+  readonly json: string | null;
+  readonly origin: Origin;
+}
+
+/** Why the store is being written. Only `poll` is news: the others must alert nobody. */
+export type Cause = 'poll' | 'import' | 'operator' | 'clock';
+
+type AnyHead = Head<unknown, unknown>;
+
+/**
+ * One transaction's writes. They are held in memory until `flush`, so that a refused file leaves nothing behind.
+ * While one is open, use its `db` alone: SQLite has one connection, and the store's own `db` would wait for ever.
+ */
+export class Change extends View {
+  readonly cause: Cause;
+  readonly nowMs: number;
+  readonly written: Written[] = [];
+  readonly #touched: {
+    topic: string;
+    key: string;
+    heads: Map<string, AnyHead>;
+    before: AnyHead | undefined;
+  }[] = [];
+  readonly #withdrawn = new Map<string, Set<string>>();
+  #lastRevision: number | undefined;
+
+  constructor(db: Database, cause: Cause, nowMs: number) {
+    super(db);
+    this.cause = cause;
+    this.nowMs = nowMs;
+  }
+
+  /** Adds a revision, unless the body is the one in force or one that was withdrawn. Says whether it did. */
+  async put<Body, Marks>(
+    of: Topic<Body, Marks>,
+    key: string,
+    body: NoInfer<Body>,
+    origin: Origin,
+  ): Promise<boolean> {
+    const json = JSON.stringify(body);
+    if ((await this.load(of.name)).get(key)?.json === json) return false;
+    if ((await this.withdrawn(of, key)).some((withdrawn) => JSON.stringify(withdrawn) === json)) return false;
+    await this.#write(of.name, key, body, json, origin);
+    return true;
+  }
+
+  async remove<Body, Marks>(of: Topic<Body, Marks>, key: string, origin: Origin): Promise<void> {
+    if ((await this.load(of.name)).has(key)) await this.#write(of.name, key, undefined, null, origin);
+  }
+
+  /** Notes working state on a record that exists, with no revision. */
+  async mark<Body, Marks>(of: Topic<Body, Marks>, key: string, marks: NoInfer<Marks>): Promise<void> {
+    const heads = await this.load(of.name);
+    const head = heads.get(key);
+    if (head && JSON.stringify(head.marks) !== JSON.stringify(marks))
+      this.#set(of.name, key, heads, { ...head, marks });
+  }
+
+  /** The bodies of a record that the operator took down, and that must not come back. */
+  async withdrawn<Body, Marks>(of: Topic<Body, Marks>, key: string): Promise<Body[]> {
+    const select = this.db
+      .selectFrom('revisions')
+      .where('topic', '=', of.name)
+      .where('withdrawn_at', 'is not', null);
+    const keys =
+      this.#withdrawn.get(of.name) ?? new Set((await select.select('key').execute()).map((row) => row.key));
+    this.#withdrawn.set(of.name, keys);
+    if (!keys.has(key)) return [];
+    const rows = await select.select('body').where('key', '=', key).execute();
+    return rows.flatMap(({ body }) => (body === null ? [] : [JSON.parse(body)]));
+  }
+
+  writtenTo<Body, Marks>(of: Topic<Body, Marks>): Written<Body>[] {
+    return this.written.filter((entry) => entry.topic === of.name) as Written<Body>[];
+  }
+
+  /** Runs `work`, and forgets what it put, removed and marked if it throws. */
+  async attempt<Result>(work: () => Promise<Result>): Promise<Result> {
+    const [written, touched] = [this.written.length, this.#touched.length];
+    try {
+      return await work();
+    } catch (error) {
+      this.written.length = written;
+      for (const { key, heads, before } of this.#touched.splice(touched).reverse()) {
+        if (before) heads.set(key, before);
+        else heads.delete(key);
+      }
+      throw error;
+    }
+  }
+
+  async flush(): Promise<void> {
+    const receipts = new Map<Origin, number>();
+    for (const { origin } of this.written) {
+      if (!receipts.has(origin)) receipts.set(origin, await archive(this.db, origin));
+    }
+    const recorded_at = new Date(this.nowMs).toISOString();
+    await inBatches(this.written, (batch) =>
+      this.db
+        .insertInto('revisions')
+        .values(
+          batch.map(({ revision, topic, key, json, origin }) => ({
+            id: revision,
+            topic,
+            key,
+            body: json,
+            receipt_id: receipts.get(origin) as number,
+            recorded_at,
+          })),
+        )
+        .execute(),
+    );
+    const removals = new Map(this.written.map(({ topic, key, revision }) => [`${topic}\n${key}`, revision]));
+    const latest = new Map(this.#touched.map((entry) => [`${entry.topic}\n${entry.key}`, entry]));
+    const rows = [...latest].map(([id, { topic, key, heads }]) => {
+      const head = heads.get(key);
+      const marks = head?.marks === undefined ? null : JSON.stringify(head.marks);
+      return { topic, key, revision_id: head?.revision ?? (removals.get(id) as number), marks };
+    });
+    await inBatches(rows, (batch) =>
+      this.db
+        .insertInto('heads')
+        .values(batch)
+        .onConflict((conflict) =>
+          conflict.columns(['topic', 'key']).doUpdateSet(({ ref }) => ({
+            revision_id: ref('excluded.revision_id'),
+            marks: ref('excluded.marks'),
+          })),
+        )
+        .execute(),
+    );
+  }
+
+  async #write(
+    topic: string,
+    key: string,
+    body: unknown,
+    json: string | null,
+    origin: Origin,
+  ): Promise<void> {
+    const heads = await this.load(topic);
+    const before = heads.get(key);
+    this.#lastRevision ??= await lastId(this.db, 'revisions');
+    const revision = this.#lastRevision + this.written.length + 1;
+    this.written.push({ topic, key, revision, before: before?.body, after: body, json, origin });
+    this.#set(topic, key, heads, json === null ? undefined : { revision, body, json, marks: before?.marks });
+  }
+
+  #set(topic: string, key: string, heads: Map<string, AnyHead>, head: AnyHead | undefined): void {
+    this.#touched.push({ topic, key, heads, before: heads.get(key) });
+    if (head) heads.set(key, head);
+    else heads.delete(key);
+  }
+}

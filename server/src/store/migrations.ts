@@ -1,0 +1,106 @@
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { Migrator } from 'kysely/migration';
+import { InputError } from '../input/problem.ts';
+import type { Database, Dialect } from './tables.ts';
+
+/** By name, run in the order of the names. A released migration is never edited. */
+export type Migrations = Record<string, (db: Kysely<unknown>, dialect: Dialect) => Promise<void>>;
+
+export const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
+export const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
+  column.notNull().primaryKey();
+
+const own: Migrations = {
+  async '0001-store'({ schema }, dialect) {
+    await schema
+      .createTable('store')
+      .addColumn('id', 'text', primary)
+      .addColumn('mode', 'text', required)
+      .addColumn('revision', 'integer', required)
+      .execute();
+    await schema
+      .createTable('archive')
+      .addColumn('sha256', 'text', primary)
+      .addColumn('size', 'integer', required)
+      .addColumn('gzip', dialect === 'sqlite' ? 'blob' : 'bytea', required)
+      .execute();
+    await schema
+      .createTable('receipts')
+      .addColumn('id', 'integer', primary)
+      .addColumn('format', 'text', required)
+      .addColumn('url', 'text', required)
+      .addColumn('fetched_at', 'text', required)
+      .addColumn('sha256', 'text', (column) => column.notNull().references('archive.sha256'))
+      .addColumn('problem', 'text')
+      .execute();
+    await schema.createIndex('receipts_by_sha256').on('receipts').column('sha256').execute();
+    await schema
+      .createTable('revisions')
+      .addColumn('id', 'integer', primary)
+      .addColumn('topic', 'text', required)
+      .addColumn('key', 'text', required)
+      .addColumn('body', 'text')
+      .addColumn('receipt_id', 'integer', (column) => column.notNull().references('receipts.id'))
+      .addColumn('recorded_at', 'text', required)
+      .addColumn('withdrawn_at', 'text')
+      .execute();
+    await schema.createIndex('revisions_by_record').on('revisions').columns(['topic', 'key', 'id']).execute();
+    await schema
+      .createIndex('revisions_withdrawn')
+      .on('revisions')
+      .columns(['topic', 'withdrawn_at'])
+      .where('withdrawn_at', 'is not', null)
+      .execute();
+    await schema
+      .createTable('heads')
+      .addColumn('topic', 'text', required)
+      .addColumn('key', 'text', required)
+      .addColumn('revision_id', 'integer', (column) => column.notNull().references('revisions.id'))
+      .addColumn('marks', 'text')
+      .addPrimaryKeyConstraint('heads_key', ['topic', 'key'])
+      .execute();
+    await schema
+      .createTable('documents')
+      .addColumn('path', 'text', primary)
+      .addColumn('revision', 'integer', required)
+      .addColumn('hash', 'text', required)
+      .addColumn('content', 'text')
+      .execute();
+    await schema.createIndex('documents_by_revision').on('documents').column('revision').execute();
+    await schema
+      .createTable('feeds')
+      .addColumn('id', 'text', primary)
+      .addColumn('paused', 'integer', (column) => column.notNull().defaultTo(0))
+      .addColumn('tried_at', 'text')
+      .addColumn('checked_at', 'text')
+      .addColumn('changed_at', 'text')
+      .addColumn('failures', 'integer', (column) => column.notNull().defaultTo(0))
+      .addColumn('retry_at', 'text')
+      .addColumn('fault', 'text')
+      .addColumn('fault_at', 'text')
+      .addColumn('note', 'text')
+      .execute();
+  },
+};
+
+export async function migrate(db: Database, dialect: Dialect, extra: Migrations): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries({ ...own, ...extra }).map(([name, up]) => [
+      name,
+      // Kysely wraps migrations in a transaction on Postgres alone, and a half-made SQLite store would never open again.
+      {
+        up: (on: Kysely<unknown>) =>
+          on.isTransaction ? up(on, dialect) : on.transaction().execute((trx) => up(trx, dialect)),
+      },
+    ]),
+  );
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
+    throw new InputError(
+      'newerStore',
+      'this store was written by a newer version of election-tracker: upgrade to open it',
+    );
+  }
+  if (error) throw error;
+}

@@ -1,0 +1,24 @@
+import { setTimeout } from 'node:timers/promises';
+
+/** The time of the count. In a replay or a rehearsal it is not the time on the wall. */
+export interface Clock {
+  readonly speed: number;
+  now(): number;
+  /** Resolves early, without an error, when the signal aborts. */
+  sleep(durationMs: number, signal?: AbortSignal): Promise<void>;
+}
+
+export async function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
+  await setTimeout(Math.max(0, durationMs), undefined, { signal }).catch(() => undefined);
+}
+
+export const systemClock: Clock = { speed: 1, now: () => Date.now(), sleep };
+
+export function scaledClock(startMs: number, speed: number): Clock {
+  const began = Date.now();
+  return {
+    speed,
+    now: () => Math.floor(startMs + (Date.now() - began) * speed),
+    sleep: (durationMs, signal) => sleep(durationMs / speed, signal),
+  };
+}

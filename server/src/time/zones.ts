@@ -1,0 +1,70 @@
+import type { Jurisdiction } from '@election-tracker/core/model/basics';
+import { HOUR_MS, MINUTE_MS, withOffset } from '@election-tracker/core/time/instant';
+import { LRUCache } from 'lru-cache';
+import { IANAZone } from 'luxon';
+
+const ZONES: Record<Jurisdiction, string> = {
+  federal: 'America/Toronto',
+  NL: 'America/St_Johns',
+  PE: 'America/Halifax',
+  NS: 'America/Halifax',
+  NB: 'America/Moncton',
+  QC: 'America/Toronto',
+  ON: 'America/Toronto',
+  MB: 'America/Winnipeg',
+  SK: 'America/Regina',
+  AB: 'America/Edmonton',
+  BC: 'America/Vancouver',
+  YT: 'America/Whitehorse',
+  NT: 'America/Edmonton',
+  NU: 'America/Iqaluit',
+};
+
+/** These kept summer time for good from 2026 (tz releases 2026b to 2026e), which a runtime may not know yet. */
+const PERMANENT_OFFSETS: Partial<Record<Jurisdiction, number>> = { BC: -420, AB: -360, NT: -360, MB: -300 };
+const PERMANENT_SINCE_MS = Date.parse('2026-07-01T00:00:00Z');
+
+/** Canadian clocks change on the half hour, and a zone look-up is slow. */
+const STEP_MS = HOUR_MS / 2;
+const offsets = new LRUCache<string, number>({ max: 2000 });
+
+/** Minutes east of UTC in the main zone of a place. */
+export function offsetAt(place: Jurisdiction, epochMs: number): number {
+  const permanent = PERMANENT_OFFSETS[place];
+  if (permanent !== undefined && epochMs >= PERMANENT_SINCE_MS) return permanent;
+  const key = `${place}${Math.floor(epochMs / STEP_MS)}`;
+  const offset = offsets.get(key) ?? IANAZone.create(ZONES[place]).offset(epochMs);
+  offsets.set(key, offset);
+  return offset;
+}
+
+export const instantIn = (place: Jurisdiction, epochMs: number): string =>
+  withOffset(epochMs, offsetAt(place, epochMs));
+
+export const dayIn = (place: Jurisdiction, epochMs: number): string => instantIn(place, epochMs).slice(0, 10);
+
+/** When the clocks of a place read `time` ("20:00" or "20:00:30") on a day: twice when they go back, earliest first. */
+export function localTimes(place: Jurisdiction, day: string, time: string): number[] {
+  const asUtc = Date.parse(`${day}T${time}Z`);
+  if (Number.isNaN(asUtc)) return [];
+  const around = new Set([offsetAt(place, asUtc - 12 * HOUR_MS), offsetAt(place, asUtc + 24 * HOUR_MS)]);
+  const times = [...around].map((offset) => asUtc - offset * MINUTE_MS);
+  const exact = times.filter((epochMs) => epochMs + offsetAt(place, epochMs) * MINUTE_MS === asUtc);
+  return exact.length > 0 ? exact : times.slice(0, 1);
+}
+
+/** The first of `localTimes`; NaN for a day or a time that does not exist. */
+export const localTime = (place: Jurisdiction, day: string, time: string): number =>
+  localTimes(place, day, time)[0] ?? Number.NaN;
+
+/** A stamp with no date means the latest such time at or before the fetch. */
+export function latestLocalTime(place: Jurisdiction, time: string, notAfterMs: number): number {
+  const days = [
+    dayIn(place, notAfterMs),
+    dayIn(place, notAfterMs - 23 * HOUR_MS),
+    dayIn(place, notAfterMs - 25 * HOUR_MS),
+  ];
+  return Math.max(
+    ...days.flatMap((day) => localTimes(place, day, time)).filter((epochMs) => epochMs <= notAfterMs),
+  );
+}
