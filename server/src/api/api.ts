@@ -1,0 +1,50 @@
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import { type Body, prepareBody } from '../publish/body.ts';
+import type { Tracker } from '../tracker.ts';
+import { cacheControl, sendBody, sendError } from './send.ts';
+
+const MAX_REQUEST_BYTES = 16 * 1024;
+
+/** Requests are never logged: an address or a query would say who follows what. */
+export async function buildApi(tracker: Tracker): Promise<FastifyInstance> {
+  const api = Fastify({
+    bodyLimit: MAX_REQUEST_BYTES,
+    requestTimeout: 15_000,
+    forceCloseConnections: true,
+    ajv: { customOptions: { coerceTypes: false } },
+  });
+  // Response schemas are for the OpenAPI document: bodies are checked when they are built.
+  api.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: {
+        title: 'Election Results Tracker',
+        version: '1',
+        description: 'Unofficial and independent. Figures are as their sources publish them.',
+      },
+    },
+  });
+  api.setErrorHandler((error: FastifyError, request, reply) => {
+    const status = error.statusCode ?? 500;
+    if (status < 500) return sendError(reply, status, 'badRequest', error.message);
+    tracker.log.error({ err: error, route: request.routeOptions.url }, 'a request failed');
+    return sendError(reply, 500, 'serverError', 'The server could not answer. Try again shortly.');
+  });
+  api.setNotFoundHandler((_request, reply) =>
+    sendError(reply, 404, 'notFound', 'There is no such address. See /v1/openapi.json.'),
+  );
+
+  const hidden = { schema: { hide: true } };
+  let description: Promise<Body> | undefined;
+  api.get('/v1/openapi.json', hidden, async (request, reply) => {
+    description ??= prepareBody(JSON.stringify(api.swagger()));
+    return sendBody(request, reply, await description, cacheControl(tracker, 'slow'));
+  });
+  api.get('/healthz', hidden, (_request, reply) =>
+    reply.header('cache-control', 'no-store').send({ ok: true }),
+  );
+  for (const feature of tracker.features) await feature.routes?.(api, tracker);
+  return api;
+}

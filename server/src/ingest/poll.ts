@@ -1,0 +1,108 @@
+import { HOUR_MS, MINUTE_MS } from '@election-tracker/core/time/instant';
+import { describeProblem, InputError } from '../input/problem.ts';
+import { write } from '../publish/write.ts';
+import { View } from '../store/view.ts';
+import type { Tracker } from '../tracker.ts';
+import { type Delivery, type Outcome, prepare, storeDelivery } from './delivery.ts';
+import type { Feed, Pace } from './feed.ts';
+import { feedState, updateFeedState } from './feed-state.ts';
+import { FetchError, type Fetcher } from './fetcher.ts';
+
+export interface Gathered {
+  readonly deliveries: Delivery[];
+  readonly faults: { url: string; error: unknown }[];
+  readonly notes: string[];
+}
+
+export interface Polled {
+  readonly outcomes: readonly Outcome[];
+  readonly faults: readonly string[];
+}
+
+/** Runs a feed and parses what it fetches. Stores nothing. */
+export async function gather(
+  tracker: Tracker,
+  feed: Feed,
+  fetcher: Fetcher,
+  signal: AbortSignal,
+): Promise<Gathered> {
+  const gathered: Gathered = { deliveries: [], faults: [], notes: [] };
+  try {
+    await feed.run({
+      tracker,
+      signal,
+      view: new View(tracker.store.db),
+      fetch: (url, options) => fetcher.fetch(url, options, signal),
+      async deliver(format, file, electionId) {
+        const delivery = await prepare(tracker, format, file, electionId);
+        gathered.deliveries.push(delivery);
+        return delivery.parsed;
+      },
+      fault: (url, error) => gathered.faults.push({ url, error }),
+      note: (text) => gathered.notes.push(text),
+    });
+  } catch (error) {
+    gathered.faults.push({ url: error instanceof FetchError ? error.url : feed.id, error });
+  }
+  return gathered;
+}
+
+/** One, two, then four minutes and so on, up to five on the night and an hour otherwise. */
+function backoffMs(failures: number, pace: Pace): number {
+  return Math.min(2 ** (failures - 1) * MINUTE_MS, pace === 'minute' ? 5 * MINUTE_MS : HOUR_MS);
+}
+
+/** One run of a feed, stored and published in one transaction with the feed's health. */
+export async function poll(
+  tracker: Tracker,
+  feed: Feed,
+  fetcher: Fetcher,
+  pace: Pace,
+  signal: AbortSignal,
+): Promise<Polled> {
+  const startedMs = tracker.clock.now();
+  const { deliveries, faults, notes } = await gather(tracker, feed, fetcher, signal);
+  if (signal.aborted) return { outcomes: [], faults: [] };
+  return write(tracker, 'poll', async (change) => {
+    const outcomes: Outcome[] = [];
+    for (const delivery of deliveries) {
+      const outcome = await storeDelivery(change, delivery);
+      outcomes.push(outcome);
+      if (outcome.note) notes.push(outcome.note);
+      if (outcome.error !== undefined) faults.push({ url: delivery.origin.url, error: outcome.error });
+    }
+    const messages = faults.map(({ url, error }) => {
+      const message = describeProblem(url, error);
+      fetcher.forget(url);
+      tracker.log.warn(
+        { feed: feed.id, ...(error instanceof InputError ? { code: error.code } : { err: error }) },
+        message,
+      );
+      return message;
+    });
+    const now = new Date(change.nowMs).toISOString();
+    const good = faults.length === 0 || outcomes.some(({ error }) => error === undefined);
+    const failures = good ? 0 : (await feedState(change.db, feed.id)).failures + 1;
+    const askedMs = Math.max(
+      0,
+      ...faults.map(({ error }) => (error instanceof FetchError ? error.waitMs : 0)),
+    );
+    // A source that answers with a bad file is not overloaded, and may be right again in a minute.
+    const overloaded = pace !== 'minute' || faults.some(({ error }) => error instanceof FetchError);
+    const backoffUntilMs = !good && overloaded ? startedMs + backoffMs(failures, pace) - MINUTE_MS / 2 : 0;
+    const retryMs = Math.max(askedMs && change.nowMs + askedMs, backoffUntilMs);
+    await updateFeedState(change.db, feed.id, {
+      failures,
+      tried_at: now,
+      retry_at: retryMs ? new Date(retryMs).toISOString() : null,
+      note: [...new Set(notes)].join(' ').slice(0, 2000) || null,
+      ...(good && { checked_at: now }),
+      ...(change.written.length > 0 && { changed_at: now }),
+      ...(messages.length > 0 && {
+        fault_at: now,
+        fault: messages[0] + (messages.length > 1 ? ` (and ${messages.length - 1} more)` : ''),
+      }),
+    });
+    return { outcomes, faults: messages };
+  });
+}

@@ -1,0 +1,88 @@
+import { pathOf } from '@election-tracker/core/api/document';
+import { statusResource, talliesResource } from '@election-tracker/core/api/results';
+import type { SourceHealth, Status } from '@election-tracker/core/model/status';
+import { HOUR_MS, MINUTE_MS, withOffset } from '@election-tracker/core/time/instant';
+import { PACES } from '../ingest/feed.ts';
+import { type FeedReport, reportFeeds } from '../ingest/feed-state.ts';
+import { countingElections, nextCountStartMs } from '../results/schedule.ts';
+import type { Change } from '../store/change.ts';
+import { instantIn } from '../time/zones.ts';
+import type { Tracker } from '../tracker.ts';
+import { type Draft, draft } from './publisher.ts';
+
+/** A status written this close to the minute is read after it, and so names the following one. */
+const LOOK_AHEAD_MS = 1500;
+/** However fast a replay runs, phones are not asked to come back sooner. */
+const SHORTEST_INTERVAL_MS = 2000;
+
+export async function statusDraft(tracker: Tracker, change: Change): Promise<Draft> {
+  const { clock, catalogue, config, mode } = tracker;
+  const { nowMs } = change;
+  const reports = (await reportFeeds(tracker, change, nowMs)).filter(
+    ({ state }) => state.tried_at !== null || state.paused,
+  );
+  const polled = reports.length > 0;
+  const counting = polled ? await countingElections(catalogue, change, nowMs) : [];
+  const stepMs = counting.length > 0 ? MINUTE_MS : HOUR_MS;
+  const dueMs = Math.min(
+    Math.ceil((nowMs + LOOK_AHEAD_MS) / stepMs) * stepMs,
+    nextCountStartMs(catalogue, nowMs + LOOK_AHEAD_MS),
+  );
+  const intervalMs = Math.round(Math.max(stepMs / clock.speed, SHORTEST_INTERVAL_MS));
+  const onTheWallMs =
+    mode === 'live' ? dueMs : Date.now() + Math.max((dueMs - nowMs) / clock.speed, SHORTEST_INTERVAL_MS);
+  const status: Status = {
+    counting,
+    nextCheckAt: polled ? withOffset(Math.round(onTheWallMs / 1000) * 1000, 0) : null,
+    intervalMs,
+    spreadMs: Math.round((config.spreadSeconds * 1000) / clock.speed),
+    revisions: await revisionsOf(change),
+    sources: [...Map.groupBy(reports, ({ feed }) => feed.source)].map(([id, feeds]) =>
+      healthOf(tracker, id, feeds),
+    ),
+    ...(mode === 'replay' && catalogue.elections[0] && { replayOf: catalogue.elections[0].id }),
+  };
+  return draft(statusResource, status, []);
+}
+
+/** The documents that everyone shares. One about a single record is asked for when its list changes. */
+async function revisionsOf({ db }: Change): Promise<Record<string, number>> {
+  const tallies = pathOf(talliesResource);
+  const rows = await db
+    .selectFrom('documents')
+    .select(['path', 'revision'])
+    .where('hash', '!=', '')
+    .where('path', 'not like', '%/%')
+    .execute();
+  const entries = rows.flatMap(({ path, revision }): [string, number][] => {
+    if (path.startsWith(tallies)) return [[path.slice(tallies.length), revision]];
+    return path.includes('?') || path === statusResource.path ? [] : [[path, revision]];
+  });
+  return Object.fromEntries(entries.sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
+/** A source is as healthy as the best of its most urgent feeds: the download covers for the pages. */
+function healthOf({ catalogue }: Tracker, id: string, reports: readonly FeedReport[]): SourceHealth {
+  const place = catalogue.sources.find((source) => source.id === id)?.jurisdiction ?? 'federal';
+  const urgency = Math.min(...reports.map(({ pace }) => PACES.indexOf(pace)));
+  const urgent = reports.filter(({ pace }) => pace === PACES[urgency]);
+  const running = urgent.filter(({ state }) => !state.paused);
+  const latest = (times: (string | null)[]): string | null => {
+    const last = times
+      .filter((time) => time !== null)
+      .sort()
+      .at(-1);
+    return last === undefined ? null : instantIn(place, Date.parse(last));
+  };
+  return {
+    id,
+    state:
+      running.length === 0
+        ? 'paused'
+        : running.some(({ state, pace }) => state.failures === 0 || pace === 'idle')
+          ? 'ok'
+          : 'failing',
+    checkedAt: latest(urgent.map(({ state }) => state.checked_at)),
+    changedAt: latest(reports.map(({ state }) => state.changed_at)),
+  };
+}

@@ -1,0 +1,136 @@
+import type { Province } from '@election-tracker/core/model/basics';
+import type { PartyEntry, SourceEntry } from '../catalogue/entries.ts';
+import { PROVINCE_PREFIXES } from '../sources/elections-canada/riding.ts';
+import type { Clock } from '../time/clock.ts';
+import { inventPlace } from './names.ts';
+import { Random } from './random.ts';
+
+export interface District {
+  readonly code: string;
+  readonly nameEn: string;
+  readonly nameFr: string;
+  readonly province: Province;
+}
+
+/** The invented country that every feature's part of a rehearsal shares. */
+export interface World {
+  readonly clock: Clock;
+  /** The clock's time when the rehearsal began. */
+  readonly startMs: number;
+  readonly mapId: string;
+  /** 343 at scale 1, with each province's real number of seats. */
+  readonly districts: readonly District[];
+  readonly authority: SourceEntry;
+  /** The last one stands for independents. */
+  readonly parties: readonly PartyEntry[];
+  /** A generator of its own for each purpose, so that one feature's draws never shift another's. */
+  random(purpose: string): Random;
+}
+
+/** A reserved name that can never resolve. The stand-in answers for it. */
+export const REHEARSAL_SITE = 'https://rehearsal.invalid';
+
+const SEATS: Record<Province, number> = {
+  NL: 7,
+  PE: 4,
+  NS: 11,
+  NB: 10,
+  QC: 78,
+  ON: 122,
+  MB: 14,
+  SK: 14,
+  AB: 37,
+  BC: 43,
+  YT: 1,
+  NT: 1,
+  NU: 1,
+};
+const SIDES = [
+  ['North', 'Nord'],
+  ['South', 'Sud'],
+  ['East', 'Est'],
+  ['West', 'Ouest'],
+] as const;
+const PARTIES = [
+  ['Maple', 'Érable', 'de l’', '#C8412B'],
+  ['Harbour', 'Havre', 'du ', '#27599B'],
+  ['Aurora', 'Aurore', 'de l’', '#E08A1E'],
+  ['River', 'Fleuve', 'du ', '#2E9FB5'],
+  ['Cedar', 'Cèdre', 'du ', '#3F8F4A'],
+  ['Summit', 'Sommet', 'du ', '#7256A8'],
+] as const;
+
+export function inventDistricts(
+  random: Random,
+  province: Province,
+  codes: readonly string[],
+  taken = new Set<string>(),
+): District[] {
+  return codes.map((code) => {
+    for (;;) {
+      const [place, shape, [en, fr]] = [inventPlace(random), random.next(), random.pick(SIDES)];
+      const joined =
+        shape < 0.45
+          ? place
+          : `${place}—${inventPlace(random)}${shape > 0.95 ? `—${inventPlace(random)}` : ''}`;
+      const [nameEn, nameFr] = shape < 0.25 ? [`${place} ${en}`, `${place}-${fr}`] : [joined, joined];
+      if (taken.has(nameEn)) continue;
+      taken.add(nameEn);
+      return { code, nameEn, nameFr, province };
+    }
+  });
+}
+
+/** `scale` multiplies the districts, for benchmarks. */
+export function inventWorld(clock: Clock, seed = 'rehearsal', scale = 1): World {
+  const random = (purpose: string): Random => new Random(`${seed} ${purpose}`);
+  const [names, taken] = [random('districts'), new Set<string>()];
+  const districts = Object.entries(PROVINCE_PREFIXES).flatMap(([prefix, province]) => {
+    const codes = Array.from(
+      { length: Math.ceil(SEATS[province] * scale) },
+      (_, index) => prefix + String(index + 1).padStart(3, '0'),
+    );
+    return inventDistricts(names, province, codes, taken);
+  });
+  const party = (
+    shortEn: string,
+    shortFr: string,
+    nameEn: string,
+    nameFr: string,
+    colour: string,
+  ): PartyEntry => ({
+    id: `ca-${shortEn.toLowerCase()}`,
+    jurisdiction: 'federal',
+    nameEn,
+    nameFr,
+    shortEn,
+    shortFr,
+    lettersEn: shortEn.slice(0, 3).toUpperCase(),
+    lettersFr: shortFr.slice(0, 3).toUpperCase(),
+    colour,
+    independent: nameEn === shortEn,
+    labels: [nameEn, nameFr],
+  });
+  return {
+    clock,
+    random,
+    districts,
+    startMs: clock.now(),
+    mapId: 'rehearsal-map',
+    authority: {
+      id: 'rehearsal-elections',
+      jurisdiction: 'federal',
+      nameEn: 'Rehearsal Elections Office',
+      nameFr: 'Bureau des élections fictives',
+      url: REHEARSAL_SITE,
+      voterUrlEn: `${REHEARSAL_SITE}/voters`,
+      voterUrlFr: `${REHEARSAL_SITE}/electeurs`,
+      coverage: 'live',
+      checkedOn: '2027-01-06',
+    },
+    parties: [
+      ...PARTIES.map(([en, fr, of, colour]) => party(en, fr, `${en} Party`, `Parti ${of}${fr}`, colour)),
+      party('Independent', 'Indépendant', 'Independent', 'Indépendant(e)', '#808080'),
+    ],
+  };
+}

@@ -1,0 +1,125 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import { fold } from '@election-tracker/core/text/fold';
+import { MINUTE_MS } from '@election-tracker/core/time/instant';
+import type { Vote } from '../catalogue/catalogue.ts';
+import type { StoreContext } from '../ingest/format.ts';
+import { InputError } from '../input/problem.ts';
+import { instantIn } from '../time/zones.ts';
+import { latestSets } from './check.ts';
+import { totalOf } from './identify.ts';
+import type { PlacedReading } from './place.ts';
+import type { Results } from './reading.ts';
+import { contestsTopic } from './records.ts';
+
+/** Sitting members and a few others run again, so two elections share about a third of their names. */
+const LEAST_SHARED_NAMES = 0.6;
+/** Allows for a source whose clock runs a little fast. */
+const CLOCK_SLACK_MS = 10 * MINUTE_MS;
+
+const surnameOf = (name: string): string => fold(name).split(' ').at(-1) ?? '';
+const votesOf = (candidates: readonly { votes: number | null }[]): string =>
+  candidates
+    .map(({ votes }) => votes)
+    .sort()
+    .join();
+
+/** Refuses a file that is sound in itself, but cannot be this election's in the light of the catalogue and the store. */
+export async function guardResults(
+  results: Results,
+  placed: readonly PlacedReading[],
+  vote: Vote,
+  context: StoreContext,
+): Promise<void> {
+  const contests = latestSets(placed);
+  const total = totalOf(results);
+  guardTimes(results, contests, vote, context.fetchedAtMs);
+  if (
+    results.role === 'official' &&
+    !results.partial &&
+    vote.validVotes !== undefined &&
+    total !== vote.validVotes
+  ) {
+    throw new InputError(
+      'wrongTotal',
+      `the file has ${total} valid votes, and ${vote.id} is known to have ${vote.validVotes}`,
+    );
+  }
+
+  const held = await context.change.heads(contestsTopic(vote.id));
+  let [compared, shared, firstFigures] = [0, 0, false];
+  for (const { ridingCode, candidates, line } of contests) {
+    const before = held.get(ridingCode)?.body;
+    firstFigures ||= (before === undefined || before.stage === 'notStarted') && validVotes(candidates) > 0;
+    // What was typed in may be wrong or partial, and must stay open to correction.
+    if (before === undefined || before.role === 'entered' || before.candidates.length === 0) continue;
+    const names = new Set(before.candidates.map(({ name }) => name));
+    const strangers = candidates.filter(({ name }) => !names.has(name));
+    const surnames = strangers.length > 0 ? [...names].map(surnameOf) : [];
+    const known =
+      candidates.length - strangers.filter(({ name }) => !surnames.includes(surnameOf(name))).length;
+    compared += candidates.length;
+    shared += known;
+    if (known === candidates.length && known < before.candidates.length && before.stage !== 'notStarted') {
+      throw new InputError(
+        'rowLost',
+        `riding ${ridingCode} has ${known} candidates, and had ${before.candidates.length}: a row is lost`,
+        line,
+      );
+    }
+  }
+  if (shared < compared * LEAST_SHARED_NAMES) {
+    throw new InputError(
+      'anotherElection',
+      `only ${shared} of its ${compared} candidates are those of ${vote.id}: it is of another election`,
+    );
+  }
+  if (firstFigures) await guardAgainstEarlier(results, contests, total, vote, context);
+}
+
+function guardTimes(
+  results: Results,
+  contests: readonly PlacedReading[],
+  vote: Vote,
+  fetchedAtMs: number,
+): void {
+  for (const { stampMs = results.stampMs ?? fetchedAtMs, candidates, line } of contests) {
+    if (stampMs > fetchedAtMs + CLOCK_SLACK_MS) {
+      // Accepted, such a stamp would make every true answer look stale until its time came.
+      throw new InputError(
+        'futureStamp',
+        `its time, ${instantIn(vote.jurisdiction, stampMs)}, is in the future`,
+        line,
+      );
+    }
+    if (Math.min(stampMs, fetchedAtMs) < vote.pollsCloseMs && validVotes(candidates) > 0) {
+      throw new InputError(
+        'beforePollsClose',
+        `it has votes from before polls close for ${vote.id} (${instantIn(vote.jurisdiction, vote.pollsCloseMs)}): it is a rehearsal or another election`,
+        line,
+      );
+    }
+  }
+}
+
+/** A live address serves the last election until the next one takes its place, and some files never say which. */
+async function guardAgainstEarlier(
+  results: Results,
+  contests: readonly PlacedReading[],
+  total: number,
+  vote: Vote,
+  { catalogue, change }: StoreContext,
+): Promise<void> {
+  // Small counts can agree by chance, as in the first minutes of a night.
+  const telling = contests.filter(({ candidates }) => validVotes(candidates) >= 200);
+  for (const other of catalogue.elections) {
+    if (other.id === vote.id || other.mapId !== vote.mapId) continue;
+    const held = await change.heads(contestsTopic(other.id));
+    const same = telling.filter(
+      ({ ridingCode, candidates }) =>
+        votesOf(candidates) === votesOf(held.get(ridingCode)?.body.candidates ?? []),
+    );
+    if (same.length > telling.length / 2 || (!results.partial && other.validVotes === total)) {
+      throw new InputError('anotherElection', `its figures are those of ${other.id}, not ${vote.id}`);
+    }
+  }
+}

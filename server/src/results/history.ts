@@ -1,0 +1,34 @@
+import type { HistoryEntry } from '@election-tracker/core/model/contest';
+import type { Database } from '../store/tables.ts';
+import { instantIn } from '../time/zones.ts';
+import { contestsTopic, type StoredContest } from './records.ts';
+
+export async function historyOf(db: Database, electionId: string, code: string): Promise<HistoryEntry[]> {
+  const rows = await db
+    .selectFrom('revisions')
+    .innerJoin('receipts', 'receipts.id', 'revisions.receipt_id')
+    .select(['revisions.id', 'body', 'withdrawn_at', 'format', 'url', 'fetched_at', 'sha256'])
+    .where('topic', '=', contestsTopic(electionId).name)
+    .where('key', '=', code)
+    .orderBy('revisions.id')
+    .execute();
+  return rows.flatMap(({ id, body, withdrawn_at, format, url, fetched_at, sha256 }) => {
+    if (body === null) return [];
+    const { stage, pollsReported, pollsTotal, updatedAt, candidates, correction, province }: StoredContest =
+      JSON.parse(body);
+    const receipt = { format, url, fetchedAt: instantIn(province, Date.parse(fetched_at)), sha256 };
+    return [
+      {
+        revision: id,
+        stage,
+        pollsReported,
+        pollsTotal,
+        updatedAt,
+        candidates,
+        correction,
+        withdrawn: withdrawn_at !== null,
+        receipt,
+      },
+    ];
+  });
+}

@@ -1,0 +1,166 @@
+import { setImmediate } from 'node:timers/promises';
+import { ranked, validVotes } from '@election-tracker/core/count/lead';
+import { isOfficial, stageOrder } from '@election-tracker/core/count/stage';
+import type { CandidateResult } from '@election-tracker/core/model/contest';
+import type { Vote } from '../catalogue/catalogue.ts';
+import type { MapEntry } from '../catalogue/entries.ts';
+import type { StoreContext } from '../ingest/format.ts';
+import type { Change } from '../store/change.ts';
+import { instantIn } from '../time/zones.ts';
+import { guardResults } from './guard.ts';
+import { isCorrection, judge, sameFigures, sameVotes } from './judge.ts';
+import { PartyFinder } from './parties.ts';
+import { type PlacedReading, placeReadings, RidingIndex } from './place.ts';
+import type { CandidateReading, Results } from './reading.ts';
+import {
+  contestsTopic,
+  factsTopic,
+  incumbentsTopic,
+  partiesTopic,
+  ridingsTopic,
+  type StoredContest,
+} from './records.ts';
+import { learnRiding, ridingsOf } from './ridings.ts';
+
+const CONTESTS_PER_TURN = 200;
+
+export const candidatesOf = (
+  candidates: readonly CandidateReading[],
+  parties: PartyFinder,
+): CandidateResult[] =>
+  ranked(
+    candidates.map(({ name, party, votes, incumbent }) => ({
+      name,
+      partyId: parties.idOf(party),
+      votes,
+      incumbent: incumbent ?? null,
+    })),
+  );
+
+/** A sweep stores many small files in one change, and they share the index until one of them names a riding anew. */
+const indexes = new WeakMap<Change, { mapId: string; written: number; index: RidingIndex }>();
+
+export async function placeResults(
+  results: Results,
+  vote: Vote,
+  { change, catalogue }: StoreContext,
+): Promise<PlacedReading[]> {
+  const map = catalogue.maps.find(({ id }) => id === vote.mapId) as MapEntry;
+  const written = change.writtenTo(ridingsTopic(map.id)).length;
+  let known = indexes.get(change);
+  if (known?.mapId !== map.id || known.written !== written) {
+    known = { mapId: map.id, written, index: new RidingIndex(await ridingsOf(change, catalogue, map)) };
+    indexes.set(change, known);
+  }
+  return placeReadings(results, vote, known.index, map.ridingCount);
+}
+
+/** Stores what one file says of one election. Returns how many of its ridings were dropped as stale. */
+export async function storeResults(results: Results, vote: Vote, context: StoreContext): Promise<number> {
+  const { change, origin, catalogue } = context;
+  const placed = await placeResults(results, vote, context);
+  await guardResults(results, placed, vote, context);
+  const parties = new PartyFinder(catalogue, vote.jurisdiction);
+  const inOrder = placed.toSorted((a, b) =>
+    a.ridingCode < b.ridingCode
+      ? -1
+      : a.ridingCode > b.ridingCode
+        ? 1
+        : stageOrder(a.stage) - stageOrder(b.stage),
+  );
+  let stale = 0;
+  for (const [position, reading] of inOrder.entries()) {
+    if (position % CONTESTS_PER_TURN === CONTESTS_PER_TURN - 1) await setImmediate();
+    const { ridingCode, nameEn, nameFr, province } = reading;
+    await learnRiding(change, vote, ridingCode, { nameEn, nameFr, province }, origin);
+    if (await storeContest(reading, results, vote, parties, context)) stale += 1;
+  }
+  for (const [id, party] of parties.unknown) {
+    if ((await change.get(partiesTopic, id)) === undefined) await change.put(partiesTopic, id, party, origin);
+  }
+  return stale;
+}
+
+/** Returns whether the reading was stale. */
+async function storeContest(
+  reading: PlacedReading,
+  { role, stampMs: fileStampMs }: Results,
+  vote: Vote,
+  parties: PartyFinder,
+  context: StoreContext,
+): Promise<boolean> {
+  const { change, origin, fetchedAtMs } = context;
+  const { ridingCode: code, nameEn, nameFr, province } = reading;
+  const stampMs = reading.stampMs ?? fileStampMs ?? fetchedAtMs;
+  const topic = contestsTopic(vote.id);
+  const { body: held, marks = { stamps: {} } } = (await change.heads(topic)).get(code) ?? {};
+  let next: StoredContest = {
+    nameEn,
+    nameFr,
+    province,
+    stage:
+      role === 'official' && reading.stage === 'validated' && vote.recounts?.includes(code)
+        ? 'recounted'
+        : reading.stage,
+    outcome: reading.outcome ?? null,
+    pollsReported: reading.pollsReported ?? null,
+    pollsTotal: reading.pollsTotal ?? null,
+    rejected: reading.rejected ?? null,
+    electors: reading.electors ?? null,
+    turnout: reading.turnout ?? null,
+    updatedAt: instantIn(province, stampMs),
+    sourceUrl: reading.sourceUrl ?? null,
+    candidates: candidatesOf(reading.candidates, parties),
+    role,
+    correction: false,
+  };
+  // A fallback knows nothing of polls, and cannot undo the live source's word that all of them are in.
+  if (role === 'fallback' && next.stage === 'counting' && held?.stage === 'complete') {
+    next = { ...next, stage: held.stage, pollsReported: held.pollsReported, pollsTotal: held.pollsTotal };
+  }
+  const verdict = held ? judge(held, marks, next, stampMs, fetchedAtMs) : 'publish';
+  if (verdict === 'publish' && !(await change.withdrawn(topic, code)).some((bad) => sameFigures(bad, next))) {
+    await change.put(
+      topic,
+      code,
+      { ...next, correction: held !== undefined && isCorrection(held, next) },
+      origin,
+    );
+  } else if (held && role === 'official' && isOfficial(held.stage) && sameVotes(held, next)) {
+    await storeFacts(next, code, vote, context);
+  }
+  await change.mark(topic, code, {
+    ...marks,
+    ...(verdict !== 'stale' && {
+      stamps: { ...marks.stamps, [role]: Math.max(stampMs, marks.stamps[role] ?? 0) },
+    }),
+    ...(role === 'live' && { liveSeenMs: fetchedAtMs }),
+  });
+  return verdict === 'stale';
+}
+
+/** A settled table that agrees with the figures held is no new count, but may know more about it. */
+async function storeFacts(
+  { candidates, rejected, electors, turnout, role }: StoredContest,
+  code: string,
+  vote: Vote,
+  { change, origin }: StoreContext,
+): Promise<void> {
+  if ((await change.get(contestsTopic(vote.id), code))?.role === role) return;
+  if (candidates.every(({ incumbent }) => incumbent !== null)) {
+    await change.put(
+      incumbentsTopic(vote.id),
+      code,
+      candidates.filter(({ incumbent }) => incumbent).map(({ name }) => name),
+      origin,
+    );
+  }
+  if (electors !== null && (await change.get(factsTopic(vote.id), code)) === undefined) {
+    await change.put(
+      factsTopic(vote.id),
+      code,
+      { validVotes: validVotes(candidates), rejected, electors, turnout },
+      origin,
+    );
+  }
+}
