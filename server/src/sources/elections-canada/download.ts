@@ -1,0 +1,195 @@
+import { unofficialStage } from '@election-tracker/core/count/stage';
+import type { Stage } from '@election-tracker/core/model/contest';
+import { monthNames } from '@election-tracker/core/text/dates';
+import { MEGABYTE } from '../../ingest/format.ts';
+import { parseCount } from '../../input/cells.ts';
+import { InputError, quote } from '../../input/problem.ts';
+import { decodeText, refuseWebPage } from '../../input/text.ts';
+import type { CandidateReading, ContestReading, PartyLabel, Results } from '../../results/reading.ts';
+import { defineResultsFormat } from '../../results/results-format.ts';
+import { localTime } from '../../time/zones.ts';
+import { personName, provinceOf, ridingName } from './riding.ts';
+import { checkShare } from './share-check.ts';
+
+const HEADER = [
+  'Electoral district number',
+  'Electoral district name',
+  'Nom de la circonscription',
+  'Type of results',
+  'Type de r',
+  'Surname',
+  'Middle name',
+  'Given name',
+  'Political affiliation',
+  'Appartenance politique',
+  'Votes obtained',
+  '% Votes obtained',
+  'Rejected ballots',
+  'Total number of ballots',
+];
+const STAMP = /refreshed on\s+([a-z]+)\s+(\d\d?), (\d{4}) at (\d\d?):(\d\d) ([ap])\.m\./i;
+const STAGES = new Map<string, Stage | 'preliminary'>([
+  ['preliminary', 'preliminary'],
+  ['validated', 'validated'],
+  ['judicially certified', 'recounted'],
+]);
+
+type Cells = [
+  code: string,
+  nameEn: string,
+  nameFr: string,
+  type: string,
+  typeFr: string,
+  surname: string,
+  middle: string,
+  given: string,
+  partyEn: string,
+  partyFr: string,
+  votes: string,
+  share: string,
+  rejected: string,
+  total: string,
+];
+
+/** One riding's rows of one type. A riding has up to three sets, in any order and interleaved. */
+interface RowSet {
+  readonly first: Cells;
+  readonly line: number;
+  readonly candidates: (CandidateReading & { votes: number; share: string; line: number })[];
+}
+
+function parseStamp(text: string, line: number): number {
+  const [, name = '', day = '', year, hour, minute, half] = STAMP.exec(text) ?? [];
+  const month = monthNames('en').findIndex((known) => known.toLowerCase() === name.toLowerCase()) + 1;
+  const two = (figure: number | string): string => String(figure).padStart(2, '0');
+  const stampMs = localTime(
+    'federal',
+    `${year}-${two(month)}-${two(day)}`,
+    `${two((Number(hour) % 12) + (half?.toLowerCase() === 'p' ? 12 : 0))}:${minute}`,
+  );
+  if (Number.isNaN(stampMs))
+    throw new InputError('badStamp', `expected the time of the download, and found ${quote(text)}`, line);
+  return stampMs;
+}
+
+function checkHeader(text: string, line: number): void {
+  const names = text.toLowerCase().split('\t');
+  const missing = HEADER.findIndex((name, column) => !names[column]?.trim().startsWith(name.toLowerCase()));
+  if (missing >= 0)
+    throw new InputError(
+      'missingColumn',
+      `column ${missing + 1} of the tab-separated header should be "${HEADER[missing]}"`,
+      line,
+    );
+}
+
+/** Fields are never quoted, and a name can hold a quotation mark, so the file is split on tabs and not read as CSV. */
+function parseDownload(bytes: Uint8Array): Results[] {
+  const text = decodeText(bytes);
+  refuseWebPage(text);
+  const lines = text.split(text.includes('\n') ? '\n' : '\r');
+  const sets = new Map<string, RowSet>();
+  const parties = new Map<string, PartyLabel>();
+  let [stampMs, headed, footnoted, line]: [number | undefined, boolean, boolean, number] = [
+    undefined,
+    false,
+    false,
+    0,
+  ];
+  let set: RowSet | undefined;
+  for (const written of lines) {
+    line += 1;
+    const row = written.trim();
+    if (row === '') continue;
+    if (stampMs === undefined) stampMs = parseStamp(row, line);
+    else if (!headed) {
+      checkHeader(row, line);
+      headed = true;
+    } else if (row.startsWith('*')) footnoted = true;
+    else {
+      const cells = row.split('\t') as Cells;
+      if (cells.length !== HEADER.length) {
+        throw new InputError(
+          'badRow',
+          `the row has ${cells.length} fields, not ${HEADER.length}: the file is cut off or has lost a column`,
+          line,
+        );
+      }
+      if (set?.first[0] !== cells[0] || set.first[3] !== cells[3]) {
+        const key = cells[0] + cells[3];
+        set = sets.get(key) ?? { first: cells, line, candidates: [] };
+        sets.set(key, set);
+      }
+      if (cells[12] !== set.first[12] || cells[13] !== set.first[13]) {
+        throw new InputError('wrongTotal', `the ballot totals differ from those on line ${set.line}`, line);
+      }
+      let party = parties.get(cells[8]);
+      if (party === undefined) {
+        party = { key: cells[8], nameFr: cells[9] };
+        parties.set(cells[8], party);
+      }
+      set.candidates.push({
+        name: personName(cells[7], cells[6], cells[5]),
+        party,
+        votes: parseCount(cells[10], 'the count of votes', line),
+        share: cells[11],
+        line,
+      });
+    }
+  }
+  if (!footnoted) throw new InputError('cutOff', 'the file ends before its footnotes: it is cut off', line);
+  return [{ role: 'fallback', stampMs, contests: Array.from(sets.values(), readingOf) }];
+}
+
+function readingOf({ first, line, candidates }: RowSet): ContestReading {
+  const [ridingCode, nameEn, nameFr, type] = first;
+  const stage = STAGES.get(type.toLowerCase());
+  if (stage === undefined)
+    throw new InputError('badStage', `${quote(type)} is not a known type of results`, line);
+  const rejected = parseCount(first[12], 'the count of rejected ballots', line);
+  const total = parseCount(first[13], 'the total of ballots', line);
+  let valid = 0;
+  for (const { votes } of candidates) valid += votes;
+  // Namesakes exist, so equal rows are a repeat only when the sum is too high, or when no sum could show it.
+  if (valid + rejected > total || candidates.some(({ votes }) => votes === 0)) {
+    const seen = new Set<string>();
+    for (const { name, party, votes, line: at } of candidates) {
+      const key = `${name}\t${party.key}\t${votes}`;
+      if (seen.has(key))
+        throw new InputError(
+          'repeatedRow',
+          `the row of ${quote(name)} in riding ${ridingCode} is repeated`,
+          at,
+        );
+      seen.add(key);
+    }
+  }
+  if (valid + rejected !== total) {
+    throw new InputError(
+      'wrongTotal',
+      `the ${type} rows of riding ${ridingCode} add up to ${valid + rejected} ballots, not ${total}: a row is lost or wrong`,
+      line,
+    );
+  }
+  for (const candidate of candidates) checkShare(candidate.share, candidate.votes, valid, candidate.line);
+  const preliminary = stage === 'preliminary';
+  return {
+    ridingCode,
+    line,
+    candidates,
+    nameEn: ridingName(nameEn),
+    nameFr: ridingName(nameFr),
+    province: provinceOf(ridingCode, line),
+    stage: preliminary ? unofficialStage(null, null, valid) : stage,
+    // Preliminary rows print 0 for "not available".
+    rejected: preliminary ? undefined : rejected,
+  };
+}
+
+export const download = defineResultsFormat({
+  id: 'elections-canada-download',
+  summary: "Elections Canada's results download (EventResults.txt)",
+  jurisdiction: 'federal',
+  maxBytes: 16 * MEGABYTE,
+  parse: parseDownload,
+});

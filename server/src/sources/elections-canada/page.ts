@@ -1,0 +1,185 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import { unofficialStage } from '@election-tracker/core/count/stage';
+import { LANGUAGES } from '@election-tracker/core/model/basics';
+import { monthNames } from '@election-tracker/core/text/dates';
+import { fold } from '@election-tracker/core/text/fold';
+import { DAY_MS } from '@election-tracker/core/time/instant';
+import { DomUtils, parseDocument } from 'htmlparser2';
+import type { ReadContext } from '../../ingest/format.ts';
+import { parseCount, tidy } from '../../input/cells.ts';
+import { InputError, quote } from '../../input/problem.ts';
+import { decodeText } from '../../input/text.ts';
+import type { ContestReading, Results } from '../../results/reading.ts';
+import { latestLocalTime } from '../../time/zones.ts';
+import { ridingName } from './riding.ts';
+
+type Element = ReturnType<typeof DomUtils.findAll>[number];
+
+export const CONTROL = 'ucElectoralDistrictResult';
+/** Longer after the vote than this, the day of a stamp with no date cannot be told from when the page was read. */
+const STAMP_LIFE_MS = 30 * DAY_MS;
+
+const textOf = (element: Element | undefined): string => (element ? tidy(DomUtils.textContent(element)) : '');
+const within = (element: Element | undefined, tag: string): Element[] =>
+  element ? DomUtils.getElementsByTagName(tag, element.children) : [];
+
+export class Page {
+  readonly byId = new Map<string, Element>();
+  readonly #html: string;
+
+  constructor(bytes: Uint8Array) {
+    this.#html = decodeText(bytes);
+    const { children } = parseDocument(this.#html, { withStartIndices: true });
+    for (const element of DomUtils.findAll(({ attribs }) => attribs.id !== undefined, children))
+      this.byId.set(element.attribs.id as string, element);
+    if (!this.byId.has('date'))
+      throw new InputError('errorPage', 'this is not a results page: it names no election', 1);
+    if (!/<\/html>/i.test(this.#html))
+      throw new InputError('cutOff', 'the page is cut off', this.#html.split('\n').length);
+  }
+
+  /** "September 20, 2021 General Election", "17 novembre 2014". */
+  get date(): string {
+    const heading = textOf(this.byId.get('date'));
+    const words = fold(heading).split(' ');
+    const month =
+      Math.max(
+        ...LANGUAGES.map((language) => monthNames(language).findIndex((name) => words.includes(fold(name)))),
+      ) + 1;
+    const [day, year] = [/\b(\d\d?)(?:er)?\b/.exec(heading)?.[1], /\b\d{4}\b/.exec(heading)?.[0]];
+    if (!month || !day || !year)
+      throw this.problem('badHeading', `the heading ${quote(heading)} holds no date`, this.byId.get('date'));
+    return `${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  }
+
+  /** The `ed` ids that the message board links to, as it does for by-elections. */
+  get listed(): number[] {
+    const ids = within(this.byId.get('message_board'), 'a').map(({ attribs }) =>
+      Number(/[?&]ed=(\d+)/.exec(attribs.href ?? '')?.[1]),
+    );
+    return [...new Set(ids.filter(Number.isInteger))];
+  }
+
+  lineOf(element: Element | undefined): number | undefined {
+    return element && this.#html.slice(0, element.startIndex ?? 0).split('\n').length;
+  }
+
+  problem(code: string, cause: string, at: Element | undefined): InputError {
+    return new InputError(code, cause, this.lineOf(at));
+  }
+
+  count(cell: Element | undefined, what: string): number {
+    try {
+      return parseCount(textOf(cell), what);
+    } catch (error) {
+      throw error instanceof InputError ? this.problem(error.code, error.message, cell) : error;
+    }
+  }
+}
+
+function readRiding(page: Page, ed: string, date: string, { fetchedAtMs, url }: ReadContext): ContestReading {
+  const part = (name: string): Element | undefined => page.byId.get(name + CONTROL + ed);
+  const table = part('grdResults');
+  const [caption] = within(table, 'caption');
+  const nameEn = ridingName(
+    tidy(
+      DomUtils.textContent(
+        caption?.children.filter((node) => !('attribs' in node && node.attribs.class === 'hidden_info')) ??
+          [],
+      ),
+    ),
+  );
+  if (nameEn === '')
+    throw page.problem(
+      'badLayout',
+      `the results of ed ${ed} have no table or no riding name`,
+      part('divResult'),
+    );
+
+  const rows = within(table, 'tr').filter(
+    (row) => within(row, 'td').length > 0 && !row.attribs.class?.includes('tr_totals'),
+  );
+  const candidates = rows.map((row) => {
+    const [party, name, votes] = within(row, 'td');
+    return {
+      name: textOf(name),
+      party: { key: textOf(party) },
+      votes: page.count(votes, 'the count of votes'),
+    };
+  });
+  const repeat = candidates.findIndex((one, index) =>
+    candidates
+      .slice(0, index)
+      .some(
+        (other) => other.name === one.name && other.party.key === one.party.key && other.votes === one.votes,
+      ),
+  );
+  if (repeat >= 0) throw page.problem('repeatedRow', `a row of ${nameEn} is repeated`, rows[repeat]);
+  const totalRow = (name: string, what: string): number =>
+    page.count(within(part(name), 'td')[2] ?? table, what);
+  const [valid, printed] = [validVotes(candidates), totalRow('TotalValid', 'the total of valid votes')];
+  if (valid !== printed)
+    throw page.problem(
+      'wrongTotal',
+      `the rows of ${nameEn} add up to ${valid} votes, not ${printed}: a row is lost or wrong`,
+      table,
+    );
+
+  const reading = {
+    ridingCode: null,
+    nameEn,
+    candidates,
+    line: page.lineOf(table),
+    sourceUrl: url.startsWith('https:') ? `${url.split('?')[0]}?ed=${ed}&lang=e` : undefined,
+  };
+  const type = textOf(part('lblTableType'));
+  if (/valid|judicia/i.test(type)) {
+    return {
+      ...reading,
+      stage: /judicia/i.test(type) ? 'recounted' : 'validated',
+      rejected: totalRow('Rejected', 'the count of rejected ballots'),
+    };
+  }
+  if (!/pr[eé]limina/i.test(type))
+    throw page.problem(
+      'badStage',
+      `${quote(type)} is not a known type of results`,
+      part('lblTableType') ?? table,
+    );
+
+  const polls = /^(\d+) (?:of|sur|de) (\d+)\b/.exec(textOf(part('litPollsReportingValue')));
+  if (polls === null)
+    throw page.problem(
+      'badPolls',
+      `${nameEn} does not say how many polls have reported`,
+      part('litPollsReportingValue') ?? table,
+    );
+  const [pollsReported, pollsTotal] = [Number(polls[1]), Number(polls[2])];
+  const [, hour, minute] = /\b([01]?\d|2[0-3]) ?[:h] ?([0-5]\d)\b/.exec(textOf(part('last_updated'))) ?? [];
+  const dated = hour !== undefined && fetchedAtMs - Date.parse(date) < STAMP_LIFE_MS;
+  return {
+    ...reading,
+    pollsReported,
+    pollsTotal,
+    stage: unofficialStage(pollsReported, pollsTotal, valid),
+    // Until a poll reports, the stamp is the hour at which polls will close, not a time of change.
+    stampMs:
+      valid === 0 && pollsReported === 0
+        ? Date.parse(`${date}T12:00:00Z`)
+        : dated
+          ? latestLocalTime('federal', `${hour.padStart(2, '0')}:${minute}`, fetchedAtMs)
+          : undefined,
+  };
+}
+
+export function parsePage(bytes: Uint8Array, context: ReadContext): Results[] {
+  const page = new Page(bytes);
+  const { date } = page;
+  const prefix = `divResult${CONTROL}`;
+  const eds = [...page.byId.keys()]
+    .filter((id) => id.startsWith(prefix))
+    .map((id) => id.slice(prefix.length));
+  return [
+    { role: 'live', partial: true, date, contests: eds.map((ed) => readRiding(page, ed, date, context)) },
+  ];
+}

@@ -1,0 +1,38 @@
+import type { Province } from '@election-tracker/core/model/basics';
+import { InputError, quote } from '../../input/problem.ts';
+
+/** The first two digits of a federal riding number. */
+export const PROVINCE_PREFIXES: Readonly<Record<string, Province>> = {
+  10: 'NL',
+  11: 'PE',
+  12: 'NS',
+  13: 'NB',
+  24: 'QC',
+  35: 'ON',
+  46: 'MB',
+  47: 'SK',
+  48: 'AB',
+  59: 'BC',
+  60: 'YT',
+  61: 'NT',
+  62: 'NU',
+};
+
+export function provinceOf(ridingCode: string, line?: number): Province {
+  const province = /^\d{5}$/.test(ridingCode) ? PROVINCE_PREFIXES[ridingCode.slice(0, 2)] : undefined;
+  if (province === undefined)
+    throw new InputError('badRidingCode', `${quote(ridingCode)} is not a federal riding number`, line);
+  return province;
+}
+
+/** Files write the long dash of a name as `--`, and some pages as an en dash. */
+export const ridingName = (written: string): string => written.trim().replace(/--|–/g, '—');
+
+/** Tables give `English/French`, or one name when both agree. */
+export function ridingNames(cell: string): { nameEn: string; nameFr: string } {
+  const [nameEn = '', nameFr = nameEn] = cell.split('/').map(ridingName);
+  return { nameEn, nameFr };
+}
+
+export const personName = (given: string, middle: string, surname: string): string =>
+  (middle ? `${given} ${middle} ${surname}` : `${given} ${surname}`).trim();
