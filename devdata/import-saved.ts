@@ -1,0 +1,93 @@
+import { hash } from 'node:crypto';
+import { existsSync, globSync, readFileSync, statSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { naming } from '@election-tracker/server/cli/files';
+import { InputError } from '@election-tracker/server/input/problem';
+import { republish } from '@election-tracker/server/publish/write';
+import type { Tracker } from '@election-tracker/server/tracker';
+import type { SavedStep } from './saved-step.ts';
+
+const ROOT = join(import.meta.dirname, '..');
+const isSource = (file: string): boolean => !file.endsWith('.test.ts');
+
+export interface SavedOptions {
+  /** The start of the names of the files of `saved/` to run. Defaults to all. */
+  readonly only?: readonly string[];
+  readonly say?: (line: string) => void;
+}
+
+async function loadSteps(only: readonly string[] | undefined): Promise<SavedStep[]> {
+  const folder = join(import.meta.dirname, 'saved');
+  const files = globSync('*.ts', { cwd: folder }).filter(
+    (file) => isSource(file) && (only?.some((start) => file.startsWith(start)) ?? true),
+  );
+  const modules: { steps: SavedStep[] }[] = await Promise.all(
+    files.sort().map((file) => import(pathToFileURL(join(folder, file)).href)),
+  );
+  return modules.flatMap(({ steps }) => steps);
+}
+
+/** Changes with the files, the code that reads them and the store, so that a second start has nothing to do. */
+async function signatureOf(tracker: Tracker, paths: readonly string[]): Promise<string> {
+  const code = globSync('{core/src,server/src,devdata}/**/*.ts', { cwd: ROOT }).filter(isSource).sort();
+  const { id } = await tracker.store.db.selectFrom('store').select('id').executeTakeFirstOrThrow();
+  const stats = paths
+    .map((path) => statSync(path, { throwIfNoEntry: false }))
+    .map((info) => [info?.size, info?.mtimeMs]);
+  return hash(
+    'sha256',
+    JSON.stringify([
+      id,
+      tracker.config,
+      paths,
+      stats,
+      code.map((file) => hash('sha1', readFileSync(join(ROOT, file)))),
+    ]),
+  );
+}
+
+export async function importSaved(
+  tracker: Tracker,
+  folder: string,
+  { only, say = console.log }: SavedOptions = {},
+): Promise<void> {
+  const steps = (await loadSteps(only)).map((step) => ({
+    step,
+    paths: step.files.map((file) => join(folder, file)),
+  }));
+  const present = steps.filter(({ paths }) => paths.every((path) => existsSync(path)));
+  if (present.length === 0)
+    throw new InputError(
+      'noSavedFiles',
+      `${folder} holds none of the saved files, such as ${steps[0]?.step.files[0]}`,
+    );
+  const memo = join(tracker.dataDir, 'saved.signature');
+  const signature = await signatureOf(
+    tracker,
+    present.flatMap(({ paths }) => paths),
+  );
+  if ((await readFile(memo, 'utf8').catch(() => '')) === signature)
+    return say('The saved files are already imported.');
+
+  await republish(tracker);
+  const refused: string[] = [];
+  for (const [index, entry] of steps.entries()) {
+    const { step, paths } = entry;
+    const found = present.includes(entry);
+    say(`  [${index + 1}/${steps.length}] ${step.files[0]}${found ? '' : ' is missing: skipped'}`);
+    if (!found) continue;
+    await naming(paths[0] ?? folder, () => step.run(tracker, paths)).catch((error: unknown) => {
+      if (!(error instanceof InputError)) throw error;
+      refused.push(error.message);
+    });
+  }
+  await republish(tracker);
+  if (refused.length > 0)
+    throw new InputError(
+      'savedFileRefused',
+      `the other files are stored, but these were refused:\n${refused.join('\n')}`,
+    );
+  await writeFile(memo, signature);
+}

@@ -1,0 +1,96 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { importFile } from '@election-tracker/server/ingest/import-file';
+import type { RehearsalPart } from '@election-tracker/server/rehearsal/part';
+import type { Scenario } from '@election-tracker/server/scenario';
+import { elections, nightAddresses } from '@election-tracker/server/sources/elections-canada/elections';
+import { authority } from '@election-tracker/server/sources/elections-canada/feature';
+import {
+  type Ballot,
+  nightSite,
+  type PageFigures,
+} from '@election-tracker/server/sources/elections-canada/imitation';
+import { parties } from '@election-tracker/server/sources/elections-canada/parties';
+import { table12 } from '@election-tracker/server/sources/elections-canada/tables';
+import { type Clock, scaledClock } from '@election-tracker/server/time/clock';
+import { type Capture, loadCapture } from './capture.ts';
+
+export const REPLAY_SITE = 'https://enr.elections.ca';
+/** Eight minutes after the first polls closed, and just before the first figures. */
+const STARTS_AT = '2021-09-20T19:08:00-04:00';
+const DEFAULT_SPEED = 10;
+const FINAL_DOWNLOAD = 'elections-canada/feed/general-2021_2021-11-08.txt';
+const FINAL_DOWNLOAD_AT = '2021-11-08T12:08:00-05:00';
+/** The clock skips to the final download this long after the capture's last answer. */
+const LAST_WAIT_MS = 5 * 60_000;
+
+/** What the pages showed of each riding at a time that never goes back. */
+export function player({ answers }: Capture): (code: string, nowMs: number) => PageFigures | undefined {
+  const shown = new Map<string, PageFigures>();
+  let played = 0;
+  return (code, nowMs) => {
+    for (let next = answers[played]; next && next.fetchedAtMs <= nowMs; next = answers[++played])
+      shown.set(next.code, next);
+    return shown.get(code);
+  };
+}
+
+/** The 2021 election on its own map, with 2019 to compare it with. `figuresOf` plays the pages. */
+export async function replayPart(
+  folder: string,
+  capture: Capture,
+  clock: Clock,
+  figuresOf: (ballot: Ballot) => PageFigures | undefined,
+): Promise<RehearsalPart> {
+  const entry = (id: string): (typeof elections)[number] =>
+    elections.find((election) => election.id === id) as (typeof elections)[number];
+  const [tonight, previous] = [entry('fed2021'), entry('fed2019')];
+  const download = await readFile(join(folder, FINAL_DOWNLOAD));
+  const night = nightSite({
+    site: REPLAY_SITE,
+    date: tonight.date,
+    ballots: capture.ballots,
+    figuresOf: (ballot) =>
+      figuresOf(ballot) ?? { votes: [], pollsReported: 0, pollsTotal: 0, stamp: '19:00' },
+    download: () => download,
+  });
+  return {
+    catalogue: {
+      sources: [authority],
+      parties,
+      maps: [{ id: tonight.mapId, jurisdiction: 'federal', ridingCount: 338, current: true }],
+      elections: [
+        { ...tonight, addresses: nightAddresses(REPLAY_SITE, capture.ballots.map(({ ed }) => ed).join()) },
+        { ...previous, addresses: [] },
+      ],
+    },
+    // No copy of the download survives from the night itself, so there is none until the saved one's time.
+    site: (request) =>
+      request.url.pathname.includes('Download') && clock.now() < Date.parse(FINAL_DOWNLOAD_AT)
+        ? undefined
+        : night(request),
+    async seed(tracker) {
+      const bytes = await readFile(join(folder, 'elections-canada/official/2019_table_tableau12.csv'));
+      await importFile(
+        tracker,
+        table12,
+        { url: previous.addresses?.at(-1)?.url ?? '', fetchedAtMs: clock.now(), bytes },
+        previous.id,
+      );
+    },
+  };
+}
+
+export async function replay(folder: string, speed = DEFAULT_SPEED): Promise<Scenario> {
+  const capture = await loadCapture(folder);
+  const steady = scaledClock(Date.parse(STARTS_AT), speed);
+  const endMs = (capture.answers.at(-1)?.fetchedAtMs ?? 0) + LAST_WAIT_MS;
+  const now = (): number => steady.now() + (steady.now() > endMs ? Date.parse(FINAL_DOWNLOAD_AT) - endMs : 0);
+  const clock = { ...steady, now };
+  const shown = player(capture);
+  return {
+    mode: 'replay',
+    clock,
+    parts: [await replayPart(folder, capture, clock, ({ code }) => shown(code, now()))],
+  };
+}

@@ -1,0 +1,40 @@
+import { readFile } from 'node:fs/promises';
+import { importFile } from '@election-tracker/server/ingest/import-file';
+import { requireFormat, type Tracker } from '@election-tracker/server/tracker';
+
+/** One step of importing a saved folder. Each file of `saved/` exports its `steps`; the files run in the order of their names. */
+export interface SavedStep {
+  /** Within the saved folder. The step is skipped, with a message, when one is missing. */
+  readonly files: readonly string[];
+  /** Gets the full paths of `files`. Running it twice must change nothing. */
+  run(tracker: Tracker, paths: string[]): Promise<unknown>;
+}
+
+export interface SavedFile {
+  readonly format: string;
+  /** The address that it was saved from, or that its figures were copied from. */
+  readonly url: string;
+  readonly savedAt: string;
+  readonly election?: string;
+  /** Turns a third party's conversion into one of our documented tables. */
+  convert?(bytes: Buffer, tracker: Tracker): string | Uint8Array | Promise<string | Uint8Array>;
+}
+
+/** The day that the folder was gathered, for the files that carry no time of their own. */
+export const GATHERED_AT = '2027-01-06T00:00:00-05:00';
+
+export function savedFile(file: string, { format, url, savedAt, election, convert }: SavedFile): SavedStep {
+  return {
+    files: [file],
+    async run(tracker, [path]) {
+      const saved = await readFile(path as string);
+      const bytes = convert ? Buffer.from(await convert(saved, tracker)) : saved;
+      return importFile(
+        tracker,
+        requireFormat(tracker, format),
+        { url, fetchedAtMs: Date.parse(savedAt), bytes },
+        election,
+      );
+    },
+  };
+}

@@ -1,0 +1,181 @@
+import { once } from 'node:events';
+import { type Command, InvalidArgumentError, Option } from 'commander';
+import { type Logger, pino } from 'pino';
+import { InputError } from '../input/problem.ts';
+import { rehearsal } from '../rehearsal/rehearsal.ts';
+import { openScenario, type Scenario } from '../scenario.ts';
+import { type ServeOptions, type Server, serve } from '../serve.ts';
+import type { Tracker } from '../tracker.ts';
+import type { Checkout } from './checkout.ts';
+import type { Session } from './session.ts';
+import { describeStatus } from './status.ts';
+
+interface StartOptions extends ServeOptions {
+  readonly saved?: string | true;
+  readonly live?: true;
+  readonly replay?: true;
+  readonly rehearsal?: true;
+  readonly speed?: number;
+  readonly web: boolean;
+}
+
+const DEFAULT_PORT = 8080;
+const MAX_SPEED = 3600;
+
+const numberBetween =
+  (least: number, most: number) =>
+  (text: string): number => {
+    if (!/^\d+$/.test(text) || Number(text) < least || Number(text) > most)
+      throw new InvalidArgumentError(`Give a whole number from ${least} to ${most}.`);
+    return Number(text);
+  };
+
+export function savedFiles({ saved }: Checkout): NonNullable<Checkout['saved']> {
+  if (saved === undefined)
+    throw new InputError(
+      'needsCheckout',
+      'saved folders and replays need a checkout of the project; `import FORMAT FILE` stores single files',
+    );
+  return saved;
+}
+
+const serverLog = (level: string): Logger =>
+  pino(
+    {
+      level: process.env.ELECTION_TRACKER_LOG ?? level,
+      base: null,
+      timestamp: pino.stdTimeFunctions.isoTime,
+    },
+    pino.destination(2),
+  );
+
+function listening(program: Command, name: string, description: string): Command {
+  return program
+    .command(name)
+    .description(description)
+    .option('--port <number>', 'the port; 0 picks a free one', numberBetween(0, 65_535), DEFAULT_PORT)
+    .option('--host <address>', 'the address to listen on', '127.0.0.1')
+    .option('--no-web', 'serve the API alone, without the web app');
+}
+
+async function untilStopped(server: Server): Promise<void> {
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await server.stop();
+}
+
+const isEmpty = async ({ store }: Tracker): Promise<boolean> =>
+  (await store.db.selectFrom('revisions').select('id').limit(1).executeTakeFirst()) === undefined;
+
+async function start(
+  options: StartOptions,
+  command: Command,
+  session: Session,
+  checkout: Checkout,
+): Promise<Server> {
+  const folder = typeof options.saved === 'string' ? options.saved : checkout.saved?.folder;
+  if ((options.saved || options.replay) && folder === undefined) {
+    savedFiles(checkout);
+    throw new InputError(
+      'noSavedFolder',
+      'there is no folder of saved files: name one with --saved DIR, or try --rehearsal',
+    );
+  }
+  const building = options.web ? checkout.prepareWeb?.() : undefined;
+  // Its failure is reported where it is awaited, below.
+  building?.catch(() => undefined);
+  const log = serverLog('error');
+  const play = async (scenario: Scenario, words: string): Promise<Server> => {
+    const tracker = session.keep(await openScenario(scenario, { log, webDir: await building }));
+    console.log(`${words} Its throwaway store is in ${tracker.dataDir}.`);
+    const server = await serve(tracker, options);
+    await server.firstRound;
+    return server;
+  };
+  const rehearse = async (): Promise<Server> => {
+    await building;
+    return play(
+      await rehearsal({ speed: options.speed ?? 1 }),
+      'Rehearsal mode: every name and figure is invented.',
+    );
+  };
+
+  if (options.rehearsal) return rehearse();
+  if (options.replay) {
+    await building;
+    const scenario = await savedFiles(checkout).replay(folder as string, options.speed);
+    return play(
+      scenario,
+      `Replay mode: the count of September 20, 2021, at ${scenario.clock.speed} times its speed.`,
+    );
+  }
+  if (!options.live && folder !== undefined) {
+    console.log(`Saved mode: the files in ${folder}. No source is contacted.`);
+    const tracker = await session.open(command, 'saved', { log });
+    await savedFiles(checkout).importAll(tracker, folder);
+    return serve({ ...tracker, webDir: await building }, { ...options, offline: true });
+  }
+
+  console.log('Live mode: reading the authorities …');
+  const tracker = await session.open(command, 'live', { log, webDir: await building });
+  const firstRun = await isEmpty(tracker);
+  const server = await serve(tracker, options);
+  if (!firstRun) return server;
+  await server.firstRound;
+  if (!(await isEmpty(tracker))) {
+    console.log(
+      [
+        ...(await describeStatus(tracker)),
+        'What failed is tried again by itself. `import FORMAT FILE` stores a file that you download yourself.',
+      ].join('\n'),
+    );
+    return server;
+  }
+  await server.stop();
+  console.log(
+    `No source answered and nothing is stored, so a rehearsal starts instead. \`status --data ${tracker.dataDir}\` lists each fault.`,
+  );
+  return rehearse();
+}
+
+export function addStartCommands(program: Command, session: Session, checkout: Checkout): void {
+  listening(
+    program,
+    'start',
+    'set up, then run the server and the web app; saved files if there are any, else live',
+  )
+    .addOption(
+      new Option('--saved [dir]', 'import saved files and contact no one').conflicts(['live', 'rehearsal']),
+    )
+    .addOption(new Option('--live', 'read the authorities').conflicts(['replay', 'rehearsal']))
+    .addOption(
+      new Option('--replay', 'play the 2021 election night from the saved files').conflicts('rehearsal'),
+    )
+    .option('--rehearsal', 'play an invented election')
+    .option(
+      '--speed <times>',
+      'how fast a replay (default 10) or a rehearsal (default 1) runs',
+      numberBetween(1, MAX_SPEED),
+    )
+    .action(async (options: StartOptions, command: Command) => {
+      const server = await start(options, command, session, checkout);
+      console.log(`Ready: ${server.url}`);
+      await untilStopped(server);
+    });
+
+  listening(
+    program,
+    'serve',
+    'run in production: poll the sources and serve, with no fallback to invented data',
+  )
+    .option('--offline', 'poll no source and send no alert')
+    .action(async (options: ServeOptions & { web: boolean }, command: Command) => {
+      const webDir = options.web ? checkout.builtWeb?.() : undefined;
+      const tracker = await session.open(command, options.offline ? undefined : 'live', {
+        log: serverLog('info'),
+        webDir,
+      });
+      const server = await serve(tracker, options);
+      console.log(`Serving ${tracker.mode} data from ${tracker.dataDir}. Ready: ${server.url}`);
+      await untilStopped(server);
+    });
+}
