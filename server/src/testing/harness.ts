@@ -1,0 +1,131 @@
+import type { Resource } from '@election-tracker/core/api/document';
+import { pathOf } from '@election-tracker/core/api/document';
+import type { Mode } from '@election-tracker/core/model/basics';
+import type { FastifyInstance } from 'fastify';
+import { buildApi } from '../api/api.ts';
+import { type Outcome, prepare } from '../ingest/delivery.ts';
+import type { Pace } from '../ingest/feed.ts';
+import { Fetcher } from '../ingest/fetcher.ts';
+import type { Format } from '../ingest/format.ts';
+import { importFile } from '../ingest/import-file.ts';
+import { type Polled, poll } from '../ingest/poll.ts';
+import { validate } from '../input/validate.ts';
+import { republish } from '../publish/write.ts';
+import type { RehearsalPart } from '../rehearsal/part.ts';
+import { openScenario } from '../scenario.ts';
+import { type Clock, sleep } from '../time/clock.ts';
+import { loadSetup, type Tracker, type TrackerOptions } from '../tracker.ts';
+
+/** A clock that moves only when a test moves it. */
+export class TestClock implements Clock {
+  readonly speed = 1;
+  #nowMs: number;
+
+  constructor(start: string) {
+    this.#nowMs = Date.parse(start);
+  }
+
+  now(): number {
+    return this.#nowMs;
+  }
+
+  set(time: string | number): void {
+    this.#nowMs = typeof time === 'string' ? Date.parse(time) : time;
+  }
+
+  advance(durationMs: number): void {
+    this.#nowMs += durationMs;
+  }
+
+  /** Until the clock has been moved that far. */
+  async sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
+    const untilMs = this.#nowMs + durationMs;
+    while (this.#nowMs < untilMs && !signal?.aborted) await sleep(2, signal);
+  }
+}
+
+export interface HarnessOptions extends Omit<TrackerOptions, 'dataDir' | 'clock'> {
+  readonly clock?: TestClock;
+  readonly mode?: Mode;
+  /** Sites for the stand-in, and a catalogue. With no catalogue in any part, the built-in one is used. */
+  readonly parts?: readonly RehearsalPart[];
+}
+
+/** A real store and API whose every source is a stand-in on loopback. Declare it with `await using`. */
+export interface Harness extends AsyncDisposable {
+  readonly tracker: Tracker;
+  readonly clock: TestClock;
+  readonly api: FastifyInstance;
+  /** One run of a feed, whatever its pace. */
+  poll(feedId: string, pace?: Pace): Promise<Polled>;
+  import(format: Format, content: string | Uint8Array, electionId?: string): Promise<Outcome>;
+  /** A document's data as the API serves it, checked against its schema. */
+  get<Data>(resource: Resource<Data>, id?: string): Promise<Data>;
+}
+
+const bytesOf = (content: string | Uint8Array): Uint8Array =>
+  typeof content === 'string' ? Buffer.from(content) : content;
+const TODAY = '2027-01-06T12:00:00-05:00';
+
+export async function openHarness({
+  clock = new TestClock(TODAY),
+  mode = 'live',
+  parts = [],
+  ...options
+}: HarnessOptions = {}): Promise<Harness> {
+  const builtIn = !options.catalogue && !parts.some(({ catalogue }) => catalogue);
+  const tracker = await openScenario(
+    { mode, clock, parts },
+    { ...options, ...(builtIn && { catalogue: undefined }) },
+  );
+  await republish(tracker);
+  const api = await buildApi(tracker);
+  const fetchers = new Map(
+    tracker.feeds.map((feed) => [feed.id, { feed, fetcher: new Fetcher(tracker.config, clock) }]),
+  );
+  return {
+    tracker,
+    clock,
+    api,
+    poll(feedId, pace = 'minute') {
+      const found = fetchers.get(feedId);
+      if (found === undefined) throw new Error(`no feed ${feedId} among ${[...fetchers.keys()].join(', ')}`);
+      return poll(tracker, found.feed, found.fetcher, pace, new AbortController().signal);
+    },
+    import: (format, content, electionId) =>
+      importFile(
+        tracker,
+        format,
+        { url: 'file:test', fetchedAtMs: clock.now(), bytes: bytesOf(content) },
+        electionId,
+      ),
+    async get<Data>(resource: Resource<Data>, id?: string) {
+      const response = await api.inject(`/v1/${pathOf(resource, id)}`);
+      if (response.statusCode !== 200)
+        throw new Error(`${pathOf(resource, id)} answered ${response.statusCode}`);
+      return validate(resource.data, response.json().data) as Data;
+    },
+    async [Symbol.asyncDispose]() {
+      await api.close();
+      await tracker.close();
+    },
+  };
+}
+
+/** What `read` would print for a file, with the built-in catalogue. Throws the cause when the file is refused. */
+export async function readRecords<Printed>(
+  format: Format,
+  content: string | Uint8Array,
+  fetchedAt = TODAY,
+  electionId?: string,
+): Promise<Printed[]> {
+  const file = { url: 'file:test', fetchedAtMs: Date.parse(fetchedAt), bytes: bytesOf(content) };
+  const { parsed, error, context } = await prepare(
+    await loadSetup({ dataDir: import.meta.dirname }),
+    format,
+    file,
+    electionId,
+  );
+  if (error !== undefined) throw error;
+  return format.records(parsed, context) as Printed[];
+}
