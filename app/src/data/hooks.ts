@@ -44,6 +44,11 @@ export function useFromStatus<Part>(pick: (status: Status, mode: Mode) => Part):
 
 export const useMode = (): Mode | undefined => useFromStatus((_, mode) => mode);
 
+const NONE: readonly string[] = [];
+
+/** The ids of the elections that are being checked every minute. */
+export const useCounting = (): readonly string[] => useFromStatus(({ counting }) => counting) ?? NONE;
+
 export type PartyOf = (partyId: string) => Omit<Party, 'jurisdiction'>;
 
 /** A party that the list lacks shows in grey under its id. */

@@ -35,8 +35,13 @@ export function electionOfRiding(
   elections: readonly Election[],
   counting: readonly string[],
 ): Election | undefined {
-  const { parentId, code } = splitId(ridingId);
-  return electionsOfMap(parentId, elections, counting).find(
-    ({ ridingCodes }) => ridingCodes?.includes(code) ?? true,
+  return electionsOfMap(splitId(ridingId).parentId, elections, counting).find((election) =>
+    isHeldIn(election, ridingId),
   );
+}
+
+/** A code is read on the election's own map: the same number means another riding on the next one. */
+export function isHeldIn({ mapId, ridingCodes }: Election, ridingId: string): boolean {
+  const { parentId, code } = splitId(ridingId);
+  return mapId === parentId && (ridingCodes?.includes(code) ?? true);
 }

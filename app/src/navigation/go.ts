@@ -44,3 +44,8 @@ export function goWhereAsked(): void {
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.goBack();
 }
+
+/** Closes every screen and returns to Home. */
+export function startOver(): void {
+  navigationRef.resetRoot({ index: 0, routes: [{ name: stackOf('Home') }] });
+}

@@ -9,7 +9,7 @@ export type Routes = {
   Contest: { id: string };
   /** Riding detail, for a riding: its counting contest, else its latest. */
   Riding: { id: string };
-  Election: { id: string };
+  Election: { id: string; view?: string };
   Elections: undefined;
   FindRiding: undefined;
   Scheduled: undefined;

@@ -1,3 +1,4 @@
+import type { Language } from '@election-tracker/core/model/basics';
 import { formatMoment } from '@election-tracker/core/text/dates';
 import { either, nameOf } from '@election-tracker/core/text/text';
 import { withOffset } from '@election-tracker/core/time/instant';
@@ -15,9 +16,9 @@ import { TextLink } from './link';
 import { Note } from './note';
 import { uiText } from './ui-text';
 
-/** A moment of the phone's own, on the phone's own clock. */
-export const phoneInstant = (epochMs: number): string =>
-  withOffset(epochMs, -new Date(epochMs).getTimezoneOffset());
+/** A moment that belongs to no vote, on the phone's own clock, with its date unless it is today. */
+export const phoneMoment = (epochMs: number, language: Language): string =>
+  formatMoment(withOffset(epochMs, -new Date(epochMs).getTimezoneOffset()), Date.now(), language);
 
 function FreshnessBanner(): ReactNode {
   const language = useLanguage();
@@ -38,9 +39,7 @@ function FreshnessBanner(): ReactNode {
     );
   }
   const message =
-    freshness.kind === 'saved'
-      ? text.saved(formatMoment(phoneInstant(freshness.asOf), Date.now(), language))
-      : text.nothingSaved;
+    freshness.kind === 'saved' ? text.saved(phoneMoment(freshness.asOf, language)) : text.nothingSaved;
   return (
     <Note live icon={CloudOff} message={message}>
       <TextLink label={text.retry} onPress={() => refreshLoop.refresh({ pulled: true })} />

@@ -6,6 +6,7 @@ import { Icon, type IconShape } from './icon';
 import { Text } from './text';
 
 interface Props {
+  readonly title?: string;
   readonly message: string;
   readonly icon?: IconShape;
   /** A `TextLink` or two. */
@@ -15,7 +16,7 @@ interface Props {
 }
 
 /** A tinted box for something that qualifies the figures around it. */
-export function Note({ message, icon, children, live }: Props): ReactNode {
+export function Note({ title, message, icon, children, live }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View role={live ? 'status' : undefined} style={styles.note}>
@@ -26,6 +27,7 @@ export function Note({ message, icon, children, live }: Props): ReactNode {
       )}
       <View style={styles.body}>
         <Text variant="small" style={styles.message}>
+          {title ? <Text variant="smallStrong">{message ? `${title}\n` : title}</Text> : null}
           {message}
         </Text>
         {children}

@@ -26,6 +26,8 @@ export interface FrameProps {
   readonly actions?: ReactNode;
   /** Makes the title a button with a chevron, which opens a choice. `label` says what it chooses. */
   readonly titleAction?: { readonly label: string; readonly onPress: () => void };
+  /** False on a screen that shows nothing from the server. */
+  readonly banners?: boolean;
   /** How far the content may spread in a large window. */
   readonly width?: 'reading' | 'wide' | 'full';
 }
@@ -86,7 +88,13 @@ export function ScreenFrame({
 }
 
 /** The title and the banners, which scroll with the content. */
-export function ScreenHeading({ title, eyebrow, actions, titleAction }: FrameProps): ReactNode {
+export function ScreenHeading({
+  title,
+  eyebrow,
+  actions,
+  titleAction,
+  banners = true,
+}: FrameProps): ReactNode {
   const styles = useStyles();
   const { wide } = useLayout();
   const isFirst = useIsFirstScreen();
@@ -119,7 +127,7 @@ export function ScreenHeading({ title, eyebrow, actions, titleAction }: FramePro
         </View>
         {isFirst && <View style={styles.actions}>{actions}</View>}
       </View>
-      <Banners />
+      {banners && <Banners />}
     </View>
   );
 }

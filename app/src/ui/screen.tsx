@@ -9,6 +9,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshLoop } from '../data/client';
 import { space } from '../design/tokens';
 import { Divider } from './card';
@@ -42,10 +43,13 @@ interface ScreenProps extends FrameProps {
   readonly children?: ReactNode;
   /** False for a screen that fills the window and scrolls its own parts, such as a map. */
   readonly scroll?: boolean;
+  /** Buttons that stay at the foot of a screen that has no tab bar. */
+  readonly buttons?: ReactNode;
 }
 
 /** A screen: title, back, actions, banners, pull to refresh and safe areas. Children stand 16 points apart. */
-export function Screen({ children, scroll = true, ...frame }: ScreenProps): ReactNode {
+export function Screen({ children, scroll = true, buttons, ...frame }: ScreenProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   const { ref, scrolled, scrollProps, column } = useScrolling(frame.width);
   const content = (
     <>
@@ -62,6 +66,9 @@ export function Screen({ children, scroll = true, ...frame }: ScreenProps): Reac
       ) : (
         <View style={[column, styles.stack, styles.fill]}>{content}</View>
       )}
+      {buttons ? (
+        <View style={[column, styles.buttons, { paddingBottom: bottom + space.lg }]}>{buttons}</View>
+      ) : null}
     </ScreenFrame>
   );
 }
@@ -126,6 +133,7 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   stack: { gap: space.lg },
   fill: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm, paddingTop: space.sm },
   end: { paddingBottom: space.xxl },
   space: { height: space.md },
   aboveCards: { paddingBottom: space.lg },

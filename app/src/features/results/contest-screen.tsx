@@ -1,8 +1,82 @@
+import { contestIdOf, splitId } from '@election-tracker/core/model/riding';
+import { nameOf } from '@election-tracker/core/text/text';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-
+import { useContests, useCounting, useElections, useRidings, useSources } from '../../data/hooks';
+import { electionOfRiding } from '../../data/riding-elections';
+import type { ScreenProps } from '../../navigation/go';
+import { useLanguage, useText } from '../../preferences/language';
+import { SourceLink } from '../../ui/link';
 import { Screen } from '../../ui/screen';
+import { EmptyState, Pending, SkippedNote } from '../../ui/states';
+import { FollowStar } from '../follow/follow-star';
+import { ContestDetail } from './contest-detail';
+import { electionLine } from './describe';
+import { contestText } from './text';
 
-export function ContestScreen(): ReactNode {
-  return <Screen title="Riding" />;
+interface Props {
+  readonly contestId: string | undefined;
+  readonly ridingId?: string;
 }
-export const RidingScreen = ContestScreen;
+
+/** Takes the contest out of its whole election, which every phone asks for alike. */
+function RidingDetail({ contestId, ridingId }: Props): ReactNode {
+  const language = useLanguage();
+  const text = useText(contestText);
+  const { parentId: electionId, code } = splitId(contestId ?? '');
+  const elections = useElections();
+  const election = elections.data?.find(({ id }) => id === electionId);
+  const contests = useContests(
+    electionId !== '' && (!elections.data || election?.contestCount) ? electionId : null,
+  );
+  const ridings = useRidings();
+  const sources = useSources().data;
+
+  const contest = contests.data?.find(({ id }) => id === contestId);
+  if (contest && election) return <ContestDetail key={contest.id} contest={contest} election={election} />;
+
+  const riding = ridings.data?.find((one) =>
+    ridingId ? one.id === ridingId : one.electionSetId === election?.mapId && one.code === code,
+  );
+  const awaited = [elections, ...(election?.contestCount ? [contests] : []), ridings].find(
+    ({ state }) => state !== 'ready' && state !== 'missing',
+  );
+  const authority = sources?.find(({ jurisdiction }) => jurisdiction === riding?.jurisdiction);
+  return (
+    <Screen
+      title={riding ? nameOf(riding, language) : text.riding}
+      eyebrow={election && electionLine(election, language)}
+      actions={riding?.current && <FollowStar riding={riding} />}
+    >
+      <SkippedNote count={contests.skipped + elections.skipped} />
+      {awaited ? (
+        <Pending of={awaited} />
+      ) : riding ? (
+        <EmptyState message={text.noResults}>
+          <SourceLink sourceId={authority?.id} url={election?.sourceUrl ?? authority?.resultsUrl} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon={Search}
+          message={text.unknownContest}
+          action={{ label: text.findRiding, to: ['FindRiding'] }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ContestScreen({ route }: ScreenProps<'Contest'>): ReactNode {
+  return <RidingDetail contestId={route.params.id} />;
+}
+
+export function RidingScreen({ route }: ScreenProps<'Riding'>): ReactNode {
+  const ridingId = route.params.id;
+  const election = electionOfRiding(ridingId, useElections().data ?? [], useCounting());
+  return (
+    <RidingDetail
+      ridingId={ridingId}
+      contestId={election && contestIdOf(election.id, splitId(ridingId).code)}
+    />
+  );
+}

@@ -1,7 +1,98 @@
+import { JURISDICTIONS, type Language } from '@election-tracker/core/model/basics';
+import type { Source } from '@election-tracker/core/model/source';
+import type { SourceHealth } from '@election-tracker/core/model/status';
+import { placeNames } from '@election-tracker/core/text/places';
+import { nameOf } from '@election-tracker/core/text/text';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-
+import { useMode, useSources, useStatus } from '../../data/hooks';
+import { useLanguage, useText } from '../../preferences/language';
+import { phoneMoment } from '../../ui/banners';
+import { Card } from '../../ui/card';
+import { Tag } from '../../ui/chip';
+import { Icon } from '../../ui/icon';
+import { Stack } from '../../ui/line';
+import { SourceLink } from '../../ui/link';
+import { Note } from '../../ui/note';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Loaded } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { dotted } from '../results/describe';
+import { SourceNotice } from '../results/source-notice';
+import { resultsText } from '../results/text';
+import { settingsText } from './text';
+
+function healthLine({ changedAt, checkedAt }: SourceHealth, isSaved: boolean, language: Language): string {
+  const text = settingsText[language];
+  const [changed, checked] = [changedAt, checkedAt].map((at) => at && phoneMoment(Date.parse(at), language));
+  const latest = checked ?? changed;
+  if (!latest) return text.neverRead;
+  if (isSaved) return text.savedOn(latest);
+  return changed && checked ? text.changedAndChecked(changed, checked) : text.checked(latest);
+}
+
+function SourceCard({ source }: { readonly source: Source }): ReactNode {
+  const language = useLanguage();
+  const text = useText(settingsText);
+  const { coverage } = useText(resultsText);
+  const isSaved = useMode() === 'saved';
+  const health = useStatus().data?.sources.find(({ id }) => id === source.id);
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <Text variant="title" heading={3}>
+          {nameOf(source, language)}
+        </Text>
+        {source.jurisdiction && (
+          <Text variant="small">
+            {dotted(placeNames[language][source.jurisdiction], coverage[source.coverage])}
+          </Text>
+        )}
+        {health && (
+          <Text variant="small" tone="muted">
+            {healthLine(health, isSaved, language)}
+          </Text>
+        )}
+      </Stack>
+      {health && health.state !== 'ok' && (
+        <Tag label={text.health[health.state]} leading={<Icon icon={TriangleAlert} small />} />
+      )}
+      <SourceNotice sourceId={source.id} />
+      <SourceLink url={source.url} />
+    </Card>
+  );
+}
 
 export function SourcesScreen(): ReactNode {
-  return <Screen title="Sources" />;
+  const text = useText(settingsText);
+  const isSaved = useMode() === 'saved';
+  const group = (title: string, sources: readonly Source[]) =>
+    sources.length > 0 && (
+      <Section title={title}>
+        {sources.map((source) => (
+          <SourceCard key={source.id} source={source} />
+        ))}
+      </Section>
+    );
+  return (
+    <Screen title={text.sources}>
+      {isSaved && <Note icon={Info} message={text.savedMode} />}
+      <Loaded of={useSources()}>
+        {(sources) => (
+          <>
+            {group(
+              text.authorities,
+              JURISDICTIONS.flatMap((place) => sources.filter(({ jurisdiction }) => jurisdiction === place)),
+            )}
+            {group(
+              text.otherSources,
+              sources.filter(({ jurisdiction }) => jurisdiction === null),
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,52 @@
+import { leadOf, validVotes } from '@election-tracker/core/count/lead';
+import type { Language } from '@election-tracker/core/model/basics';
+import { type Contest, Stage } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
+import { type } from 'arktype';
+import { homeText } from './text';
+
+/** What Home last showed of a riding. `front` is the candidate with the most votes, or the kind of lead. */
+const Look = type({
+  contestId: 'string',
+  stage: Stage,
+  polls: 'number | null',
+  votes: 'number',
+  front: 'string',
+});
+export type Look = typeof Look.infer;
+
+/** `store` keeps a rehearsal's figures from being compared with real ones. */
+export const Looks = type({ store: 'string', ridings: { '[string]': Look } });
+export type Looks = typeof Looks.infer;
+
+export function lookAt({ id, stage, pollsReported, candidates }: Contest): Look {
+  const lead = leadOf(candidates);
+  const front = lead.kind === 'leading' ? `${lead.candidate.name}/${lead.candidate.partyId}` : lead.kind;
+  return { contestId: id, stage, polls: pollsReported, votes: validVotes(candidates), front };
+}
+
+function changesSince(before: Look, contest: Contest, language: Language): string[] {
+  const text = homeText[language];
+  if (before.contestId !== contest.id) return [text.newElection];
+  const now = lookAt(contest);
+  const lead = leadOf(contest.candidates);
+  const polls = now.polls === null || before.polls === null ? 0 : now.polls - before.polls;
+  const votes = now.votes - before.votes;
+  return [
+    now.front !== before.front &&
+      (lead.kind === 'leading' ? text.nowAhead(lead.candidate.name) : lead.kind === 'tied' && text.nowTied),
+    now.stage !== before.stage && text.stageNow(countText[language].stage[now.stage]),
+    polls > 0 && text.morePolls(polls),
+    votes > 0 && text.moreVotes(votes),
+    (polls < 0 || votes < 0) && text.corrected,
+  ].filter((change) => change !== false);
+}
+
+/** A line on what changed; empty when nothing did. During a count, it keeps its place by saying so. */
+export function newsSince(before: Look | undefined, contest: Contest, language: Language): string {
+  if (!before) return '';
+  const text = homeText[language];
+  const changes = changesSince(before, contest, language);
+  if (changes.length > 0) return text.sinceLastLook(changes);
+  return contest.stage === 'counting' ? text.sinceLastLook([text.noChange]) : '';
+}

@@ -1,0 +1,43 @@
+import { countEn, countFr, NBSP } from '@election-tracker/core/text/numbers';
+import { defineText } from '@election-tracker/core/text/text';
+
+export const homeText = defineText(
+  {
+    title: 'Home',
+    myRiding: (count: number): string => (count > 1 ? 'My ridings' : 'My riding'),
+    following: 'Following',
+    empty: 'Follow a riding to see it here.',
+    findMine: 'Find my riding',
+    chooseAgain: 'Choose your riding again',
+    countingNow: 'Counting now',
+    latest: 'Latest results',
+    sinceLastLook: (changes: readonly string[]) => `Since your last look: ${changes.join(', ')}.`,
+    noChange: 'no change',
+    newElection: 'results of a new vote',
+    nowAhead: (name: string) => `${name} now has the most votes`,
+    nowTied: 'now tied',
+    stageNow: (stage: string) => `the stage is now “${stage}”`,
+    morePolls: (count: number) => countEn(count, 'more poll'),
+    moreVotes: (count: number) => countEn(count, 'more vote'),
+    corrected: 'figures corrected by the source',
+  },
+  {
+    title: 'Accueil',
+    myRiding: (count) => (count > 1 ? 'Mes circonscriptions' : 'Ma circonscription'),
+    following: 'Circonscriptions suivies',
+    empty: 'Suivez une circonscription pour la voir ici.',
+    findMine: 'Trouver ma circonscription',
+    chooseAgain: 'Choisir de nouveau votre circonscription',
+    countingNow: 'En ce moment',
+    latest: 'Derniers résultats',
+    sinceLastLook: (changes) => `Depuis votre dernière visite${NBSP}: ${changes.join(', ')}.`,
+    noChange: 'aucun changement',
+    newElection: 'résultats d’un nouveau scrutin',
+    nowAhead: (name) => `${name} est maintenant en tête`,
+    nowTied: 'il y a maintenant égalité',
+    stageNow: (stage) => `l’étape est maintenant «${NBSP}${stage}${NBSP}»`,
+    morePolls: (count) => `${countFr(count, 'bureau', 'bureaux')} de plus`,
+    moreVotes: (count) => `${countFr(count, 'vote')} de plus`,
+    corrected: 'chiffres corrigés par la source',
+  },
+);

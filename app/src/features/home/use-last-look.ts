@@ -1,0 +1,48 @@
+import type { Contest } from '@election-tracker/core/model/contest';
+import { useContext, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { OnScreenContext } from '../../data/use-document';
+import { persistedAtom, preferenceStore } from '../../preferences/persisted';
+import { type Look, Looks, lookAt } from './last-look';
+
+const looksAtom = persistedAtom('lastLook', {
+  version: 1,
+  schema: Looks,
+  initial: { store: '', ridings: {} },
+});
+
+/**
+ * What Home showed when it was last left, by riding. Meanwhile it notes what Home shows now.
+ * `shown` maps each watched riding to its contest, or to undefined while that is not loaded.
+ */
+export function useLastLook(
+  store: string | undefined,
+  shown: ReadonlyMap<string, Contest | undefined>,
+): Readonly<Record<string, Look>> {
+  const onScreen = useContext(OnScreenContext);
+  const [last, setLast] = useState(() => preferenceStore.get(looksAtom));
+
+  useEffect(() => {
+    const leave = () => setLast(preferenceStore.get(looksAtom));
+    if (!onScreen) leave();
+    const listener = AppState.addEventListener('change', (state) => state === 'background' && leave());
+    return () => listener.remove();
+  }, [onScreen]);
+
+  useEffect(() => {
+    if (!onScreen || store === undefined || AppState.currentState === 'background') return;
+    const saved = preferenceStore.get(looksAtom);
+    const ridings = Object.fromEntries(
+      [...shown].flatMap(([ridingId, contest]) => {
+        const look = contest ? lookAt(contest) : saved.store === store && saved.ridings[ridingId];
+        return look ? [[ridingId, look]] : [];
+      }),
+    );
+    const isSame =
+      JSON.stringify(ridings) === JSON.stringify(saved.ridings) &&
+      (saved.store === store || shown.size === 0);
+    if (!isSame) void preferenceStore.set(looksAtom, { store, ridings });
+  });
+
+  return last.store === store ? last.ridings : {};
+}

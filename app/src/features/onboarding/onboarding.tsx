@@ -1,0 +1,67 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { type ReactNode, useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useText } from '../../preferences/language';
+import { onboardedAtom } from '../../preferences/onboarded';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { uiText } from '../../ui/ui-text';
+import { AlertsOptIn, canOfferAlerts } from '../alerts/alerts-opt-in';
+import { RidingFinder } from '../find/riding-finder';
+import { watchedRidingsAtom } from '../follow/follows-atom';
+import { onboardingText } from './text';
+import { Welcome } from './welcome';
+
+const STEPS = canOfferAlerts ? (['welcome', 'riding', 'alerts'] as const) : (['welcome', 'riding'] as const);
+
+/** The first run. No step needs the network, and a shared link is never held up by it. */
+export function Onboarding(): ReactNode {
+  const text = useText(onboardingText);
+  const { appName, back } = useText(uiText);
+  const setOnboarded = useSetAtom(onboardedAtom);
+  const hasRiding = useAtomValue(watchedRidingsAtom).length > 0;
+  const [index, setIndex] = useState(0);
+  const step = STEPS[index] ?? 'welcome';
+  const next = () => (index + 1 < STEPS.length ? setIndex(index + 1) : void setOnboarded(true));
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || index === 0) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1);
+      return true;
+    });
+    return () => listener.remove();
+  }, [index]);
+
+  const isSkipped = step === 'riding' && !hasRiding;
+  const buttons = (
+    <>
+      {index > 0 && <Button kind="quiet" label={back} onPress={() => setIndex(index - 1)} />}
+      <Button
+        kind={isSkipped ? 'secondary' : 'primary'}
+        label={isSkipped ? text.skip : text.next}
+        onPress={next}
+        style={{ flexGrow: 1, flexShrink: 1 }}
+      />
+    </>
+  );
+  return (
+    <Screen
+      key={step}
+      title={step === 'welcome' ? appName : text[step]}
+      eyebrow={text.step(index + 1, STEPS.length)}
+      banners={step === 'riding'}
+      buttons={buttons}
+    >
+      {step === 'welcome' && <Welcome />}
+      {step === 'riding' && (
+        <>
+          <Text tone="muted">{text.ridingHelp}</Text>
+          <RidingFinder onDone={next} />
+        </>
+      )}
+      {step === 'alerts' && <AlertsOptIn />}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import type { Contest } from '@election-tracker/core/model/contest';
+import { formatCount, formatPercent } from '@election-tracker/core/text/numbers';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../design/layout';
+import { space } from '../../design/tokens';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { contestText } from './text';
+
+/** The totals that the source publishes. One that it does not is left out, never worked out. */
+export function ContestFigures({ contest }: { readonly contest: Contest }): ReactNode {
+  const language = useLanguage();
+  const text = useText(contestText);
+  const { cramped } = useLayout();
+  const { candidates, rejected, electors, turnout } = contest;
+  const isCounted = candidates.length > 0 && candidates.every(({ votes }) => votes !== null);
+  const figures = [
+    [text.validVotes, isCounted && formatCount(validVotes(candidates), language)],
+    [text.rejected, rejected !== null && formatCount(rejected, language)],
+    [text.electors, electors !== null && formatCount(electors, language)],
+    [
+      text.turnout,
+      turnout !== null && formatPercent(Number.isInteger(turnout) ? `${turnout}.0` : `${turnout}`, language),
+    ],
+  ].filter((entry): entry is [string, string] => entry[1] !== false);
+  if (figures.length === 0) return null;
+  return (
+    <Section title={text.figures}>
+      <Card style={styles.grid}>
+        {figures.map(([label, figure]) => (
+          <View accessible key={label} style={cramped ? styles.whole : styles.half}>
+            <Text variant="title" figures>
+              {figure}
+            </Text>
+            <Text variant="small" tone="muted">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, rowGap: space.md },
+  half: { width: '50%' },
+  whole: { width: '100%' },
+});

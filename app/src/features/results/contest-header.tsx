@@ -1,0 +1,75 @@
+import type { Contest, Outcome } from '@election-tracker/core/model/contest';
+import type { Election } from '@election-tracker/core/model/election';
+import { countText } from '@election-tracker/core/text/count';
+import { formatDay } from '@election-tracker/core/text/dates';
+import { either, nameOf } from '@election-tracker/core/text/text';
+import type { ReactNode } from 'react';
+import { serverNow } from '../../data/client';
+import { useSource } from '../../data/hooks';
+import { useLanguage, useText } from '../../preferences/language';
+import { Tag } from '../../ui/chip';
+import { Line, Stack } from '../../ui/line';
+import { SourceLink, TextLink } from '../../ui/link';
+import { Note } from '../../ui/note';
+import { Text } from '../../ui/text';
+import { hasCount, marginLine, progressLine } from './describe';
+import { StageOrOutcome } from './stage-or-outcome';
+import { contestText } from './text';
+
+function OutcomeNote({ outcome }: { readonly outcome: Outcome }): ReactNode {
+  const language = useLanguage();
+  const text = useText(contestText);
+  const { kind, noteEn, noteFr, followedBy, sourceUrl } = outcome;
+  return (
+    <Note title={countText[language].outcome[kind]} message={either(language, noteEn, noteFr)}>
+      {followedBy && (
+        <TextLink
+          label={text.followedBy(formatDay(followedBy.date, language))}
+          to={['Contest', { id: followedBy.contestId }]}
+        />
+      )}
+      <TextLink label={text.outcomeSource} url={sourceUrl} />
+    </Note>
+  );
+}
+
+/** All that qualifies the figures. It stands above them, however long the ballot. */
+export function ContestHeader({
+  contest,
+  election,
+}: {
+  readonly contest: Contest;
+  readonly election: Election;
+}): ReactNode {
+  const language = useLanguage();
+  const text = useText(contestText);
+  const source = useSource(election.authority);
+  const { stage, outcome } = contest;
+  const margin = marginLine(contest, language);
+  const term = stage === 'notStarted' ? undefined : source?.stageTerms?.[stage];
+  const meaning = [
+    hasCount(contest) && countText[language].stageMeaning[stage],
+    hasCount(contest) &&
+      source &&
+      term &&
+      text.ownTerm(nameOf(source, language), either(language, term.en, term.fr)),
+    contest.entered && text.entered,
+  ].filter(Boolean);
+
+  return (
+    <Stack gap="md">
+      <Line>
+        <StageOrOutcome contest={contest} />
+        {margin !== '' && <Tag label={margin} />}
+      </Line>
+      {outcome && <OutcomeNote outcome={outcome} />}
+      {meaning.length > 0 && <Text variant="small">{meaning.join(' ')}</Text>}
+      <Line>
+        <Text variant="small" tone="muted">
+          {progressLine(contest, serverNow(), language)}
+        </Text>
+        <SourceLink sourceId={election.authority} url={contest.sourceUrl} />
+      </Line>
+    </Stack>
+  );
+}

@@ -1,0 +1,74 @@
+import { leadOf } from '@election-tracker/core/count/lead';
+import type { Contest } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
+import { formatCount } from '@election-tracker/core/text/numbers';
+import { either, nameOf } from '@election-tracker/core/text/text';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PartyOf } from '../../data/hooks';
+import { useColours } from '../../design/theme';
+import { space } from '../../design/tokens';
+import { useLanguage, useText } from '../../preferences/language';
+import { Swatch } from '../../ui/bar';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { dotted, hasCount, marginLine, pollsLine } from './describe';
+
+/** One riding in a list: who has the most votes, by how many, and at what stage. */
+export const ContestRow = memo(function ContestRow({
+  contest,
+  partyOf,
+}: {
+  readonly contest: Contest;
+  readonly partyOf: PartyOf;
+}): ReactNode {
+  const language = useLanguage();
+  const count = useText(countText);
+  const { line } = useColours();
+  const { stage, outcome } = contest;
+  const lead = leadOf(contest.candidates);
+  const party = lead.kind === 'leading' ? partyOf(lead.candidate.partyId) : undefined;
+  const name = nameOf(contest, language);
+  const front =
+    lead.kind === 'leading' && party
+      ? `${lead.candidate.name}, ${either(language, party.shortEn, party.shortFr)}`
+      : '';
+  const state = dotted(
+    hasCount(contest) && count.stage[stage],
+    stage === 'counting' && pollsLine(contest, language),
+    outcome && count.outcome[outcome.kind],
+  );
+  const margin = marginLine(contest, language);
+  return (
+    <Touchable
+      to={['Contest', { id: contest.id }]}
+      aria-label={[name, front, margin, state].filter(Boolean).join('. ')}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <Text variant="strong" style={styles.grow}>
+          {name}
+        </Text>
+        {lead.kind === 'leading' && lead.margin !== null && (
+          <Text figures>+{formatCount(lead.margin, language)}</Text>
+        )}
+      </View>
+      <View style={[styles.line, styles.centred]}>
+        <Swatch colour={party?.colour ?? line} hatched={stage === 'counting'} />
+        <Text variant="small" style={styles.grow}>
+          {front || margin || contest.candidates[0]?.name}
+        </Text>
+      </View>
+      <Text variant="caption" tone="muted">
+        {state}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: space.xxs, paddingVertical: space.md },
+  line: { flexDirection: 'row', gap: space.sm },
+  centred: { alignItems: 'center' },
+  grow: { flex: 1 },
+});

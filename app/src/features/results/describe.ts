@@ -1,0 +1,57 @@
+import { leadOf } from '@election-tracker/core/count/lead';
+import type { Language } from '@election-tracker/core/model/basics';
+import type { CandidateResult, Contest } from '@election-tracker/core/model/contest';
+import type { Election } from '@election-tracker/core/model/election';
+import { countText } from '@election-tracker/core/text/count';
+import { formatDay, formatMoment } from '@election-tracker/core/text/dates';
+import { offsetOf } from '@election-tracker/core/time/instant';
+import { contestText } from './text';
+
+/** Joins the parts that there are, and starts the line with a capital. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  const line = parts.filter(Boolean).join(' · ');
+  return line.charAt(0).toUpperCase() + line.slice(1);
+}
+
+export const electionLine = (election: Election, language: Language): string =>
+  dotted(countText[language].election(election), formatDay(election.date, language));
+
+/** A time on the clock of the vote, marked as such when the reader's clock says otherwise. */
+export function voteMoment(instant: string, nowMs: number, language: Language): string {
+  const moment = formatMoment(instant, nowMs, language);
+  const isReadersClock = offsetOf(instant) === -new Date(instant).getTimezoneOffset();
+  return isReadersClock ? moment : contestText[language].localTime(moment);
+}
+
+type Polls = Pick<Contest, 'pollsReported' | 'pollsTotal'>;
+
+/** Empty where the source publishes no poll count. 0 of 0 is published, and shows as such. */
+export const pollsLine = ({ pollsReported, pollsTotal }: Polls, language: Language): string =>
+  pollsReported === null || pollsTotal === null ? '' : countText[language].polls(pollsReported, pollsTotal);
+
+export const progressLine = (
+  contest: Polls & Pick<Contest, 'updatedAt'>,
+  nowMs: number,
+  language: Language,
+): string =>
+  dotted(
+    pollsLine(contest, language),
+    contestText[language].asOf(voteMoment(contest.updatedAt, nowMs, language)),
+  );
+
+/** An acclaimed or postponed contest has no count, so neither a stage nor a margin. */
+export const hasCount = ({ outcome }: Pick<Contest, 'outcome'>): boolean =>
+  outcome === null || outcome.kind === 'annulled';
+
+export const marginLine = (contest: Contest, language: Language): string =>
+  hasCount(contest) ? countText[language].margin(leadOf(contest.candidates)) : '';
+
+/** Keys that follow candidates as they change places. Namesakes do run, even for the same label. */
+export function keyed(candidates: readonly CandidateResult[]): { key: string; candidate: CandidateResult }[] {
+  const times = new Map<string, number>();
+  return candidates.map((candidate) => {
+    const name = `${candidate.name}/${candidate.partyId}`;
+    times.set(name, (times.get(name) ?? 0) + 1);
+    return { key: `${name}/${times.get(name)}`, candidate };
+  });
+}

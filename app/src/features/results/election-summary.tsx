@@ -1,0 +1,62 @@
+import { smallestMargins } from '@election-tracker/core/count/summary';
+import type { Contest } from '@election-tracker/core/model/contest';
+import type { Election } from '@election-tracker/core/model/election';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePartyOf } from '../../data/hooks';
+import type { Loadable } from '../../data/use-document';
+import { useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Note } from '../../ui/note';
+import { Columns, Section } from '../../ui/section';
+import { Pending } from '../../ui/states';
+import { useSteady } from '../../ui/use-steady';
+import { ContestRow } from './contest-row';
+import { PartyRidings } from './party-ridings';
+import { PopularVote } from './popular-vote';
+import { resultsText } from './text';
+import { useSummary } from './use-summary';
+
+const CLOSEST = 6;
+
+function SmallestMargins({ contests }: { readonly contests: readonly Contest[] }): ReactNode {
+  const text = useText(resultsText);
+  const partyOf = usePartyOf();
+  const [closest, touch] = useSteady(smallestMargins(contests, CLOSEST));
+  if (closest.length === 0) return null;
+  return (
+    <Section title={text.smallestMargins}>
+      <View {...touch}>
+        <Card rows>
+          {closest.map(({ contest }) => (
+            <ContestRow key={contest.id} contest={contest} partyOf={partyOf} />
+          ))}
+        </Card>
+      </View>
+    </Section>
+  );
+}
+
+export function ElectionSummary({
+  election,
+  contests,
+}: {
+  readonly election: Election;
+  readonly contests: Loadable<Contest[]>;
+}): ReactNode {
+  const text = useText(resultsText);
+  const summary = useSummary(contests);
+  if (summary.data === undefined) return <Pending of={summary} />;
+  if (summary.data === null) return <Note message={text.noTotals} />;
+  return (
+    <Columns
+      first={
+        <>
+          <PartyRidings summary={summary.data} ridingCount={election.ridingCount} />
+          <PopularVote summary={summary.data} />
+        </>
+      }
+      second={<SmallestMargins contests={contests.data ?? []} />}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { ranked, validVotes } from '@election-tracker/core/count/lead';
+import { HttpsUrl } from '@election-tracker/core/model/basics';
+import type { HistoryEntry } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
+import { formatDateTime, formatOffset } from '@election-tracker/core/text/dates';
+import type { ReactNode } from 'react';
+import { serverNow } from '../../data/client';
+import { usePartyOf } from '../../data/hooks';
+import { useLanguage, useText } from '../../preferences/language';
+import { CandidateRow } from '../../ui/candidate-row';
+import { SourceLink } from '../../ui/link';
+import { Note } from '../../ui/note';
+import { Section } from '../../ui/section';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { keyed, progressLine } from './describe';
+import { contestText } from './text';
+
+/** One update of a count: its figures, and the file that they were read from. */
+export function HistorySheet({
+  entry,
+  onClose,
+}: {
+  readonly entry: HistoryEntry;
+  readonly onClose: () => void;
+}): ReactNode {
+  const language = useLanguage();
+  const text = useText(contestText);
+  const partyOf = usePartyOf();
+  const { stage, candidates, withdrawn, receipt } = entry;
+  const total = validVotes(candidates);
+  return (
+    <Sheet open title={withdrawn ? text.withdrawn : countText[language].stage[stage]} onClose={onClose}>
+      {withdrawn ? (
+        <Note message={text.withdrawnMeaning} />
+      ) : (
+        <>
+          <Text variant="small" tone="muted">
+            {progressLine(entry, serverNow(), language)}
+          </Text>
+          {entry.correction && <Note title={text.correction} message={text.correctionMeaning} />}
+          {keyed(ranked(candidates)).map(({ key, candidate }) => (
+            <CandidateRow
+              key={key}
+              candidate={candidate}
+              party={partyOf(candidate.partyId)}
+              total={total}
+              counting={stage === 'counting'}
+            />
+          ))}
+        </>
+      )}
+      <Section title={text.receipt}>
+        {HttpsUrl.allows(receipt.url) ? (
+          <SourceLink url={receipt.url} />
+        ) : (
+          <Text variant="small">{receipt.url}</Text>
+        )}
+        <Text variant="small" tone="muted">
+          {text.readAt(`${formatDateTime(receipt.fetchedAt, language)} (${formatOffset(receipt.fetchedAt)})`)}
+        </Text>
+        <Text variant="caption" tone="muted" selectable>
+          {`${text.fingerprint}\n${receipt.sha256}`}
+        </Text>
+      </Section>
+    </Sheet>
+  );
+}

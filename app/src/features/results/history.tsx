@@ -1,0 +1,127 @@
+import { historyResource } from '@election-tracker/core/api/results';
+import { leadOf } from '@election-tracker/core/count/lead';
+import type { Contest, HistoryEntry } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
+import { formatCount } from '@election-tracker/core/text/numbers';
+import { memo, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { serverNow } from '../../data/client';
+import { useDocument } from '../../data/use-document';
+import { makeStyles } from '../../design/theme';
+import { radius, space } from '../../design/tokens';
+import { useLanguage, useText } from '../../preferences/language';
+import { Tag } from '../../ui/chip';
+import { Line } from '../../ui/line';
+import { TextLink } from '../../ui/link';
+import { Section } from '../../ui/section';
+import { LoadingState, SkippedNote } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { uiText } from '../../ui/ui-text';
+import { dotted, pollsLine, voteMoment } from './describe';
+import { HistorySheet } from './history-sheet';
+import { milestones, reaches } from './milestones';
+import { contestText } from './text';
+
+interface StepProps {
+  readonly entry: HistoryEntry;
+  readonly isLatest: boolean;
+  readonly isEarliest: boolean;
+  readonly onOpen: (entry: HistoryEntry) => void;
+}
+
+const Step = memo(function Step({ entry, isLatest, isEarliest, onOpen }: StepProps): ReactNode {
+  const styles = useStyles();
+  const language = useLanguage();
+  const text = useText(contestText);
+  const count = useText(countText);
+  const lead = leadOf(entry.candidates);
+  const margin = !entry.withdrawn && lead.kind === 'leading' ? lead.margin : null;
+  const summary = lead.kind === 'leading' ? text.hadMostVotes(lead.candidate.name) : count.margin(lead);
+  return (
+    <Touchable onPress={() => onOpen(entry)} style={styles.step}>
+      <View style={styles.rail}>
+        <View style={[styles.dot, isLatest && styles.latestDot]} />
+        {!isEarliest && <View style={styles.thread} />}
+      </View>
+      <View style={styles.words}>
+        <Line>
+          <Text variant="strong">{entry.withdrawn ? text.withdrawn : count.stage[entry.stage]}</Text>
+          {entry.correction && <Tag label={text.correction} />}
+        </Line>
+        <Text variant="small" tone="muted">
+          {entry.withdrawn ? text.withdrawnMeaning : summary}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {dotted(
+            !entry.withdrawn && pollsLine(entry, language),
+            voteMoment(entry.updatedAt, serverNow(), language),
+          )}
+        </Text>
+      </View>
+      {margin !== null && (
+        <Text figures accessibilityLabel={count.margin(lead)}>
+          +{formatCount(margin, language)}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+/** Asked for when the screen opens and when the reader asks: the refresh loop never names a riding. */
+export function History({ contest }: { readonly contest: Contest }): ReactNode {
+  const text = useText(contestText);
+  const { retry } = useText(uiText);
+  const history = useDocument(historyResource, contest.id);
+  const [showsAll, setShowsAll] = useState(false);
+  const [opened, setOpened] = useState<HistoryEntry | null>(null);
+  const all = history.data ?? [];
+  const main = milestones(all);
+  const shown = [...(showsAll ? all : main)].reverse();
+  const isBehind = history.state === 'ready' && history.skipped === 0 && !reaches(all, contest);
+
+  return (
+    <Section
+      title={text.history}
+      action={isBehind && <TextLink label={text.updateHistory} onPress={history.retry} />}
+    >
+      {history.state === 'loading' && <LoadingState rows={2} />}
+      {history.state !== 'loading' && history.state !== 'ready' && (
+        <Line>
+          <Text variant="small" tone="muted">
+            {text.historyUnavailable}
+          </Text>
+          <TextLink label={retry} onPress={history.retry} />
+        </Line>
+      )}
+      <SkippedNote count={history.skipped} />
+      <View>
+        {shown.map((entry, index) => (
+          <Step
+            key={entry.revision}
+            entry={entry}
+            isLatest={index === 0}
+            isEarliest={index === shown.length - 1}
+            onOpen={setOpened}
+          />
+        ))}
+      </View>
+      {main.length < all.length && (
+        <TextLink
+          label={showsAll ? text.mainUpdates : text.allUpdates(all.length)}
+          onPress={() => setShowsAll(!showsAll)}
+        />
+      )}
+      {opened && <HistorySheet entry={opened} onClose={() => setOpened(null)} />}
+    </Section>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  step: { flexDirection: 'row', gap: space.md },
+  rail: { alignItems: 'center', paddingTop: 6, marginBottom: -6 },
+  dot: { width: 11, height: 11, borderRadius: radius.pill, borderWidth: 2, borderColor: colours.edge },
+  latestDot: { borderColor: colours.ink, backgroundColor: colours.ink },
+  thread: { flex: 1, width: 1, backgroundColor: colours.edge },
+  words: { flex: 1, paddingBottom: space.md },
+}));

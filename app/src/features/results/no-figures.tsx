@@ -1,0 +1,35 @@
+import type { Language } from '@election-tracker/core/model/basics';
+import type { Election } from '@election-tracker/core/model/election';
+import type { ReactNode } from 'react';
+import { serverNow } from '../../data/client';
+import { useCounting, useSource } from '../../data/hooks';
+import { useLanguage } from '../../preferences/language';
+import { SourceLink } from '../../ui/link';
+import { EmptyState } from '../../ui/states';
+import { voteMoment } from './describe';
+import { resultsText } from './text';
+
+function reasonOf(
+  election: Election,
+  isLive: boolean,
+  isCounting: boolean,
+  language: Language,
+): [string, string] {
+  const text = resultsText[language];
+  const now = serverNow();
+  const isToCome = Date.parse(election.pollsCloseAt) > now;
+  if (isToCome && (isLive || isCounting))
+    return [text.notYet, text.resultsFrom(voteMoment(election.pollsCloseAt, now, language))];
+  return isCounting ? [text.notYet, text.waiting] : [text.notAvailable, text.notHeld];
+}
+
+/** Why an election has no figures here. An empty list must never read as "no votes". */
+export function NoFigures({ election }: { readonly election: Election }): ReactNode {
+  const isLive = useSource(election.authority)?.coverage === 'live';
+  const [title, message] = reasonOf(election, isLive, useCounting().includes(election.id), useLanguage());
+  return (
+    <EmptyState title={title} message={message}>
+      <SourceLink sourceId={election.authority} url={election.sourceUrl} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,57 @@
+import { shortlist } from '@election-tracker/core/count/lead';
+import type { Summary } from '@election-tracker/core/count/summary';
+import { formatCount, formatShare } from '@election-tracker/core/text/numbers';
+import { either } from '@election-tracker/core/text/text';
+import { type ReactNode, useState } from 'react';
+import { usePartyOf } from '../../data/hooks';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { TextLink } from '../../ui/link';
+import { Section } from '../../ui/section';
+import { ShareRow } from '../../ui/share-row';
+import { Text } from '../../ui/text';
+import { resultsText } from './text';
+import { openCount } from './totals';
+
+const ROOM = 6;
+
+export function PopularVote({ summary }: { readonly summary: Summary }): ReactNode {
+  const language = useLanguage();
+  const text = useText(resultsText);
+  const partyOf = usePartyOf();
+  const [showsAll, setShowsAll] = useState(false);
+  const { validVotes } = summary;
+  if (validVotes === 0) return null;
+
+  const parties = summary.parties.flatMap(({ partyId, votes }) => {
+    const { shortEn, shortFr, colour } = partyOf(partyId);
+    return votes === null ? [] : [{ partyId, votes, colour, name: either(language, shortEn, shortFr) }];
+  });
+  const { shown } = shortlist(parties, showsAll ? parties.length : ROOM);
+  return (
+    <Section title={text.popularVote}>
+      <Card>
+        {shown.map(({ partyId, name, votes, colour }) => (
+          <ShareRow
+            key={partyId}
+            name={name}
+            figure={formatCount(votes, language)}
+            percent={formatShare(votes, validVotes, language)}
+            share={votes / validVotes}
+            colour={colour}
+            hatched={openCount(summary.stages) > 0}
+          />
+        ))}
+        <Text variant="small" tone="muted">
+          {`${text.validVotes(validVotes)}. ${parties.length < summary.parties.length ? text.independents : ''}`.trim()}
+        </Text>
+        {parties.length > ROOM && (
+          <TextLink
+            label={showsAll ? text.showFewer : text.showAllParties(parties.length)}
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

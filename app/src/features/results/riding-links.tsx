@@ -1,0 +1,67 @@
+import type { Contest } from '@election-tracker/core/model/contest';
+import type { Election } from '@election-tracker/core/model/election';
+import { contestIdOf, type Riding } from '@election-tracker/core/model/riding';
+import { countText } from '@election-tracker/core/text/count';
+import { formatDay } from '@election-tracker/core/text/dates';
+import { nameOf } from '@election-tracker/core/text/text';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import House from 'lucide-react-native/icons/house';
+import List from 'lucide-react-native/icons/list';
+import type { ReactNode } from 'react';
+import { useElections } from '../../data/hooks';
+import { isHeldIn } from '../../data/riding-elections';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Note } from '../../ui/note';
+import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { showToast } from '../../ui/toast';
+import { useFollows } from '../follow/use-follows';
+import { contestText } from './text';
+
+interface Props {
+  readonly contest: Contest;
+  readonly election: Election;
+  readonly riding: Riding | undefined;
+}
+
+/** Ways on from a contest. Other elections are those of the same map: a code means nothing on another. */
+export function RidingLinks({ contest, election, riding }: Props): ReactNode {
+  const language = useLanguage();
+  const text = useText(contestText);
+  const { isMine, setMyRiding } = useFollows();
+  const others = (useElections().data ?? []).filter(
+    (other) => other.id !== election.id && other.contestCount > 0 && isHeldIn(other, contest.ridingId),
+  );
+  return (
+    <Section title={text.thisRiding}>
+      {riding?.current === false && <Note message={text.oldMap} />}
+      <Card rows>
+        {riding?.current &&
+          (isMine(riding.id) ? (
+            <Row icon={Check} title={text.isMine} />
+          ) : (
+            <Row
+              icon={House}
+              title={text.makeMine}
+              onPress={() => {
+                setMyRiding(riding);
+                showToast(text.nowMine(nameOf(riding, language)));
+              }}
+            />
+          ))}
+        {others.map((other) => (
+          <Row
+            key={other.id}
+            icon={CalendarDays}
+            title={formatDay(other.date, language)}
+            detail={countText[language].election(other)}
+            to={['Contest', { id: contestIdOf(other.id, contest.ridingCode) }]}
+          />
+        ))}
+        <Row icon={List} title={text.wholeElection} to={['Election', { id: election.id }]} />
+      </Card>
+    </Section>
+  );
+}

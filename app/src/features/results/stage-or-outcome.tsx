@@ -1,0 +1,17 @@
+import type { Contest } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
+import type { ReactNode } from 'react';
+import { useText } from '../../preferences/language';
+import { Tag } from '../../ui/chip';
+import { StageChip } from '../../ui/stage-chip';
+import { hasCount } from './describe';
+
+/** The stage of a count, or what happened in its place. */
+export function StageOrOutcome({ contest }: { readonly contest: Contest }): ReactNode {
+  const { outcome } = useText(countText);
+  return contest.outcome && !hasCount(contest) ? (
+    <Tag label={outcome[contest.outcome.kind]} />
+  ) : (
+    <StageChip stage={contest.stage} />
+  );
+}
