@@ -39,6 +39,8 @@ export class Documents {
   readonly #get: Get;
   readonly #disk: Disk;
   #restored: Promise<void> | undefined;
+  /** Goes up at each clearing, so that a request from before it cannot put a document back. */
+  #era = 0;
 
   constructor(get: Get, disk: Disk) {
     this.#get = get;
@@ -62,7 +64,7 @@ export class Documents {
     if (address.path === STATUS.path) return this.statusOptions as unknown as DocumentOptions<Data>;
     return {
       queryKey: [address.path],
-      queryFn: ({ signal }) => this.#fetch(address, signal),
+      queryFn: () => this.#fetch(address),
       meta: { address },
       staleTime: () => {
         if (announcedRevision(address, this.status) === undefined) return UNLISTED_FRESH_MS;
@@ -109,6 +111,7 @@ export class Documents {
 
   /** Forgets every document but status, which says nothing about the user. What is on screen is fetched again. */
   async clear(): Promise<void> {
+    this.#era += 1;
     const cleared = this.#disk.clear();
     void this.queries.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== STATUS.path });
     await cleared;
@@ -135,12 +138,13 @@ export class Documents {
     return fresh;
   }
 
-  async #fetch<Data>(address: Address<Data>, signal: AbortSignal): Promise<Held<Data>> {
+  async #fetch<Data>(address: Address<Data>): Promise<Held<Data>> {
+    const era = this.#era;
     await this.restore();
     let held = this.#held(address);
     if (!held) {
       const saved = await readSaved(this.#disk, address);
-      if (saved && this.#isOfStore(saved) && !signal.aborted) {
+      if (saved && this.#isOfStore(saved) && era === this.#era) {
         held = saved;
         this.queries.setQueryData([address.path], saved);
         // Records that an earlier version of the app left out may be readable now.
@@ -148,9 +152,12 @@ export class Documents {
         if (isListed && saved.skipped === 0 && !this.isBehind(address)) return saved;
       }
     }
-    const fresh = await downloadUpdate(this.#get, address, held);
+    const fresh = await downloadUpdate(this.#get, address, held).catch((error: DownloadError) => {
+      if (held && error.problem === 'missing') void save(this.#disk, address.path, null);
+      throw error;
+    });
     if (!this.#isOfStore(fresh)) await this.checkStatus();
-    if (!this.#isOfStore(fresh) || signal.aborted) throw new DownloadError('unreachable', address.path);
+    if (!this.#isOfStore(fresh) || era !== this.#era) throw new DownloadError('unreachable', address.path);
     if (held && fresh.document.revision < held.document.revision) return held;
     void save(this.#disk, address.path, fresh);
     return fresh;

@@ -17,7 +17,7 @@ export async function readSaved<Data>(disk: Disk, address: Address<Data>): Promi
   }
 }
 
-/** A full disk costs the offline copy and nothing else. */
-export async function save(disk: Disk, path: string, held: Held<unknown>): Promise<void> {
+/** Null forgets the document. A full disk costs the offline copy and nothing else. */
+export async function save(disk: Disk, path: string, held: Held<unknown> | null): Promise<void> {
   await disk.write(path, JSON.stringify(held)).catch(() => undefined);
 }

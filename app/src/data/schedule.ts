@@ -3,6 +3,8 @@ import { HOUR_MS, MINUTE_MS } from '@election-tracker/core/time/instant';
 
 const BACKOFF_MS = [60_000, 120_000, 300_000] as const;
 const SHORTEST_WAIT_MS = 1000;
+const FIRST_LATE_WAIT_MS = 4000;
+const LONGEST_LATE_WAIT_MS = 5 * MINUTE_MS;
 
 /** The wait after this many failures in a row. `luck`, from 0 to 1, keeps phones from returning together. */
 export function backoffMs(failures: number, luck: number): number {
@@ -15,7 +17,7 @@ export function nextWaitMs(status: Status, serverNowMs: number, luck: number): n
   const intervalMs = Math.max(SHORTEST_WAIT_MS, status.intervalMs);
   const untilDue = Date.parse(status.nextCheckAt) + luck * status.spreadMs - serverNowMs;
   if (untilDue > 0) return Math.min(HOUR_MS, Math.max(SHORTEST_WAIT_MS, untilDue));
-  // The publication is late, or this answer came from a cache: keep to the beat rather than crowd the server.
-  const beatMs = Math.min(intervalMs, 5 * MINUTE_MS);
-  return Math.max(SHORTEST_WAIT_MS, beatMs + (untilDue % beatMs));
+  // The publication is late, or this answer came from a cache. Waiting a whole interval would leave this phone one
+  // publication behind all night, so it asks again soon, and less often the longer the delay lasts.
+  return Math.min(intervalMs, LONGEST_LATE_WAIT_MS, Math.max(FIRST_LATE_WAIT_MS, -2 * untilDue));
 }

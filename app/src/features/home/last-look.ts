@@ -11,6 +11,7 @@ const Look = type({
   stage: Stage,
   polls: 'number | null',
   votes: 'number',
+  margin: 'number | null',
   front: 'string',
 });
 export type Look = typeof Look.infer;
@@ -22,7 +23,8 @@ export type Looks = typeof Looks.infer;
 export function lookAt({ id, stage, pollsReported, candidates }: Contest): Look {
   const lead = leadOf(candidates);
   const front = lead.kind === 'leading' ? `${lead.candidate.name}/${lead.candidate.partyId}` : lead.kind;
-  return { contestId: id, stage, polls: pollsReported, votes: validVotes(candidates), front };
+  const margin = lead.kind === 'leading' ? lead.margin : null;
+  return { contestId: id, stage, polls: pollsReported, votes: validVotes(candidates), margin, front };
 }
 
 function changesSince(before: Look, contest: Contest, language: Language): string[] {
@@ -38,7 +40,7 @@ function changesSince(before: Look, contest: Contest, language: Language): strin
     now.stage !== before.stage && text.stageNow(countText[language].stage[now.stage]),
     polls > 0 && text.morePolls(polls),
     votes > 0 && text.moreVotes(votes),
-    (polls < 0 || votes < 0) && text.corrected,
+    (polls < 0 || votes < 0 || (votes === 0 && now.margin !== before.margin)) && text.corrected,
   ].filter((change) => change !== false);
 }
 

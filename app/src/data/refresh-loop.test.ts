@@ -1,0 +1,114 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { FakeServer, TALLIES_PATH } from '../../testing/fake-server';
+import { openPhone } from '../../testing/phone';
+import { contestOf } from '../../testing/records';
+import { clockOffsetOf } from './held';
+
+const MINUTE_START = Date.parse('2030-10-22T01:45:00Z');
+let server: FakeServer;
+
+const pass = (seconds: number) => vi.advanceTimersByTimeAsync(seconds * 1000);
+const statusSeconds = () => server.timesAsked('status').map((at) => Math.round((at - MINUTE_START) / 1000));
+
+beforeEach(() => {
+  vi.useFakeTimers({ now: MINUTE_START + 20_000 });
+  server = new FakeServer();
+});
+afterEach(() => void vi.useRealTimers());
+
+test.each([
+  [0, [20, 60, 120, 180]],
+  [0.5, [20, 65, 125, 185]],
+  [1, [20, 70, 130, 190]],
+])(
+  'asks once a minute, at its own place (%d) in the spread after each publication',
+  async (luck, seconds) => {
+    await openPhone(server, { luck });
+    await pass(180);
+    expect(statusSeconds()).toEqual(seconds);
+    expect(server.timesAsked(TALLIES_PATH)).toEqual([]);
+  },
+);
+
+test.each([-3_627_000, 43_000])(
+  'keeps to the server’s minute when the clocks are %d ms apart',
+  async (clockAheadMs) => {
+    server.clockAheadMs = clockAheadMs;
+    await openPhone(server);
+    await pass(240);
+    const [, ...timed] = server.timesAsked('status');
+    expect(timed.length).toBeLessThanOrEqual(4);
+    expect(new Set(timed.map((at) => Math.round(((at + clockAheadMs) % 60_000) / 1000)))).toEqual(
+      new Set([5]),
+    );
+  },
+);
+
+test('counts the time that an answer spent in a shared cache', () => {
+  const headers = new Headers({ date: new Date(MINUTE_START).toUTCString(), age: '600' });
+  expect(clockOffsetOf(headers, MINUTE_START + 600_000)).toBe(0);
+  expect(clockOffsetOf(new Headers(), MINUTE_START)).toBe(0);
+});
+
+test('backs off 60, 120 and 300 seconds, and returns to the beat', async () => {
+  server.isDown = true;
+  await openPhone(server, { luck: 0 });
+  await pass(700);
+  server.isDown = false;
+  await pass(180);
+  expect(statusSeconds()).toEqual([20, 80, 200, 500, 800, 840, 900]);
+});
+
+test('asks again soon when a publication is late, then no more than once a minute', async () => {
+  server.status = { nextCheckAt: '2030-10-22T01:46:00Z' };
+  await openPhone(server, { luck: 0 });
+  await pass(220);
+  expect(statusSeconds()).toEqual([20, 60, 64, 72, 96, 156, 216]);
+});
+
+test('catches up when a cache still holds the tallies that status has outdated', async () => {
+  const phone = await openPhone(server);
+  const old = server.answer(TALLIES_PATH);
+  server.overrides.set(TALLIES_PATH, () => old);
+  server.publish(contestOf('35001', [300, 90]));
+  await pass(46);
+  server.overrides.clear();
+  await pass(2);
+  expect(phone.votes()?.[0]).toEqual([300, 90]);
+  expect(statusSeconds()).toEqual([20, 65]);
+});
+
+test('sleeps through a quiet spell, and wakes by itself for a count', async () => {
+  server.status = { counting: [], intervalMs: 3_600_000, nextCheckAt: '2030-10-22T02:25:00Z' };
+  const phone = await openPhone(server);
+  await pass(39 * 60);
+  server.status = {};
+  server.publish(contestOf('35001', [300, 90]));
+  await pass(120);
+  expect(statusSeconds()).toEqual([20, 2405, 2465]);
+  expect(phone.votes()?.[0]).toEqual([300, 90]);
+});
+
+test('makes no request in the background, and one on return', async () => {
+  const phone = await openPhone(server);
+  phone.loop.stop();
+  await pass(600);
+  phone.loop.start();
+  await pass(1);
+  expect(statusSeconds()).toEqual([20, 620]);
+});
+
+test('leaves alone an election that is no longer on screen', async () => {
+  const phone = await openPhone(server);
+  phone.leaveScreen();
+  server.publish(contestOf('35001', [300, 90]));
+  await pass(120);
+  expect(server.timesAsked(TALLIES_PATH)).toEqual([]);
+});
+
+test('keeps one timer however often it is pulled', async () => {
+  const phone = await openPhone(server);
+  for (const _ of [1, 2, 3]) await phone.pull();
+  await pass(110);
+  expect(statusSeconds().filter((second) => second > 20)).toEqual([65, 125]);
+});
