@@ -15,6 +15,8 @@ export interface Feature {
   readonly catalogue?: CataloguePart;
   readonly settings?: readonly Settings<unknown>[];
   readonly migrations?: Migrations;
+  /** Its tables whose rows must not come back with a restore, such as messages that may have been sent since. */
+  readonly transient?: readonly string[];
   readonly formats?: readonly Format[];
   /** Feeds beside those of elections, which come from the catalogue's addresses. */
   feeds?(tracker: Omit<Tracker, 'feeds'>): Feed[];

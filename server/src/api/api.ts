@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { type Body, prepareBody } from '../publish/body.ts';
@@ -12,6 +13,8 @@ export async function buildApi(tracker: Tracker): Promise<FastifyInstance> {
     bodyLimit: MAX_REQUEST_BYTES,
     requestTimeout: 15_000,
     forceCloseConnections: true,
+    // With no proxy configured, X-Forwarded-For is ignored, so a client cannot pass for another.
+    trustProxy: tracker.config.trustedProxies.length > 0 && tracker.config.trustedProxies,
     ajv: { customOptions: { coerceTypes: false } },
   });
   // Response schemas are for the OpenAPI document: bodies are checked when they are built.
@@ -26,9 +29,12 @@ export async function buildApi(tracker: Tracker): Promise<FastifyInstance> {
       },
     },
   });
+  // Documents are served from memory and need no limit. A route that does work sets its own.
+  await api.register(rateLimit, { global: false });
   api.setErrorHandler((error: FastifyError, request, reply) => {
     const status = error.statusCode ?? 500;
-    if (status < 500) return sendError(reply, status, 'badRequest', error.message);
+    if (status < 500)
+      return sendError(reply, status, status === 429 ? 'tooManyRequests' : 'badRequest', error.message);
     tracker.log.error({ err: error, route: request.routeOptions.url }, 'a request failed');
     return sendError(reply, 500, 'serverError', 'The server could not answer. Try again shortly.');
   });

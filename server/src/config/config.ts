@@ -21,6 +21,10 @@ const Common = CataloguePart.and({
   addresses: type({ '[string]': HttpsUrl }).default(() => ({})),
   /** The ids of the sources whose written consent the operator holds. */
   consent: type('string[]').default(() => []),
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For is believed. */
+  trustedProxies: type(/^[\da-fA-F.:]+(?:\/\d{1,3})?$/)
+    .array()
+    .default(() => []),
   /** From the start of one request of a feed to the start of its next. */
   requestSpacingMs: '0 <= number.integer <= 10000 = 500',
   requestTimeoutMs: '100 <= number.integer <= 60000 = 10000',
