@@ -1,5 +1,5 @@
 import { fold } from '@election-tracker/core/text/fold';
-import { CsvError, type Info, parse } from 'csv-parse/sync';
+import { CsvError, type Info, type Options, parse } from 'csv-parse/sync';
 import { InputError } from './problem.ts';
 import { refuseWebPage } from './text.ts';
 
@@ -33,13 +33,14 @@ export function readCsv<Column extends string>(text: string, columns: Record<Col
   });
 }
 
-function splitRows(text: string): { record: string[]; info: Info }[] {
+export function splitRows(text: string, dialect: Options = {}): { record: string[]; info: Info }[] {
   try {
     const options = {
       info: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       skip_records_with_empty_values: true,
+      ...dialect,
     };
     return parse(text, options) as unknown as { record: string[]; info: Info }[];
   } catch (error) {

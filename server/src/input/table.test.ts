@@ -1,0 +1,163 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+import { workbookOf } from '../testing/workbook.ts';
+import { ignoredNote, readTable } from './table.ts';
+import {
+  asCount,
+  asDay,
+  asDecimal,
+  asJurisdiction,
+  asLink,
+  asMoment,
+  asText,
+  asTime,
+  asYesNo,
+} from './table-cells.ts';
+
+const COLUMNS = {
+  name: { aka: ['nom'] },
+  votes: { aka: ['voix'] },
+  voteDay: { aka: ['jour du vote'], optional: true },
+};
+
+async function read(content: string | Uint8Array): Promise<unknown[]> {
+  const { rows } = await readTable(typeof content === 'string' ? Buffer.from(content) : content, COLUMNS);
+  return rows.map((row) => [
+    row.required('name', asText),
+    row.required('votes', asCount),
+    row.optional('voteDay', asDay),
+  ]);
+}
+
+const EXPECTED = [
+  ['Zoé Tremblay, fille', 12345, '2027-10-04'],
+  ['Al Birch', 0, undefined],
+];
+
+describe('a table as a spreadsheet saves it', () => {
+  test.each(
+    Object.entries({
+      clean: 'name,votes,voteDay\n"Zoé Tremblay, fille",12345,2027-10-04\nAl Birch,0,\n',
+      'in French Canada':
+        '\ufeffNom;Voix;Jour du vote\r\nZoé Tremblay, fille;12\u202f345;4 oct. 2027\r\nAl Birch;0;\r\n',
+      'in another order and case':
+        'VOTE_DAY\tVotes \tNAME\n2027/10/04\t12,345\tZoé Tremblay, fille\n\t0\tAl Birch',
+      'under a title, with empty rows and columns':
+        'sep=;\nResults, as of Monday;;;;\n;;;;\n;name;votes;vote day;\n;Zoé Tremblay, fille;12 345;October 4, 2027;\n\n;;;;\n;Al Birch;0;;\n;;;;\n',
+      'with every cell quoted':
+        '"name";"votes";"voteDay"\n"Zoé Tremblay, fille";"12345,00";"2027-10-04"\n"Al Birch";"0";""\n',
+      'typed by hand':
+        'name, votes, voteDay\n"Zoe\u0301  Tremblay, fille", "12,345", 2027-10-04\nname, votes, voteDay\nAl Birch , 0\n',
+    }),
+  )('gives the same rows: %s', async (_, content) => {
+    expect(await read(content)).toEqual(EXPECTED);
+  });
+
+  test('gives the same rows from a workbook with real dates and a sheet of notes', async () => {
+    const rows = [
+      ['Tally'],
+      [],
+      ['Name', 'Votes', 'Vote day'],
+      ['Zoé Tremblay, fille', 12345, new Date('2027-10-04')],
+      ['Al Birch', 0],
+    ];
+    expect(await read(await workbookOf({ Notes: [['Read me']], Tally: rows }))).toEqual(EXPECTED);
+  });
+
+  test('names the columns that it did not read', async () => {
+    const { ignored } = await readTable(Buffer.from('name,votes,vote dya\nAl,1,2027-10-04'), COLUMNS);
+    expect(ignoredNote(ignored)).toBe('These columns were not read: "vote dya".');
+  });
+});
+
+describe('a table that cannot be trusted', () => {
+  test.each([
+    ['Title\nname,vots\nAl,1', 2, 'no column for votes'],
+    ['name,votes,voix\nAl,1,2', 1, 'two columns for votes'],
+    ['name,votes\n\nAl,12,345', 3, '"345" lies beyond the last column'],
+    ['name,votes\nAl,', 2, 'votes is blank'],
+    ['name;votes\nAl;1.234', 2, 'not a whole number'],
+    ['name,votes,voteDay\nAl,1,04/10/2027', 2, 'may be 2027-04-10 or 2027-10-04'],
+    ['name,votes,voteDay\nAl,1,2027-02-30', 2, 'not a day'],
+    ['name,votes\n"Al,1\nBo,2', 3, 'not well-formed CSV'],
+  ])('is refused with its line and cause: %j', async (content, line, cause) => {
+    await expect(read(content)).rejects.toMatchObject({ line, message: expect.stringContaining(cause) });
+  });
+
+  test('is refused with the remedy when it is not UTF-8', async () => {
+    await expect(read(Buffer.from('name,votes\nZoé,1', 'latin1'))).rejects.toThrow('save it as "CSV UTF-8"');
+  });
+
+  test('is refused when two sheets hold a table', async () => {
+    const rows = [
+      ['name', 'votes'],
+      ['Al', 1],
+    ];
+    await expect(read(await workbookOf({ Old: rows, New: rows }))).rejects.toThrow('both hold a table');
+  });
+
+  test('is refused when the workbook is cut off', async () => {
+    const whole = await workbookOf({ Tally: [['name', 'votes']] });
+    await expect(read(whole.subarray(0, 900))).rejects.toThrow('not a whole XLSX workbook');
+  });
+
+  const withSheet = async (xml: Uint8Array): Promise<Buffer> =>
+    Buffer.from(
+      zipSync(
+        { ...unzipSync(await workbookOf({ Tally: [['name']] })), 'xl/worksheets/sheet1.xml': xml },
+        { level: 1 },
+      ),
+    );
+
+  test('is refused when a small workbook unpacks to too much, even if it lies about its size', async () => {
+    const bomb = await withSheet(new Uint8Array(65 * 2 ** 20).fill(32));
+    await expect(read(bomb)).rejects.toThrow('unpacks to more than 64 MB');
+    const size = Buffer.from(Uint32Array.of(65 * 2 ** 20).buffer);
+    for (let at = bomb.indexOf(size); at >= 0; at = bomb.indexOf(size)) bomb.writeUInt32LE(100, at);
+    await expect(read(bomb)).rejects.toMatchObject({ code: 'badWorkbook' });
+  });
+
+  test.each(['<row r="2000000000"/>', '<row r="1000000"><c r="XFD1000000"><v>1</v></c></row>'])(
+    'is refused when one far cell would fill the memory: %s',
+    async (row) => {
+      const bomb = await withSheet(strToU8(`<worksheet><sheetData>${row}</sheetData></worksheet>`));
+      await expect(read(bomb)).rejects.toThrow('span more than');
+    },
+  );
+});
+
+describe('a cell', () => {
+  test.each([
+    [asDay, '31/10/2027', '2027-10-31'],
+    [asDay, '1er août 2027', '2027-08-01'],
+    [asDay, '04-Oct-2027', '2027-10-04'],
+    [asDay, '2027-10-30 00:00:00', '2027-10-30'],
+    [asTime, '20 h 05', '20:05:00'],
+    [asTime, '12:30 a.m.', '00:30:00'],
+    [asTime, '8 PM', '20:00:00'],
+    [asDecimal, '42,5 %', 42.5],
+    [asYesNo, 'VRAI', true],
+    [asYesNo, 'Non', false],
+    [asJurisdiction, 'Île-du-Prince-Édouard', 'PE'],
+    [asLink, 'HTTPS://Example.org/a b', 'https://example.org/a%20b'],
+    [asMoment('NL'), '2027-10-04 21:30', Date.parse('2027-10-04T21:30-02:30')],
+    [asMoment('QC'), '4 octobre 2027 à 21 h 30', Date.parse('2027-10-04T21:30-04:00')],
+    [asMoment('QC'), 'Oct 4, 2027 9:30 PM', Date.parse('2027-10-04T21:30-04:00')],
+    [asMoment('QC'), '2027-10-04T21:30:00.000Z', Date.parse('2027-10-04T21:30Z')],
+  ])('is read as it was meant (%$)', (reader, cell, value) => {
+    expect(reader(cell, 'it', 1)).toBe(value);
+  });
+
+  test.each([
+    [asDay, '46664'],
+    [asDay, '4/10/27'],
+    [asTime, '25:00'],
+    [asMoment('QC'), '2027-10-04'],
+    [asLink, 'javascript:alert(1)'],
+    [asLink, 'http://example.org'],
+    [asYesNo, 'maybe'],
+    [asCount, '-5'],
+  ])('refuses what it would have to guess at (%$)', (reader, cell) => {
+    expect(() => reader(cell, 'it', 7)).toThrow(`it is "${cell}"`);
+  });
+});

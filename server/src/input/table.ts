@@ -1,0 +1,164 @@
+import { fold } from '@election-tracker/core/text/fold';
+import { tidy } from './cells.ts';
+import { splitRows } from './csv.ts';
+import { InputError, quote } from './problem.ts';
+import type { CellReader } from './table-cells.ts';
+import { decodeText, refuseWebPage } from './text.ts';
+import { isZip, readWorkbook } from './workbook.ts';
+
+export interface ColumnSpec {
+  /** Other titles for the column, such as its French one. Case, accents, spaces and punctuation never matter. */
+  readonly aka?: readonly string[];
+  /** The column may be left out, and its cells then read as blank. */
+  readonly optional?: boolean;
+}
+
+export interface Table<Column extends string> {
+  readonly rows: TableRow<Column>[];
+  /** The titles of the columns that are not ours. Tell the operator: one may be misspelt. */
+  readonly ignored: string[];
+}
+
+export class TableRow<Column extends string> {
+  /** The line of a CSV file, or the row of a sheet. */
+  readonly line: number;
+  readonly #cells: readonly string[];
+  readonly #positions: ReadonlyMap<Column, number>;
+
+  constructor(line: number, cells: readonly string[], positions: ReadonlyMap<Column, number>) {
+    this.line = line;
+    this.#cells = cells;
+    this.#positions = positions;
+  }
+
+  /** Undefined when the cell is blank. */
+  optional<Value>(column: Column, read: CellReader<Value>): Value | undefined {
+    const cell = this.#cells[this.#positions.get(column) ?? -1];
+    return cell ? read(cell, column, this.line) : undefined;
+  }
+
+  required<Value>(column: Column, read: CellReader<Value>): Value {
+    const value = this.optional(column, read);
+    if (value === undefined) throw new InputError('blankCell', `${column} is blank`, this.line);
+    return value;
+  }
+}
+
+interface Line {
+  readonly line: number;
+  readonly cells: readonly string[];
+}
+
+/** The header may follow a title and notes. */
+const MAX_LINES_ABOVE_HEADER = 20;
+const SEPARATORS = [',', ';', '\t'];
+const SAVE_AS = 'save it as "CSV UTF-8" or as XLSX';
+
+const keyOf = (title: string): string => fold(title).replaceAll(' ', '');
+const clean = (cell: string): string => tidy(cell.normalize('NFC').replace(/[\u200b\ufeff]/g, ''));
+
+/** Reads one of our own tables, CSV or XLSX, as a spreadsheet saves it in English or French Canada. */
+export async function readTable<Column extends string>(
+  bytes: Uint8Array,
+  columns: Readonly<Record<Column, ColumnSpec>>,
+): Promise<Table<Column>> {
+  const specs = Object.entries(columns) as [Column, ColumnSpec][];
+  const byTitle = new Map(
+    specs.flatMap(([column, { aka = [] }]) =>
+      [column, ...aka].map((title) => [keyOf(title), column] as const),
+    ),
+  );
+  const columnsOf = ({ cells }: Line): (Column | undefined)[] =>
+    cells.map((cell) => byTitle.get(keyOf(cell)));
+  const lacking = (line: Line): Column[] => {
+    const found = columnsOf(line);
+    return specs.flatMap(([column, { optional }]) => (optional || found.includes(column) ? [] : [column]));
+  };
+
+  // The header is the line that lacks the fewest columns, and it tells which sheet or separator is meant.
+  const [best, second] = (await layoutsOf(bytes))
+    .flatMap((layout) =>
+      layout.top
+        .map((header) => ({ layout, header, missing: lacking(header) }))
+        .sort((a, b) => a.missing.length - b.missing.length)
+        .slice(0, 1),
+    )
+    .sort((a, b) => a.missing.length - b.missing.length);
+  if (best === undefined) throw new InputError('empty', 'the table is empty');
+  const { layout, header, missing } = best;
+  if (missing.length > 0)
+    throw new InputError('missingColumn', `the header has no column for ${missing.join(', ')}`, header.line);
+  if (layout.sheet !== undefined && second?.missing.length === 0) {
+    throw new InputError(
+      'severalSheets',
+      `sheets ${quote(layout.sheet)} and ${quote(second.layout.sheet ?? '')} both hold a table: keep one`,
+    );
+  }
+
+  const positions = new Map<Column, number>();
+  const ignored: string[] = [];
+  for (const [position, column] of columnsOf(header).entries()) {
+    if (column === undefined) ignored.push(header.cells[position] ?? '');
+    else if (positions.has(column))
+      throw new InputError('repeatedColumn', `the header has two columns for ${column}`, header.line);
+    else positions.set(column, position);
+  }
+  const width = header.cells.findLastIndex(Boolean) + 1;
+  const repeatsHeader = ({ cells }: Line): boolean =>
+    header.cells.every((title, position) => title === (cells[position] ?? ''));
+  const rows = layout
+    .all()
+    .filter((row) => row.line > header.line && !repeatsHeader(row))
+    .map(({ line, cells }) => {
+      const stray = cells.slice(width).find(Boolean);
+      if (stray === undefined) return new TableRow(line, cells, positions);
+      throw new InputError(
+        'badRow',
+        `${quote(stray)} lies beyond the last column: put quotes around a cell that holds the separator`,
+        line,
+      );
+    });
+  return { rows, ignored: ignored.filter(Boolean) };
+}
+
+/** One way to see the file as cells: a sheet of a workbook, or text cut at one separator. */
+interface Layout {
+  readonly sheet?: string;
+  readonly top: readonly Line[];
+  all(): Line[];
+}
+
+const linesOf = (lines: readonly Line[]): Line[] =>
+  lines
+    .map(({ line, cells }) => ({ line, cells: cells.map(clean) }))
+    .filter(({ cells }) => cells.some(Boolean));
+
+async function layoutsOf(bytes: Uint8Array): Promise<Layout[]> {
+  if (isZip(bytes)) {
+    return (await readWorkbook(bytes)).map(({ name, rows }) => {
+      const lines = linesOf(rows.map((cells, index) => ({ line: index + 1, cells })));
+      return { sheet: name, top: lines.slice(0, MAX_LINES_ABOVE_HEADER + 1), all: () => lines };
+    });
+  }
+  const text = decodeText(bytes, 'utf-8', SAVE_AS);
+  refuseWebPage(text);
+  return SEPARATORS.map((delimiter) => {
+    const split = (options: object): Line[] =>
+      linesOf(
+        splitRows(text, { delimiter, relax_quotes: true, ltrim: true, ...options }).map(
+          ({ record, info }) => ({
+            line: info.lines,
+            cells: record,
+          }),
+        ),
+      );
+    return {
+      top: split({ to: MAX_LINES_ABOVE_HEADER + 1, skip_records_with_error: true }),
+      all: () => split({}),
+    };
+  });
+}
+
+/** What a format's `store` tells the operator about `Table.ignored`. */
+export const ignoredNote = (ignored: readonly string[]): string | undefined =>
+  ignored.length > 0 ? `These columns were not read: ${ignored.map(quote).join(', ')}.` : undefined;
