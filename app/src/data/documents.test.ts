@@ -238,6 +238,12 @@ describe('freshness', () => {
     expect((await openPhone(server)).freshness()).toEqual({ kind: 'current' });
   });
 
+  test('says nothing of a failing source beside results that are settled', async () => {
+    server.contests = [contestOf('35001', [120, 80], { stage: 'validated' })];
+    server.status = { sources: [{ id: 'authority', state: 'failing', checkedAt: null, changedAt: null }] };
+    expect((await openPhone(server)).freshness()).toEqual({ kind: 'current' });
+  });
+
   test('is not misled by a phone whose clock is an hour fast', async () => {
     server.clockAheadMs = -3_600_000;
     expect((await openPhone(server)).freshness()).toEqual({ kind: 'current' });

@@ -1,7 +1,15 @@
+import {
+  contestsResource,
+  electionsResource,
+  partiesResource,
+  ridingsResource,
+} from '@election-tracker/core/api/results';
+import { isOfficial } from '@election-tracker/core/count/stage';
+import type { Contest } from '@election-tracker/core/model/contest';
 import type { Status } from '@election-tracker/core/model/status';
 import { MINUTE_MS } from '@election-tracker/core/time/instant';
 import { addressOfQuery, type Documents, hasFailed } from './documents';
-import { announcedRevision, type Held } from './held';
+import { type Address, announcedRevision, type Held } from './held';
 
 export type Freshness =
   | { readonly kind: 'current' }
@@ -22,6 +30,16 @@ function hasStopped({ document, fetchedAt, clockOffsetMs }: Held<Status>): boole
   );
 }
 
+/** These cite every authority, and hold no figures that could fall behind. */
+const NAME_LISTS = [electionsResource, partiesResource, ridingsResource].map(({ path }) => path);
+
+/** The sources whose silence would leave a document out of date. */
+function awaitedSources({ resource: { path } }: Address<unknown>, { document }: Held<unknown>): string[] {
+  const isSettled =
+    path === contestsResource.path && (document.data as Contest[]).every(({ stage }) => isOfficial(stage));
+  return isSettled || NAME_LISTS.includes(path) ? [] : document.sources;
+}
+
 /** How far the figures on screen can be trusted to be the latest. */
 export function freshnessOf(documents: Documents): Freshness {
   const { status } = documents;
@@ -34,7 +52,7 @@ export function freshnessOf(documents: Documents): Freshness {
     const address = addressOfQuery(query);
     const isListed = announcedRevision(address, status) !== undefined;
     return held && isListed
-      ? [{ held, isBehind: documents.isBehind(address), failed: hasFailed(query) }]
+      ? [{ address, held, isBehind: documents.isBehind(address), failed: hasFailed(query) }]
       : [];
   });
   const behind = shown.filter(({ isBehind }) => isBehind);
@@ -44,7 +62,7 @@ export function freshnessOf(documents: Documents): Freshness {
   }
 
   if (hasStopped(status)) return { kind: 'sourceLost', sourceIds: [] };
-  const cited = new Set(shown.flatMap(({ held }) => held.document.sources));
+  const cited = new Set(shown.flatMap(({ address, held }) => awaitedSources(address, held)));
   const sourceIds = status.document.data.sources
     .filter(({ id, state }) => state !== 'ok' && cited.has(id))
     .map(({ id }) => id);

@@ -37,7 +37,12 @@ test('a map needs its latest general election and the by-elections since, whatev
   expect(electionsOfMap('ca-2023', ELECTIONS, []).map(({ id }) => id)).toEqual(['by-late', 'general']);
 });
 
-test('Home offers a count before its first figures, and otherwise the federal and the latest vote', () => {
-  expect(featuredOf(ELECTIONS, ['next'])).toMatchObject({ counting: [{ id: 'next' }], latest: [] });
-  expect(featuredOf(ELECTIONS, []).latest.map(({ id }) => id)).toEqual(['general', 'by-late']);
+test('Home offers a count before its first figures, a vote while it is news, and otherwise the federal election', () => {
+  const on = (day: string, counting: string[] = []) => {
+    const { main, other } = featuredOf(ELECTIONS, counting, Date.parse(day));
+    return [...main, other].map((election) => election?.id);
+  };
+  expect(on('2033-10-17', ['next'])).toEqual(['next', undefined]);
+  expect(on('2032-04-20')).toEqual(['by-late', 'general']);
+  expect(on('2032-07-01')).toEqual(['general', 'by-late']);
 });

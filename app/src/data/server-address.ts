@@ -4,5 +4,8 @@ export const serverUrl: string = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://
   '',
 );
 
-/** React Native would answer `no-cache` by adding a time to the address, which no shared cache could serve. */
-export const documentRequestOptions: RequestInit = {};
+/**
+ * Has the phone's own cache revalidate by ETag. For `cache: 'no-cache'`, React Native would add a time to the
+ * address, which no shared cache could serve.
+ */
+export const documentRequestOptions: RequestInit = { headers: { 'cache-control': 'max-age=0' } };

@@ -1,7 +1,4 @@
-import type { Language } from '@election-tracker/core/model/basics';
-import { formatMoment } from '@election-tracker/core/text/dates';
 import { either, nameOf } from '@election-tracker/core/text/text';
-import { withOffset } from '@election-tracker/core/time/instant';
 import { useAtomValue } from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
@@ -14,11 +11,8 @@ import { useLanguage, useText } from '../preferences/language';
 import { storageFailedAtom } from '../preferences/persisted';
 import { TextLink } from './link';
 import { Note } from './note';
+import { phoneMoment } from './phone-clock';
 import { uiText } from './ui-text';
-
-/** A moment that belongs to no vote, on the phone's own clock, with its date unless it is today. */
-export const phoneMoment = (epochMs: number, language: Language): string =>
-  formatMoment(withOffset(epochMs, -new Date(epochMs).getTimezoneOffset()), Date.now(), language);
 
 function FreshnessBanner(): ReactNode {
   const language = useLanguage();

@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { makeStyles, useColours } from '../design/theme';
+import { legible } from '../design/legible';
+import { makeStyles, useColours, useScheme } from '../design/theme';
 import { radius, size } from '../design/tokens';
 
 const PITCH = 7;
@@ -30,10 +31,16 @@ interface Paint {
 /** A share from 0 to 1 on a track. It is decoration: the figure must be in text beside it. */
 export function VoteBar({ share, colour, hatched }: Paint & { readonly share: number }): ReactNode {
   const styles = useStyles();
+  const scheme = useScheme();
   return (
     <View aria-hidden style={styles.track}>
       {share > 0 && (
-        <View style={[styles.filled, { width: `${Math.min(1, share) * 100}%`, backgroundColor: colour }]}>
+        <View
+          style={[
+            styles.filled,
+            { width: `${Math.min(1, share) * 100}%`, backgroundColor: legible(colour, scheme) },
+          ]}
+        >
           {hatched && <Hatch />}
         </View>
       )}
@@ -55,13 +62,17 @@ export function StackedBar({
   readonly total?: number;
 }): ReactNode {
   const styles = useStyles();
+  const scheme = useScheme();
   const rest = (total ?? 0) - segments.reduce((sum, { value }) => sum + value, 0);
   return (
     <View aria-hidden style={styles.stack}>
       {segments
         .filter(({ value }) => value > 0)
         .map(({ key, value, colour, hatched }) => (
-          <View key={key} style={[styles.segment, { flexGrow: value, backgroundColor: colour }]}>
+          <View
+            key={key}
+            style={[styles.segment, { flexGrow: value, backgroundColor: legible(colour, scheme) }]}
+          >
             {hatched && <Hatch />}
           </View>
         ))}
@@ -72,8 +83,9 @@ export function StackedBar({
 
 /** A party's colour, to stand beside its name. */
 export function Swatch({ colour, hatched }: Paint): ReactNode {
+  const scheme = useScheme();
   return (
-    <View aria-hidden style={[useStyles().swatch, { backgroundColor: colour }]}>
+    <View aria-hidden style={[useStyles().swatch, { backgroundColor: legible(colour, scheme) }]}>
       {hatched && <Hatch />}
     </View>
   );

@@ -14,7 +14,7 @@ interface Props extends Action {
 /** A card that can be tapped must hold nothing else that can. */
 export function Card({ children, rows, style, ...action }: Props): ReactNode {
   const styles = useStyles();
-  const Frame = action.to || action.onPress ? Touchable : View;
+  const Frame = action.to || action.url || action.onPress ? Touchable : View;
   return (
     <Frame {...action} style={[styles.card, !rows && styles.padded, style]}>
       {rows

@@ -6,26 +6,20 @@ import { useSource } from '../data/hooks';
 import { size, space, typography } from '../design/tokens';
 import { useLanguage, useText } from '../preferences/language';
 import { Icon } from './icon';
-import { openLink } from './open-link';
+
 import { Text } from './text';
 import { type Action, Touchable } from './touchable';
 import { uiText } from './ui-text';
 
 interface Props extends Action {
   readonly label: string;
-  /** An outside page to open. */
-  readonly url?: string;
 }
 
 /** An underlined link that takes one line's room, with a target of full height around it. */
 export function TextLink({ label, url, ...action }: Props): ReactNode {
   const text = useText(uiText);
   return (
-    <Touchable
-      {...(url && { role: 'link', 'aria-label': text.opensOutside(label), onPress: () => openLink(url) })}
-      {...action}
-      style={styles.link}
-    >
+    <Touchable url={url} aria-label={url && text.opensOutside(label)} {...action} style={styles.link}>
       <Text variant="small" tone="muted" style={styles.label}>
         {label}
       </Text>

@@ -6,13 +6,13 @@ import { preferenceStore } from '../preferences/persisted';
 import { showToast } from './toast';
 import { uiText } from './ui-text';
 
-/**
- * Opens an https page in the browser, and says whether it did. A rehearsal's links are invented and could belong
- * to anyone, so they are not opened; `real` is for an address that the app itself wrote.
- */
+/** A rehearsal's addresses could belong to anyone. */
+export const areLinksInvented = (): boolean => documents.status?.document.mode === 'rehearsal';
+
+/** Opens an https page in the browser, and says whether it did. `real` is for an address that the app itself wrote. */
 export async function openLink(url: string, { real = false } = {}): Promise<boolean> {
   const text = uiText[preferenceStore.get(languageAtom)];
-  if (!real && documents.status?.document.mode === 'rehearsal') {
+  if (!real && areLinksInvented()) {
     showToast(text.inventedLink);
     return false;
   }

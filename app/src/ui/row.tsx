@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../design/tokens';
 import { Icon, type IconShape } from './icon';
-import { openLink } from './open-link';
+
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -14,8 +14,6 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   readonly icon?: IconShape;
   /** Takes the place of the chevron. */
   readonly trailing?: ReactNode;
-  /** An outside page to open. */
-  readonly url?: string;
 }
 
 /** One line of a list or of `<Card rows>`. */
@@ -36,11 +34,7 @@ export function Row({ title, detail, icon, trailing, url, style, ...rest }: RowP
   );
   if (!url && !rest.to && !rest.onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (
-    <Touchable
-      {...(url && { role: 'link', onPress: () => openLink(url) })}
-      {...rest}
-      style={[styles.row, style]}
-    >
+    <Touchable url={url} {...rest} style={[styles.row, style]}>
       {content}
     </Touchable>
   );

@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactNode, useContext, useEffect } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { type ReactNode, useContext, useRef } from 'react';
+import { Platform, View, type ViewInstance, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnScreenContext } from '../data/use-document';
 import { useLayout } from '../design/layout';
@@ -17,6 +17,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { uiText } from './ui-text';
+import { usePageScreen } from './use-page-screen';
 
 export interface FrameProps {
   readonly title: string;
@@ -56,14 +57,14 @@ export function ScreenFrame({
   const isFirst = useIsFirstScreen();
   const onScreen = useContext(OnScreenContext);
 
-  useEffect(() => {
-    if (Platform.OS === 'web' && onScreen) document.title = [title, text.appName].filter(Boolean).join(' · ');
-  }, [onScreen, title, text]);
+  const frame = useRef<ViewInstance>(null);
+  usePageScreen(frame, [title, text.appName].filter(Boolean).join(' · '), onScreen);
 
   // A browser would otherwise let the keyboard reach the links of a tab that is behind this one.
   const covered = Platform.OS === 'web' && !onScreen;
   return (
     <View
+      ref={frame}
       role="main"
       style={[
         styles.frame,

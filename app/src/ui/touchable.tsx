@@ -1,3 +1,4 @@
+import { HttpsUrl } from '@election-tracker/core/model/basics';
 import type { ReactNode } from 'react';
 import {
   type GestureResponderEvent,
@@ -10,10 +11,14 @@ import {
 } from 'react-native';
 import { addressOfScreen } from '../navigation/addresses';
 import { type Destination, go } from '../navigation/go';
+import { areLinksInvented, openLink } from './open-link';
 
+/** On the web, `to` and `url` make real links, which can be copied or opened in a new tab. */
 export interface Action {
-  /** A screen to open. On the web this makes a real link, which can be opened in a new tab. */
+  /** A screen to open. */
   readonly to?: Destination;
+  /** An outside page to open. */
+  readonly url?: string;
   readonly onPress?: () => void;
 }
 
@@ -22,21 +27,48 @@ export interface TouchableProps extends Action, Omit<PressableProps, 'style' | '
   readonly children?: ReactNode;
 }
 
+/** react-native-web answers Space for buttons alone, and leaves Enter on a link to the browser. */
+const OWN_KEYS: Readonly<Record<string, string>> = { switch: ' ', radio: ' ', tab: ' ', link: 'Enter' };
+
+function hrefOf({ to, url }: Action): string | undefined {
+  if (Platform.OS !== 'web') return undefined;
+  if (to) return addressOfScreen(to[0], to[1]);
+  return HttpsUrl.allows(url) && !areLinksInvented() ? url : undefined;
+}
+
 /** Whatever can be tapped. It dims while pressed. */
-export function Touchable({ to, onPress, style, ...rest }: TouchableProps): ReactNode {
+export function Touchable({
+  to,
+  url,
+  onPress,
+  style,
+  role = to || url ? 'link' : 'button',
+  ...rest
+}: TouchableProps): ReactNode {
+  const href = hrefOf({ to, url });
+  function act(): void {
+    onPress?.();
+    if (to) go(...to);
+    if (url) void openLink(url);
+  }
   function press(event: GestureResponderEvent): void {
-    if (to && Platform.OS === 'web') {
+    if (href) {
       const { metaKey, ctrlKey, shiftKey } = event as unknown as MouseEvent;
       if (metaKey || ctrlKey || shiftKey) return;
       event.preventDefault();
     }
-    onPress?.();
-    if (to) go(...to);
+    act();
   }
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== OWN_KEYS[role] || rest.disabled) return;
+    event.preventDefault();
+    act();
+  }
+  const forWeb: object = href ? { href, hrefAttrs: { rel: 'noreferrer' } } : { onKeyDown };
   return (
     <Pressable
-      role={to ? 'link' : 'button'}
-      {...(to && Platform.OS === 'web' && { href: addressOfScreen(to[0], to[1]) })}
+      role={role}
+      {...(Platform.OS === 'web' && forWeb)}
       {...rest}
       onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}

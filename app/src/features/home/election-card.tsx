@@ -48,15 +48,15 @@ function Totals({
           .filter(({ ridings }) => ridings > 0)
           .map(({ key, name, colour, ridings }) => (
             <View key={key}>
-              <Text variant="title" figures>
-                {formatCount(ridings, language)}
-              </Text>
               <View style={styles.party}>
                 {colour !== '' && <Swatch colour={colour} />}
-                <Text variant="small" tone="muted">
-                  {name}
+                <Text variant="title" figures>
+                  {formatCount(ridings, language)}
                 </Text>
               </View>
+              <Text variant="small" tone="muted">
+                {name}
+              </Text>
             </View>
           ))}
       </View>
@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
   body: { gap: space.md },
   head: { flexDirection: 'row', gap: space.sm },
   grow: { flex: 1 },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: space.sm },
   party: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -1,17 +1,32 @@
 import type { Election } from '@election-tracker/core/model/election';
+import { DAY_MS } from '@election-tracker/core/time/instant';
 import { byRelevance } from '../../data/riding-elections';
 
+/** How long a vote stays ahead of the last federal general election. */
+const NEWS_MS = 21 * DAY_MS;
+
 export interface Featured {
-  /** The votes being counted, with or without figures so far. */
-  readonly counting: readonly Election[];
-  /** On other days: the latest vote with figures, and the latest federal general election if that is another. */
-  readonly latest: readonly Election[];
+  readonly isCounting: boolean;
+  /** Shown with their totals. */
+  readonly main: readonly Election[];
+  /** Only named. */
+  readonly other: Election | undefined;
 }
 
-export function featuredOf(elections: readonly Election[], countingIds: readonly string[]): Featured {
+/** The votes being counted, even before their first figures; else the latest vote and the last federal general election. */
+export function featuredOf(
+  elections: readonly Election[],
+  countingIds: readonly string[],
+  nowMs: number,
+): Featured {
   const counting = elections.filter(({ id }) => countingIds.includes(id));
-  if (counting.length > 0) return { counting, latest: [] };
+  if (counting.length > 0) return { isCounting: true, main: counting, other: undefined };
   const held = byRelevance(elections, []);
+  const [latest] = held;
   const federal = held.find(({ jurisdiction, kind }) => jurisdiction === 'federal' && kind === 'general');
-  return { counting, latest: [...new Set([federal, held[0]])].filter((election) => election !== undefined) };
+  const isNews = latest !== undefined && nowMs - Date.parse(latest.pollsCloseAt) < NEWS_MS;
+  const [main, other] = [...new Set(isNews ? [latest, federal] : [federal, latest])].filter(
+    (election) => election !== undefined,
+  );
+  return { isCounting: false, main: main ? [main] : [], other };
 }

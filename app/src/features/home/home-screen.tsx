@@ -1,10 +1,12 @@
 import { useAtomValue } from 'jotai';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { serverNow } from '../../data/client';
 import { useCounting, useElections } from '../../data/hooks';
 import { useText } from '../../preferences/language';
 import { onboardedAtom } from '../../preferences/onboarded';
 import { IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { Stack } from '../../ui/line';
 import { TextLink } from '../../ui/link';
 import { Screen } from '../../ui/screen';
@@ -12,6 +14,7 @@ import { Columns, Section } from '../../ui/section';
 import { LoadingState } from '../../ui/states';
 import { MunicipalCard } from '../municipal/municipal-card';
 import { Onboarding } from '../onboarding/onboarding';
+import { ElectionRow } from '../results/election-row';
 import { contestText, resultsText } from '../results/text';
 import { UpcomingCard } from '../scheduled/upcoming-card';
 import { StandingsCard } from '../standings/standings-card';
@@ -24,18 +27,22 @@ function FeaturedElections(): ReactNode {
   const text = useText(homeText);
   const { allElections } = useText(resultsText);
   const elections = useElections();
-  const { counting, latest } = featuredOf(elections.data ?? [], useCounting());
-  const shown = [...counting, ...latest];
-  if (shown.length === 0) return elections.state === 'loading' && <LoadingState />;
+  const { isCounting, main, other } = featuredOf(elections.data ?? [], useCounting(), serverNow());
+  if (main.length === 0) return elections.state === 'loading' && <LoadingState />;
   return (
     <Section
-      title={counting.length > 0 ? text.countingNow : text.latest}
+      title={isCounting ? text.countingNow : text.latest}
       action={<TextLink label={allElections} to={['Elections']} />}
     >
       <Stack gap="md">
-        {shown.map((election) => (
+        {main.map((election) => (
           <ElectionCard key={election.id} election={election} />
         ))}
+        {other && (
+          <Card rows>
+            <ElectionRow election={other} />
+          </Card>
+        )}
       </Stack>
     </Section>
   );

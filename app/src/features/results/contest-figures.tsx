@@ -9,7 +9,7 @@ import { useLanguage, useText } from '../../preferences/language';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { contestText } from './text';
+import { contestText, resultsText } from './text';
 
 /** The totals that the source publishes. One that it does not is left out, never worked out. */
 export function ContestFigures({ contest }: { readonly contest: Contest }): ReactNode {
@@ -28,6 +28,13 @@ export function ContestFigures({ contest }: { readonly contest: Contest }): Reac
     ],
   ].filter((entry): entry is [string, string] => entry[1] !== false);
   if (figures.length === 0) return null;
+  if (figures.length === 1 && isCounted) {
+    return (
+      <Text variant="small" tone="muted">
+        {resultsText[language].validVotes(validVotes(candidates))}
+      </Text>
+    );
+  }
   return (
     <Section title={text.figures}>
       <Card style={styles.grid}>

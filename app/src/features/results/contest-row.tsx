@@ -18,13 +18,17 @@ import { dotted, hasCount, marginLine, pollsLine } from './describe';
 export const ContestRow = memo(function ContestRow({
   contest,
   partyOf,
+  spread,
 }: {
+  /** Sets the parts side by side, in a wide list. */
+  readonly spread?: boolean;
   readonly contest: Contest;
   readonly partyOf: PartyOf;
 }): ReactNode {
   const language = useLanguage();
   const count = useText(countText);
-  const { line } = useColours();
+  const { edge } = useColours();
+
   const { stage, outcome } = contest;
   const lead = leadOf(contest.candidates);
   const party = lead.kind === 'leading' ? partyOf(lead.candidate.partyId) : undefined;
@@ -39,36 +43,49 @@ export const ContestRow = memo(function ContestRow({
     outcome && count.outcome[outcome.kind],
   );
   const margin = marginLine(contest, language);
+  const title = (
+    <Text variant="strong" style={styles.grow}>
+      {name}
+    </Text>
+  );
+  const gap = (
+    <Text figures align="right" style={spread && styles.margin}>
+      {lead.kind === 'leading' && lead.margin !== null ? `+${formatCount(lead.margin, language)}` : ''}
+    </Text>
+  );
   return (
     <Touchable
       to={['Contest', { id: contest.id }]}
       aria-label={[name, front, margin, state].filter(Boolean).join('. ')}
-      style={styles.row}
+      style={[styles.row, spread && styles.line]}
     >
-      <View style={styles.line}>
-        <Text variant="strong" style={styles.grow}>
-          {name}
-        </Text>
-        {lead.kind === 'leading' && lead.margin !== null && (
-          <Text figures>+{formatCount(lead.margin, language)}</Text>
-        )}
-      </View>
-      <View style={[styles.line, styles.centred]}>
-        <Swatch colour={party?.colour ?? line} hatched={stage === 'counting'} />
+      {spread ? (
+        title
+      ) : (
+        <View style={styles.top}>
+          {title}
+          {gap}
+        </View>
+      )}
+      <View style={[styles.line, spread && styles.grow]}>
+        <Swatch colour={party?.colour ?? edge} hatched={stage === 'counting'} />
         <Text variant="small" style={styles.grow}>
           {front || margin || contest.candidates[0]?.name}
         </Text>
       </View>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" style={spread && styles.state}>
         {state}
       </Text>
+      {spread && gap}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   row: { gap: space.xxs, paddingVertical: space.md },
-  line: { flexDirection: 'row', gap: space.sm },
-  centred: { alignItems: 'center' },
+  top: { flexDirection: 'row', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  state: { flex: 0.8 },
+  margin: { minWidth: 90 },
   grow: { flex: 1 },
 });

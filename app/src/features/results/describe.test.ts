@@ -33,10 +33,10 @@ describe('times, read in Toronto', () => {
     );
   });
 
-  test('are compared as moments, not as text', () => {
+  test('of a vote across zones are compared as moments, and put on the reader’s clock', () => {
     const at = (updatedAt: string) => contestOf('1', [], { updatedAt });
     expect(latestUpdate([at('2027-01-18T23:35:00-03:30'), at('2027-01-18T20:06:00-07:00')])).toBe(
-      '2027-01-18T20:06:00-07:00',
+      '2027-01-18T22:06:00-05:00',
     );
   });
 });

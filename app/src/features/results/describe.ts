@@ -4,12 +4,13 @@ import type { CandidateResult, Contest } from '@election-tracker/core/model/cont
 import type { Election } from '@election-tracker/core/model/election';
 import { countText } from '@election-tracker/core/text/count';
 import { formatDay, formatMoment } from '@election-tracker/core/text/dates';
+import { NBSP } from '@election-tracker/core/text/numbers';
 import { offsetOf } from '@election-tracker/core/time/instant';
 import { contestText } from './text';
 
 /** Joins the parts that there are, and starts the line with a capital. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
-  const line = parts.filter(Boolean).join(' · ');
+  const line = parts.filter(Boolean).join(`${NBSP}· `);
   return line.charAt(0).toUpperCase() + line.slice(1);
 }
 

@@ -6,6 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useContests, useElections, usePartyOf, useRidings } from '../../data/hooks';
+import { useLayout } from '../../design/layout';
 import type { ScreenProps } from '../../navigation/go';
 import { useLanguage, useText } from '../../preferences/language';
 import { IconButton } from '../../ui/button';
@@ -73,6 +74,7 @@ function GeneralElection({
   const text = useText(resultsText);
   const contests = useContests(election.id);
   const summary = useSummary(contests).data;
+  const { wide } = useLayout();
   const partyOf = usePartyOf();
   const [filter, setFilter] = useState<RidingFilter>({ query: '', province: null });
   const { data } = contests;
@@ -111,7 +113,7 @@ function GeneralElection({
       header={header}
       items={listed}
       keyOf={({ id }) => id}
-      renderItem={(contest) => <ContestRow contest={contest} partyOf={partyOf} />}
+      renderItem={(contest) => <ContestRow contest={contest} partyOf={partyOf} spread={wide} />}
       empty={
         pane === 'ridings' &&
         (data ? <EmptyState icon={Search} message={text.noMatch} /> : <Pending of={contests} />)

@@ -1,10 +1,7 @@
 import { JURISDICTIONS } from '@election-tracker/core/model/basics';
-import { countText } from '@election-tracker/core/text/count';
-import { formatDay } from '@election-tracker/core/text/dates';
 import { placeNames } from '@election-tracker/core/text/places';
 import { nameOf } from '@election-tracker/core/text/text';
 import type { ReactNode } from 'react';
-import { serverNow } from '../../data/client';
 import { useElections, useSources } from '../../data/hooks';
 import { useLanguage, useText } from '../../preferences/language';
 import { Card } from '../../ui/card';
@@ -12,14 +9,13 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Loaded } from '../../ui/states';
-import { dotted } from './describe';
+import { ElectionRow } from './election-row';
 import { resultsText } from './text';
 
 /** Every jurisdiction, with what we hold for it and a way to its authority for the rest. */
 export function ElectionsScreen(): ReactNode {
   const language = useLanguage();
   const text = useText(resultsText);
-  const count = useText(countText);
   const sources = useSources().data;
   return (
     <Screen title={text.elections}>
@@ -32,22 +28,9 @@ export function ElectionsScreen(): ReactNode {
             return (
               <Section key={jurisdiction} title={placeNames[language][jurisdiction]}>
                 <Card rows>
-                  {held.map((election) => {
-                    const noFigures =
-                      Date.parse(election.pollsCloseAt) > serverNow() ? text.notYet : text.notAvailable;
-                    return (
-                      <Row
-                        key={election.id}
-                        title={formatDay(election.date, language)}
-                        detail={dotted(
-                          count.election(election),
-                          election.contestCount === 0 && noFigures,
-                          election.status === 'counting' && count.stage.counting,
-                        )}
-                        to={['Election', { id: election.id }]}
-                      />
-                    );
-                  })}
+                  {held.map((election) => (
+                    <ElectionRow key={election.id} election={election} />
+                  ))}
                   {authority && (
                     <Row
                       title={nameOf(authority, language)}

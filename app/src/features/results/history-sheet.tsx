@@ -1,7 +1,7 @@
 import { ranked, validVotes } from '@election-tracker/core/count/lead';
 import { HttpsUrl } from '@election-tracker/core/model/basics';
 import type { HistoryEntry } from '@election-tracker/core/model/contest';
-import { countText } from '@election-tracker/core/text/count';
+
 import { formatDateTime, formatOffset } from '@election-tracker/core/text/dates';
 import type { ReactNode } from 'react';
 import { serverNow } from '../../data/client';
@@ -14,6 +14,7 @@ import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { keyed, progressLine } from './describe';
+import { titleOf } from './milestones';
 import { contestText } from './text';
 
 /** One update of a count: its figures, and the file that they were read from. */
@@ -30,7 +31,7 @@ export function HistorySheet({
   const { stage, candidates, withdrawn, receipt } = entry;
   const total = validVotes(candidates);
   return (
-    <Sheet open title={withdrawn ? text.withdrawn : countText[language].stage[stage]} onClose={onClose}>
+    <Sheet open title={titleOf(entry, language)} onClose={onClose}>
       {withdrawn ? (
         <Note message={text.withdrawnMeaning} />
       ) : (

@@ -20,7 +20,7 @@ import { Touchable } from '../../ui/touchable';
 import { uiText } from '../../ui/ui-text';
 import { dotted, pollsLine, voteMoment } from './describe';
 import { HistorySheet } from './history-sheet';
-import { milestones, reaches } from './milestones';
+import { milestones, reaches, titleOf } from './milestones';
 import { contestText } from './text';
 
 interface StepProps {
@@ -46,7 +46,7 @@ const Step = memo(function Step({ entry, isLatest, isEarliest, onOpen }: StepPro
       </View>
       <View style={styles.words}>
         <Line>
-          <Text variant="strong">{entry.withdrawn ? text.withdrawn : count.stage[entry.stage]}</Text>
+          <Text variant="strong">{titleOf(entry, language)}</Text>
           {entry.correction && <Tag label={text.correction} />}
         </Line>
         <Text variant="small" tone="muted">

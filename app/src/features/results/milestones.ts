@@ -1,5 +1,8 @@
 import { ranked } from '@election-tracker/core/count/lead';
+import type { Language } from '@election-tracker/core/model/basics';
 import type { Contest, HistoryEntry } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
+import { contestText } from './text';
 
 /** A history this short is shown whole. */
 const SHORT = 6;
@@ -19,4 +22,14 @@ const figuresOf = ({ stage, pollsReported, candidates }: Contest | HistoryEntry)
 export function reaches(history: readonly HistoryEntry[], contest: Contest): boolean {
   const last = history.at(-1);
   return last !== undefined && figuresOf(last) === figuresOf(contest);
+}
+
+/** An earlier update is not "still counting". */
+export function titleOf({ stage, withdrawn }: HistoryEntry, language: Language): string {
+  const text = contestText[language];
+  return withdrawn
+    ? text.withdrawn
+    : stage === 'counting'
+      ? text.preliminary
+      : countText[language].stage[stage];
 }

@@ -52,7 +52,7 @@ export function PartyRidings({
 }): ReactNode {
   const language = useLanguage();
   const text = useText(resultsText);
-  const { line } = useColours();
+  const { edge } = useColours();
   const partyOf = usePartyOf();
   return (
     <Section title={text.mostVotes}>
@@ -72,8 +72,8 @@ export function PartyRidings({
               />
             );
           })}
-        {summary.tied > 0 && <Total name={text.tied} colour={line} count={summary.tied} />}
-        {summary.noVotes > 0 && <Total name={text.noVotes} colour={line} count={summary.noVotes} />}
+        {summary.tied > 0 && <Total name={text.tied} colour={edge} count={summary.tied} />}
+        {summary.noVotes > 0 && <Total name={text.noVotes} colour={edge} count={summary.noVotes} />}
       </Card>
     </Section>
   );

@@ -2,14 +2,20 @@ import { isOpen } from '@election-tracker/core/count/stage';
 import type { ByStage, Summary } from '@election-tracker/core/count/summary';
 import type { Language } from '@election-tracker/core/model/basics';
 import { type Contest, STAGES } from '@election-tracker/core/model/contest';
+import { NBSP } from '@election-tracker/core/text/numbers';
+import { offsetOf } from '@election-tracker/core/time/instant';
 import type { Segment } from '../../ui/bar';
+import { onPhoneClock } from '../../ui/phone-clock';
+import { dotted } from './describe';
 import { resultsText } from './text';
 
 /** "120 still counting · 49 counted". */
 export const stagesLine = (stages: ByStage, language: Language): string =>
-  STAGES.filter((stage) => stages[stage] > 0)
-    .map((stage) => resultsText[language].inStage[stage](stages[stage]))
-    .join(' · ');
+  dotted(
+    ...STAGES.map(
+      (stage) => stages[stage] > 0 && resultsText[language].inStage[stage](stages[stage]).replace(' ', NBSP),
+    ),
+  );
 
 export const openCount = (stages: ByStage): number =>
   STAGES.filter(isOpen).reduce((sum, stage) => sum + stages[stage], 0);
@@ -26,11 +32,12 @@ export function ridingSegments({ parties }: Summary, colourOf: (partyId: string)
   });
 }
 
-/** When the latest of these figures changed. Instants with different offsets do not sort as text. */
+/** When the latest of these figures changed. A vote across several zones has no clock, so the reader's is used. */
 export function latestUpdate(contests: readonly Contest[]): string | undefined {
   let latest: string | undefined;
   for (const { updatedAt } of contests) {
     if (latest === undefined || Date.parse(updatedAt) > Date.parse(latest)) latest = updatedAt;
   }
-  return latest;
+  const offsets = new Set(contests.map(({ updatedAt }) => offsetOf(updatedAt)));
+  return latest !== undefined && offsets.size > 1 ? onPhoneClock(Date.parse(latest)) : latest;
 }
