@@ -1,3 +1,4 @@
+import './src/web/start';
 import { registerRootComponent } from 'expo';
 import './src/features/alerts/background';
 import { App } from './src/shell/app';
