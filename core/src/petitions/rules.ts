@@ -1,0 +1,24 @@
+import { compareText } from '../count/lead.ts';
+import type { Mode } from '../model/basics.ts';
+import type { Breakdown, Petition } from '../model/petition.ts';
+
+/** Saved files are judged by the day that they were saved: by today's date, they would soon show nothing. */
+export function isOpen(
+  { closesAt, countedAt }: Pick<Petition, 'closesAt' | 'countedAt'>,
+  mode: Mode,
+  nowMs: number,
+): boolean {
+  return Date.parse(closesAt) > (mode === 'saved' ? Date.parse(countedAt) : nowMs);
+}
+
+type Ranked = Pick<Petition, 'id' | 'signatures'>;
+
+export const byMostSigned = (a: Ranked, b: Ranked): number =>
+  b.signatures - a.signatures || compareText(a.id, b.id);
+
+export const signaturesIn = ({ provinces, elsewhere }: Omit<Breakdown, 'asOf'>): number =>
+  [...provinces, ...elsewhere].reduce((sum, { signatures }) => sum + signatures, 0);
+
+/** Whether an address is https, on one of the House's own hosts. */
+export const isHouseUrl = (url: string): boolean =>
+  /^https:\/\/(?:www\.|petitions\.)?(?:ourcommons|noscommunes)\.ca\/\S*$/.test(url);

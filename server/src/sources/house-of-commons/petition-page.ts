@@ -1,0 +1,111 @@
+import type { Language } from '@election-tracker/core/model/basics';
+import type { Breakdown } from '@election-tracker/core/model/petition';
+import { type CheerioAPI, load } from 'cheerio/slim';
+import { type Format, MEGABYTE } from '../../ingest/format.ts';
+import { parseCount, tidy } from '../../input/cells.ts';
+import { InputError, quote } from '../../input/problem.ts';
+import { decodeText } from '../../input/text.ts';
+import { houseTime } from './house-time.ts';
+import { provinceNamed } from './provinces.ts';
+import { breakdownsTopic, type PetitionText, storeSnapshot, textsTopic } from './records.ts';
+
+const SIGN_LINK = 'a[href*="/Petition/Sign/"]';
+
+/** All that is read of a page, and all that is archived of it. The petitioner is named outside these. */
+const KEPT = `h1, li.indexDetails, .pet-prayer, .history-section, #DetailsMember, h2.pet-table-col, table.epetition-table, ${SIGN_LINK}`;
+
+export interface PetitionPage {
+  readonly id: string;
+  readonly language: Language;
+  readonly text: PetitionText;
+  /** From the English page alone, and only when its rows add up to its own total. */
+  readonly breakdown: Omit<Breakdown, 'asOf'> | null;
+}
+
+const languageOf = ($: CheerioAPI): Language => ($('html').attr('lang')?.startsWith('fr') ? 'fr' : 'en');
+
+function textsOf($: CheerioAPI, selector: string): string[] {
+  return $(selector)
+    .toArray()
+    .map((element) => tidy($(element).text()))
+    .filter(Boolean);
+}
+
+function breakdownOf($: CheerioAPI): PetitionPage['breakdown'] {
+  const total = textsOf($, 'h2.pet-table-col').flatMap(
+    (title) => /^(.*) signatures?$/i.exec(title)?.[1] ?? [],
+  );
+  const rows = $('table.epetition-table tr:has(td)')
+    .toArray()
+    .map((row) => {
+      const [name, count] = [$(row).children().first(), $(row).children().last()].map((cell) =>
+        tidy(cell.text()),
+      );
+      return { name: name ?? '', signatures: parseCount(count ?? '', `the count for ${quote(name ?? '')}`) };
+    });
+  const sum = rows.reduce((all, { signatures }) => all + signatures, 0);
+  if (total[0] === undefined || sum !== parseCount(total[0], 'the signature count')) return null;
+  return {
+    provinces: rows.flatMap(({ name, signatures }) => {
+      const province = provinceNamed(name);
+      return province ? { province, signatures } : [];
+    }),
+    elsewhere: rows.filter(({ name }) => !provinceNamed(name)),
+  };
+}
+
+/** French pages are read by the same classes, and never by their wording. */
+function readPage(html: string): PetitionPage {
+  const $ = load(html);
+  $('script, style').remove();
+  $('br').replaceWith(' ');
+  const [, id, category] = textsOf($, 'h1').flatMap((title) => /^(e-\d{1,7}) \((.*)\)$/.exec(title) ?? []);
+  const ask = textsOf($, '.pet-prayer .pet-para');
+  if (id === undefined || category === undefined || ask.length === 0)
+    throw new InputError('notAPetition', "this is not a petition's page, or its layout has changed");
+  if (!/<\/html>/i.test(html)) throw new InputError('cutOff', 'the page is cut off');
+  const language = languageOf($);
+  const text = {
+    category,
+    keywords: textsOf($, 'li.indexDetails > a'),
+    grounds: textsOf($, '.pet-prayer ul.whereas > li'),
+    ask,
+    sponsorRiding: textsOf($, '#DetailsMember > div')[1] ?? '',
+    opensAt: houseTime($('.history-section dd').first().text()),
+    signLink: $(SIGN_LINK).attr('href') ?? null,
+  };
+  return { id, language, text, breakdown: language === 'en' ? breakdownOf($) : null };
+}
+
+export const petitionPageFormat: Format<PetitionPage> = {
+  id: 'house-petition-page',
+  summary: "one petition's page on the House's site (HTML, English or French)",
+  maxBytes: 2 * MEGABYTE,
+  parse(bytes, { url }) {
+    const page = readPage(decodeText(bytes));
+    const [, language, id] = /\/petitions\/(en|fr)\/.*Petition=(e-\d+)$/.exec(url) ?? [];
+    if (id !== undefined && (id !== page.id || language !== page.language))
+      throw new InputError('otherPetition', `the page is that of ${page.id} in ${page.language}`);
+    return page;
+  },
+  redact(bytes) {
+    const $ = load(decodeText(bytes));
+    $('li.indexDetails').children().not('a').remove();
+    const parts = $(KEPT)
+      .toArray()
+      .filter((part) => $(part).parents(KEPT).length === 0);
+    return Buffer.from(
+      `<html lang="${languageOf($)}">\n${parts.map((part) => $.html(part)).join('\n')}\n</html>\n`,
+    );
+  },
+  records: ({ text, ...page }) => [{ ...page, ...text }],
+  async store({ id, language, text, breakdown }, context) {
+    await context.change.put(textsTopic(language), id, text, context.origin);
+    // An empty table stands for one that could not be trusted, so that the page is not asked for again at once.
+    if (language === 'en')
+      await storeSnapshot(context, breakdownsTopic, breakdown ?? { provinces: [], elsewhere: [] }, {
+        key: id,
+      });
+    return undefined;
+  },
+};

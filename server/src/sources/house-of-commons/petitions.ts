@@ -1,0 +1,113 @@
+import { petitionListResource, petitionsResource } from '@election-tracker/core/api/house';
+import type { Petition } from '@election-tracker/core/model/petition';
+import { byMostSigned, isHouseUrl, isOpen, signaturesIn } from '@election-tracker/core/petitions/rules';
+import { DAY_MS } from '@election-tracker/core/time/instant';
+import type { Catalogue } from '../../catalogue/catalogue.ts';
+import { draft, type Publisher, takeDown } from '../../publish/publisher.ts';
+import type { View } from '../../store/view.ts';
+import { instantIn } from '../../time/zones.ts';
+import {
+  breakdownsTopic,
+  type Listing,
+  PETITIONS,
+  type PetitionText,
+  petitionsTopic,
+  readSnapshot,
+  sweepTopic,
+  textsTopic,
+} from './records.ts';
+import { type HouseSite, PETITIONS_SOURCE, siteOf } from './site.ts';
+
+/** By law a campaign lasts 36 days or more, so Parliament is dissolved by then. */
+const SHORTEST_CAMPAIGN_MS = 36 * DAY_MS;
+/** The site reopens about three weeks after the vote. */
+const REOPENING_MS = 28 * DAY_MS;
+
+/** The latest time by which Parliament is known to have been dissolved for a general election. */
+function lastDissolutionMs({ elections }: Catalogue, atMs: number): number {
+  const starts = elections
+    .filter(({ jurisdiction, kind }) => jurisdiction === 'federal' && kind === 'general')
+    .map(({ pollsCloseMs }) => pollsCloseMs - SHORTEST_CAMPAIGN_MS);
+  return Math.max(...starts.filter((startMs) => startMs <= atMs));
+}
+
+const titleOf = ({ keywords, category }: Pick<Listing, 'keywords' | 'category'>): string =>
+  keywords.join(' · ') || category;
+
+function signUrlOf(id: string, text: PetitionText | undefined, pageUrl: string): string {
+  const link = text?.signLink ? URL.parse(text.signLink, pageUrl) : null;
+  return link && isHouseUrl(link.href) && link.pathname.endsWith(`/Sign/${id}`)
+    ? link.origin + link.pathname
+    : pageUrl;
+}
+
+async function petitionOf(
+  view: View,
+  site: HouseSite,
+  listing: Listing,
+  countedAt: string,
+): Promise<Petition> {
+  const { id, category, sponsor, signatures, closesAt } = listing;
+  const [en, fr] = [await view.get(textsTopic('en'), id), await view.get(textsTopic('fr'), id)];
+  const [url, urlFr] = [site.petitionPage(id, 'en'), site.petitionPage(id, 'fr')];
+  const breakdown = await readSnapshot(view, breakdownsTopic, id);
+  return {
+    id,
+    titleEn: titleOf(listing),
+    titleFr: fr ? titleOf(fr) : '',
+    categoryEn: category,
+    categoryFr: fr?.category ?? '',
+    askEn: en?.ask.join('\n') ?? '',
+    askFr: fr?.ask.join('\n') ?? '',
+    groundsEn: [...(en?.grounds ?? [])],
+    groundsFr: [...(fr?.grounds ?? [])],
+    sponsor,
+    sponsorRiding: en?.sponsorRiding ?? '',
+    signatures,
+    countedAt,
+    breakdown:
+      breakdown && signaturesIn(breakdown.body) > 0
+        ? { asOf: instantIn('federal', breakdown.readAtMs), ...breakdown.body }
+        : null,
+    opensAt: en?.opensAt ?? null,
+    closesAt,
+    url,
+    urlFr,
+    signUrlEn: signUrlOf(id, en, url),
+    signUrlFr: signUrlOf(id, fr, urlFr),
+  };
+}
+
+export const publishPetitions: Publisher = async ({
+  tracker: { catalogue, mode, shelf },
+  change,
+  touched,
+}) => {
+  const sweep = await readSnapshot(change, sweepTopic);
+  if (!sweep) return touched(PETITIONS) ? [takeDown(petitionsResource), takeDown(petitionListResource)] : [];
+  const site = siteOf(catalogue);
+  const asOf = instantIn('federal', sweep.readAtMs);
+  const atMs = mode === 'saved' ? sweep.readAtMs : change.nowMs;
+  const dissolutionMs = lastDissolutionMs(catalogue, atMs);
+  const dissolved = atMs < dissolutionMs + SHORTEST_CAMPAIGN_MS + REOPENING_MS;
+  // Dissolution withdraws every petition, and a closed site may never send the empty list that would say so.
+  const withdrawn = sweep.readAtMs < dissolutionMs;
+  const stillOpen = ({ closesAt }: { closesAt: string }): boolean =>
+    !withdrawn && isOpen({ closesAt, countedAt: asOf }, mode, change.nowMs);
+
+  const published = shelf.document(petitionListResource)?.data;
+  const current =
+    published?.asOf === asOf &&
+    published.dissolved === dissolved &&
+    shelf.document(petitionsResource)?.data.every(stillOpen);
+  if (current && !touched(PETITIONS)) return [];
+
+  const petitions: Petition[] = [];
+  for (const listing of (await change.all(petitionsTopic)).filter(stillOpen).sort(byMostSigned))
+    petitions.push(await petitionOf(change, site, listing, asOf));
+  const list = { asOf, ...sweep.body, dissolved, sourceUrl: site.petitions };
+  return [
+    draft(petitionsResource, petitions, [PETITIONS_SOURCE]),
+    draft(petitionListResource, list, [PETITIONS_SOURCE]),
+  ];
+};

@@ -1,0 +1,93 @@
+import { standingsResource } from '@election-tracker/core/api/house';
+import { compareText } from '@election-tracker/core/count/lead';
+import { PROVINCES } from '@election-tracker/core/model/basics';
+import type { Standings, VacantSeat } from '@election-tracker/core/model/standings';
+import { DAY_MS } from '@election-tracker/core/time/instant';
+import type { Catalogue } from '../../catalogue/catalogue.ts';
+import type { MapEntry } from '../../catalogue/entries.ts';
+import { draft, type Publisher, takeDown } from '../../publish/publisher.ts';
+import { RIDINGS } from '../../results/records.ts';
+import { ridingsOf } from '../../results/ridings.ts';
+import type { View } from '../../store/view.ts';
+import { instantIn } from '../../time/zones.ts';
+import {
+  constituenciesTopic,
+  membersTopic,
+  readSnapshot,
+  type Seats,
+  STANDINGS,
+  seatsTopic,
+} from './records.ts';
+import { STANDINGS_SOURCE, siteOf } from './site.ts';
+import { nameVacancies } from './vacancies.ts';
+
+/** The map of the last general election: a newer one gives the House no seats until it has been voted on. */
+export function houseMap({ elections, maps }: Catalogue, atMs: number): MapEntry | undefined {
+  const last = elections.find(
+    ({ jurisdiction, kind, pollsCloseMs }) =>
+      jurisdiction === 'federal' && kind === 'general' && pollsCloseMs <= atMs,
+  );
+  return maps.find((map) => (last ? map.id === last.mapId : map.jurisdiction === 'federal' && map.current));
+}
+
+export function totalsOf(
+  rows: readonly Seats[],
+  catalogue: Catalogue,
+  asOf: string,
+): Omit<Standings, 'sourceUrl'> {
+  const sum = (of: readonly { seats: number }[]): number => of.reduce((total, { seats }) => total + seats, 0);
+  const provincesOf = (partyId: string | null) =>
+    PROVINCES.map((province) => ({
+      province,
+      seats: sum(rows.filter((row) => row.partyId === partyId && row.province === province)),
+    })).filter(({ seats }) => seats > 0);
+  const independent = (partyId: string): number =>
+    Number(catalogue.parties.some(({ id, independent }) => id === partyId && independent));
+  const parties = [...new Set(rows.flatMap(({ partyId, seats }) => (partyId && seats > 0 ? partyId : [])))]
+    .map((partyId) => ({ partyId, seats: sum(provincesOf(partyId)), asOf, byProvince: provincesOf(partyId) }))
+    .sort(
+      (a, b) =>
+        independent(a.partyId) - independent(b.partyId) ||
+        b.seats - a.seats ||
+        compareText(a.partyId, b.partyId),
+    );
+  const vacant = provincesOf(null);
+  return {
+    asOf,
+    totalSeats: sum(rows),
+    parties,
+    vacancies: { count: sum(vacant), byProvince: vacant, ridings: sum(vacant) === 0 ? [] : null },
+  };
+}
+
+async function vacantSeats(
+  view: View,
+  catalogue: Catalogue,
+  rows: readonly Seats[],
+  readAtMs: number,
+): Promise<VacantSeat[] | null> {
+  const members = await readSnapshot(view, membersTopic);
+  if (!members || Math.abs(members.readAtMs - readAtMs) > DAY_MS) return null;
+  const map = houseMap(catalogue, readAtMs);
+  const constituencies = (await readSnapshot(view, constituenciesTopic))?.body ?? [];
+  return nameVacancies(rows, members.body, constituencies, map ? await ridingsOf(view, catalogue, map) : []);
+}
+
+export async function standingsOf(view: View, catalogue: Catalogue): Promise<Standings | undefined> {
+  const held = await readSnapshot(view, seatsTopic);
+  if (held === undefined) return undefined;
+  const totals = totalsOf(held.body, catalogue, instantIn('federal', held.readAtMs));
+  const ridings = totals.vacancies.ridings ?? (await vacantSeats(view, catalogue, held.body, held.readAtMs));
+  return { ...totals, vacancies: { ...totals.vacancies, ridings }, sourceUrl: siteOf(catalogue).standings };
+}
+
+export const publishStandings: Publisher = async ({ tracker: { catalogue, shelf }, change, touched }) => {
+  if (!touched(STANDINGS) && !touched(RIDINGS)) {
+    // A check that finds the same figures writes no revision, and moves their time alone.
+    const held = await readSnapshot(change, seatsTopic);
+    const published = shelf.document(standingsResource)?.data;
+    if (!held || published?.asOf === instantIn('federal', held.readAtMs)) return [];
+  }
+  const standings = await standingsOf(change, catalogue);
+  return [standings ? draft(standingsResource, standings, [STANDINGS_SOURCE]) : takeDown(standingsResource)];
+};
