@@ -1,0 +1,161 @@
+import type { Contest } from '@election-tracker/core/model/contest';
+import { TestClock } from '@election-tracker/server/testing/harness';
+import type { Page } from 'playwright-core';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { SAVED_FOLDER } from '../devdata/folder.ts';
+import { accessibilityFaults, hasBrowser, openApp } from './support/browser.ts';
+import { contestsOf, TONIGHT } from './support/night.ts';
+import { startRehearsal, startSaved, type TestServer } from './support/server.ts';
+
+const title = (page: Page, name: string | RegExp) => page.getByRole('heading', { level: 1, name });
+const shown = async (page: Page) => (await page.getByRole('main').innerText()).replace(/\s+/g, ' ');
+const pathOf = (page: Page) => page.url().replace(/^http:\/\/[^/]+/, '');
+
+describe.skipIf(!hasBrowser)('results during a count', () => {
+  let server: TestServer;
+  let contest: Contest;
+  beforeAll(async () => {
+    server = await startRehearsal({ clock: new TestClock('2027-01-18T22:00:30-05:00') });
+    contest = (await contestsOf(server)).find(({ stage }) => stage === 'counting') as Contest;
+  });
+  afterAll(() => server.close());
+
+  test('back, forward and reload work from the overview to a riding and across tabs', async () => {
+    const { page, opened } = await openApp(server.url);
+    await page.getByRole('link', { name: /^Federal general election/ }).click();
+    await page.getByRole('heading', { name: 'Smallest margins' }).waitFor();
+    expect(await accessibilityFaults(page)).toEqual([]);
+    await page.getByRole('radio', { name: 'Ridings' }).click();
+    await page.getByRole('textbox').fill(contest.nameFr);
+    await page
+      .getByRole('link', { name: `${contest.nameEn}.` })
+      .first()
+      .press('Enter');
+    await title(page, contest.nameEn).waitFor();
+    expect([pathOf(page), await page.title()]).toEqual([
+      `/r/${contest.id}`,
+      `${contest.nameEn} · Election Tracker`,
+    ]);
+    expect(await page.evaluate(() => document.activeElement?.textContent)).toBe(contest.nameEn);
+
+    await page
+      .getByRole('link', { name: /opens in the browser/ })
+      .first()
+      .press('Enter');
+    await page.getByText('the source is invented').waitFor();
+    expect(opened).toEqual([]);
+    expect(await accessibilityFaults(page)).toEqual([]);
+
+    await page.getByRole('tab', { name: 'More' }).click();
+    await page.waitForURL('**/more');
+    await page.goBack();
+    await title(page, contest.nameEn).waitFor();
+    await page.goBack();
+    expect(await page.getByRole('textbox').inputValue()).toBe(contest.nameFr);
+    await page.goForward();
+    await title(page, contest.nameEn).waitFor();
+    await page.reload();
+    await title(page, contest.nameEn).waitFor();
+    await page.goBack();
+    await page.getByRole('radio', { name: 'Ridings', checked: true }).waitFor();
+    expect(pathOf(page)).toBe(`/elections/${TONIGHT}?view=ridings`);
+  });
+
+  test('each address opens its screen before onboarding, in large French text on a small dark phone', async () => {
+    const { page } = await openApp(`${server.url}/more`, {
+      onboarded: false,
+      language: 'fr',
+      dark: true,
+      largeText: true,
+      width: 320,
+      height: 568,
+    });
+    for (const [path, text] of [
+      [`/riding/${contest.ridingId}`, 'Historique du dépouillement'],
+      ['/elections', 'Élection générale fédérale'],
+      ['/sources', 'Dernier changement à la source'],
+      ['/privacy', 'Sur cet appareil'],
+      ['/r/nothing-1', 'Il n’y a aucun résultat à cette adresse.'],
+      ['/no/such/page', 'Page introuvable'],
+    ] as const) {
+      await page.goto(server.url + path);
+      await page.getByText(text).filter({ visible: true }).first().waitFor();
+      expect([path, await accessibilityFaults(page)]).toEqual([pathOf(page), []]);
+      const overflowing = await page
+        .getByRole('main')
+        .evaluate(
+          (main) =>
+            [...main.querySelectorAll('[dir]')].filter(
+              (text) => text.getBoundingClientRect().right > window.innerWidth,
+            ).length,
+        );
+      expect([path, overflowing]).toEqual([path, 0]);
+    }
+  });
+
+  test('a contest that this version cannot read leaves the other ridings and takes away the totals', async () => {
+    const { page } = await openApp(`${server.url}/elections/${TONIGHT}`, {
+      prepare: (page) =>
+        page.route('**/v1/contests?*', async (route) => {
+          const json = await (await route.fetch()).json();
+          json.data[0].stage = 'audited';
+          await route.fulfill({ json });
+        }),
+    });
+    await page.getByText('Totals are not available').waitFor();
+    expect(await shown(page)).toContain('1 entry cannot be shown');
+    expect(await shown(page)).not.toMatch(/valid votes|still counting/);
+    await page.getByRole('radio', { name: 'Ridings' }).click();
+    await page
+      .getByRole('link', { name: /Still counting/ })
+      .first()
+      .waitFor();
+  });
+});
+
+describe.skipIf(!hasBrowser || !SAVED_FOLDER)('results from the saved files', () => {
+  let server: TestServer;
+  beforeAll(async () => {
+    server = await startSaved(['1']);
+  });
+  afterAll(() => server.close());
+
+  test('the 2025 overview leads to Terrebonne, its three counts and the by-election that followed', async () => {
+    const { page, opened } = await openApp(`${server.url}/elections/fed2025`);
+    await page.getByText('19,641,663 valid votes').waitFor();
+    expect(await shown(page)).toMatch(
+      /343 ridings.*Liberal .*? 169 Conservative .*? 144 Bloc .*? 22 NDP .*? 7 Green .*? 1 /,
+    );
+
+    await page.getByRole('link', { name: /^Terrebonne\./ }).click();
+    await page.getByText('+35').waitFor();
+    expect(await shown(page)).toMatch(
+      /Judicial recount Margin: 1 vote Election annulled.*23,352 38\.7%.*23,351 38\.7%.*\+1 .*\+44 .*\+35 /,
+    );
+    await page.getByRole('button', { name: /^Validated/ }).click();
+    expect(await page.getByRole('dialog').innerText()).toMatch(/SHA-256 of the file\s+[0-9a-f]{64}/);
+    expect(await accessibilityFaults(page)).toEqual([]);
+    await page.keyboard.press('Escape');
+
+    await page.getByRole('link', { name: /^Elections Canada/ }).click();
+    await expect.poll(() => opened[0]).toMatch(/^https:\/\/[\w.]*elections\.ca\//);
+    await page.getByRole('link', { name: /See the by-election of April.13, 2026/ }).click();
+    await page.waitForURL('**/r/fed-by-2026-04-13-24073');
+    await title(page, 'Terrebonne').waitFor();
+  });
+
+  test('a ballot of 214 starts with its stage and source, and scrolls to its last candidate', async () => {
+    const [ballot] = await contestsOf(server, 'fed-by-2025-08-18');
+    expect(ballot?.candidates).toHaveLength(214);
+    const { page } = await openApp(`${server.url}/r/${ballot?.id}`);
+    const topOf = async (text: string) =>
+      (await page.getByText(text).filter({ visible: true }).first().boundingBox())?.y ?? Number.NaN;
+    const first = await topOf(ballot?.candidates[0]?.name ?? '');
+    expect(Math.max(await topOf('Validated'), await topOf('Elections Canada'))).toBeLessThan(first);
+
+    const last = page.getByText(ballot?.candidates.at(-1)?.name ?? '');
+    expect(await last.count()).toBe(0);
+    await page.mouse.move(200, 500);
+    await expect.poll(() => page.mouse.wheel(0, 3000).then(() => last.count()), { timeout: 30_000 }).toBe(1);
+  });
+});
