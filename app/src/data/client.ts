@@ -1,11 +1,16 @@
 import type { Document, Resource } from '@election-tracker/core/api/document';
 import { disk } from './disk';
 import { Documents } from './documents';
-import { addressOf, type Held } from './held';
+import type { Get } from './download';
+import { addressOf, type Held, isShapes } from './held';
 import { RefreshLoop } from './refresh-loop';
 import { request } from './request';
 
-export const documents = new Documents((path) => request('GET', path), disk);
+const SHAPES_TIMEOUT_MS = 60_000;
+
+const get: Get = (path) => request('GET', path, undefined, isShapes(path) ? SHAPES_TIMEOUT_MS : undefined);
+
+export const documents = new Documents(get, disk);
 export const refreshLoop = new RefreshLoop(documents);
 
 /** The time by the server's clock, which a phone set to the wrong time does not disturb. */

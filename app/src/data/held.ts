@@ -26,11 +26,15 @@ export const addressOf = <Data>(resource: Resource<Data>, id = ''): Address<Data
 
 export const sameStore = (a: Envelope, b: Envelope): boolean => a.store === b.store && a.mode === b.mode;
 
+/** A map's shapes run to a megabyte or two, at an address that holds their hash. */
+export const isShapes = (path: string): boolean => path.startsWith('maps/');
+
 /** The revision that status announces for a document; undefined for one that it does not list. */
 export function announcedRevision(
   { resource, id, path }: Pick<Address<unknown>, 'id' | 'path'> & { resource: { path: string } },
   status: Held<Status> | undefined,
 ): number | undefined {
+  if (isShapes(resource.path)) return 0;
   return status?.document.data.revisions[resource.path === contestsResource.path ? id : path];
 }
 
