@@ -1,0 +1,148 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { contestResource, contestsResource, historyResource } from '@election-tracker/core/api/results';
+import { leadOf } from '@election-tracker/core/count/lead';
+import { loadFile } from '@election-tracker/server/cli/files';
+import { prepare, storeDelivery } from '@election-tracker/server/ingest/delivery';
+import { importFile } from '@election-tracker/server/ingest/import-file';
+import { write } from '@election-tracker/server/publish/write';
+import { download } from '@election-tracker/server/sources/elections-canada/download';
+import { writePage } from '@election-tracker/server/sources/elections-canada/imitation';
+import { resultsPage } from '@election-tracker/server/sources/elections-canada/sweep';
+import { openHarness, TestClock } from '@election-tracker/server/testing/harness';
+import { describe, expect, test } from 'vitest';
+import { SAVED_FOLDER, savedPath } from '../folder.ts';
+import { loadCapture } from './capture.ts';
+import { player, replayPart } from './replay.ts';
+
+const PAGES = 'https://enr.elections.ca/ElectoralDistricts.aspx?lang=e';
+const FINAL = savedPath('elections-canada/feed/general-2021_2021-11-08.txt');
+const votesOf = (candidates) => candidates.map(({ votes }) => votes).sort((a, b) => b - a);
+
+async function openNight() {
+  const capture = await loadCapture(SAVED_FOLDER);
+  const clock = new TestClock('2021-09-20T18:00:00-04:00');
+  const shown = player(capture);
+  const part = await replayPart(SAVED_FOLDER, capture, clock, ({ code }) => shown(code, clock.now()));
+  return { capture, night: await openHarness({ clock, parts: [part] }) };
+}
+
+describe.skipIf(!SAVED_FOLDER)('the 2021 count', () => {
+  test('drops stale answers, publishes corrections, and ends on the preliminary rows', async () => {
+    const opened = await openNight();
+    await using night = opened.night;
+    const { ballots, answers } = opened.capture;
+    const ballotOf = new Map(ballots.map((ballot) => [ballot.code, ballot]));
+    expect(answers).toHaveLength(44_864);
+
+    // Every answer is read as a page at the time it was fetched; an hour of them is stored at a time.
+    let stale = 0;
+    for (const hour of Map.groupBy(answers, ({ fetchedAtMs }) =>
+      Math.floor(fetchedAtMs / 3_600_000),
+    ).values()) {
+      night.clock.set(hour.at(-1).fetchedAtMs);
+      await write(night.tracker, 'poll', async (change) => {
+        for (const [fetchedAtMs, together] of Map.groupBy(hour, (answer) => answer.fetchedAtMs)) {
+          const bytes = Buffer.from(
+            writePage(
+              '2021-09-20',
+              together.map((answer) => [ballotOf.get(answer.code), answer]),
+            ),
+          );
+          const outcome = await storeDelivery(
+            change,
+            await prepare(night.tracker, resultsPage, { url: PAGES, fetchedAtMs, bytes }, 'fed2021'),
+          );
+          if (outcome.error) throw outcome.error;
+          stale += outcome.stale;
+        }
+      });
+    }
+    expect(stale).toBeGreaterThan(10_300);
+    expect(stale).toBeLessThan(10_500);
+
+    const contests = await night.get(contestsResource, 'fed2021');
+    const bytes = await readFile(FINAL);
+    const [{ contests: sets }] = await download.parse(bytes, {});
+    const preliminary = new Map(
+      sets
+        .filter(({ stage }) => stage === 'counting')
+        .map((set) => [set.ridingCode, votesOf(set.candidates)]),
+    );
+    expect(contests).toHaveLength(337);
+    expect(contests.map(({ candidates }) => votesOf(candidates))).toEqual(
+      contests.map(({ ridingCode }) => preliminary.get(ridingCode)),
+    );
+    expect(contests.filter(({ stage }) => stage === 'counting')).toHaveLength(13);
+
+    const histories = await Promise.all(contests.map(({ id }) => night.get(historyResource, id)));
+    const steps = histories.flatMap((history) =>
+      history.slice(1).map((entry, index) => [history[index], entry]),
+    );
+    const lostVotes = ([before, after]) =>
+      before.candidates.some(
+        (one) => after.candidates.find(({ name }) => name === one.name).votes < one.votes,
+      );
+    expect(
+      histories.every(
+        ([first]) => first.stage === 'notStarted' && first.pollsReported === 0 && first.pollsTotal === 0,
+      ),
+    ).toBe(true);
+    expect(
+      histories.filter((history) => history.some(({ candidates }) => leadOf(candidates).kind === 'tied')),
+    ).toHaveLength(23);
+    expect(
+      steps.filter(([before, after]) => before.stage === 'complete' && after.stage === 'counting'),
+    ).toHaveLength(5);
+    expect(steps.filter(lostVotes)).toHaveLength(252);
+    expect(steps.filter(lostVotes).every(([, after]) => after.correction)).toBe(true);
+
+    night.clock.set('2021-11-08T12:08:30-05:00');
+    expect((await night.poll('fed2021/elections-canada-download')).faults).toEqual([]);
+    const settled = await night.get(contestsResource, 'fed2021');
+    expect(Object.keys(Object.groupBy(settled, ({ stage }) => stage)).sort()).toEqual([
+      'recounted',
+      'validated',
+    ]);
+    expect(settled).toHaveLength(338);
+  });
+
+  test('is swept from the stand-in four ridings at a time', async () => {
+    const opened = await openNight();
+    await using night = opened.night;
+    night.clock.set('2021-09-20T22:30:00-04:00');
+    const { outcomes, faults } = await night.poll('fed2021/elections-canada-page');
+    expect([outcomes.length, faults]).toEqual([85, []]);
+    expect(await night.get(contestResource, 'fed2021-10001')).toMatchObject({
+      nameEn: 'Avalon',
+      stage: 'counting',
+      pollsTotal: 233,
+    });
+  });
+
+  test('behaves the same on the 11 real frames of one page', async () => {
+    const opened = await openNight();
+    await using night = opened.night;
+    const folder = savedPath('elections-canada/pages/night-2021');
+    const seen = [];
+    for (const name of (await readdir(folder)).sort()) {
+      await importFile(night.tracker, resultsPage, await loadFile(resultsPage, `${folder}/${name}`, {}));
+      const { stage, pollsReported, candidates } = await night.get(contestResource, 'fed2021-10001');
+      seen.push([stage, pollsReported, candidates.find((one) => one.name === 'Ken McDonald').votes]);
+      if (name.startsWith('05'))
+        expect(leadOf((await night.get(contestResource, 'fed2021-10002')).candidates).kind).toBe('tied');
+    }
+    expect(seen).toEqual([
+      ['notStarted', 0, 0],
+      ['counting', 1, 20],
+      ['counting', 9, 401],
+      ['counting', 9, 401],
+      ['counting', 10, 429],
+      ['counting', 110, 6876],
+      ['counting', 232, 16_855],
+      ['counting', 232, 16_855],
+      ['complete', 233, 18_623],
+      ['complete', 233, 18_623],
+      ['complete', 233, 18_623],
+    ]);
+  });
+});
