@@ -1,26 +1,46 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+import { hasPostgres } from './server/src/testing/postgres.ts';
+
+type Options = TestProjectInlineConfiguration['test'];
+
+/** With SLOW=1 the slow checks run, and without it all the others. */
+const slow = Boolean(process.env.SLOW);
+
+function project(name: string, folder: string, options: Options = {}): TestProjectInlineConfiguration {
+  const files = {
+    include: [`${folder}/**/*${slow ? '.slow' : ''}.test.ts`],
+    exclude: ['**/node_modules/**', ...(slow ? [] : ['**/*.slow.test.ts'])],
+  };
+  return {
+    test: {
+      name,
+      ...files,
+      testTimeout: slow ? 900_000 : 120_000,
+      hookTimeout: slow ? 900_000 : 120_000,
+      expect: { poll: { timeout: 20_000 } },
+      ...options,
+    },
+  };
+}
+
+const hermes: Options = { setupFiles: ['core/testing/hermes.ts'] };
+const postgres: Options = {
+  globalSetup: ['server/src/testing/postgres-global-setup.ts'],
+  setupFiles: ['server/src/testing/postgres-setup.ts'],
+};
 
 export default defineConfig({
   test: {
-    // The slow checks run apart, with SLOW=1.
-    exclude: ['**/node_modules/**', process.env.SLOW ? '**/!(*.slow).test.ts' : '**/*.slow.test.ts'],
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    // Each slow check loads the whole machine, and some of them time a takeover or watch memory.
+    fileParallelism: !slow,
     projects: [
-      {
-        extends: true,
-        test: { name: 'core', include: ['core/**/*.test.ts'], setupFiles: ['core/testing/hermes.ts'] },
-      },
-      {
-        extends: true,
-        test: { name: 'app', include: ['app/**/*.test.ts'], setupFiles: ['core/testing/hermes.ts'] },
-      },
-      { extends: true, test: { name: 'server', include: ['server/**/*.test.ts'] } },
-      { extends: true, test: { name: 'saved', include: ['devdata/**/*.test.ts'] } },
-      {
-        extends: true,
-        test: { name: 'e2e', include: ['e2e/**/*.test.ts'], globalSetup: ['e2e/support/global-setup.ts'] },
-      },
+      project('core', 'core', hermes),
+      project('app', 'app', hermes),
+      project('server', 'server'),
+      ...(hasPostgres && !slow ? [project('postgres', 'server', postgres)] : []),
+      project('saved', 'devdata'),
+      project('deploy', 'deploy'),
+      project('e2e', 'e2e', { globalSetup: ['e2e/support/global-setup.ts'] }),
     ],
   },
 });

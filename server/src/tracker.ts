@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Mode } from '@election-tracker/core/model/basics';
 import { type Logger, pino } from 'pino';
@@ -11,6 +12,7 @@ import type { Feed } from './ingest/feed.ts';
 import type { Format } from './ingest/format.ts';
 import { InputError, quote } from './input/problem.ts';
 import { Shelf } from './publish/shelf.ts';
+import type { Migrations } from './store/migrations.ts';
 import { openStore, type Store } from './store/open.ts';
 import { type Clock, systemClock } from './time/clock.ts';
 
@@ -34,6 +36,8 @@ export interface Tracker {
 
 export interface TrackerOptions {
   readonly dataDir: string;
+  /** A Postgres database to use in place of the SQLite file in the data folder. */
+  readonly databaseUrl?: string | undefined;
   /** The mode of a new store. One that exists keeps its own. */
   readonly mode?: Mode;
   /** Defaults to `config.json` in the data folder, when there is one. */
@@ -50,13 +54,17 @@ export interface TrackerOptions {
 
 export const STORE_FILE = 'store.sqlite';
 
+export function configFileOf({ dataDir, configFile }: TrackerOptions): string | undefined {
+  const beside = join(dataDir, 'config.json');
+  return configFile ?? (existsSync(beside) ? beside : undefined);
+}
+
 /** What it takes to read a file: no store. */
 export async function loadSetup(
   options: TrackerOptions,
 ): Promise<Pick<Tracker, 'config' | 'catalogue' | 'features'>> {
   const features = options.features ?? builtIn;
-  const beside = join(options.dataDir, 'config.json');
-  const file = options.configFile ?? (existsSync(beside) ? beside : undefined);
+  const file = configFileOf(options);
   const config = await loadConfig(
     file,
     options.settings ?? {},
@@ -68,11 +76,15 @@ export async function loadSetup(
   return { config, catalogue, features };
 }
 
+export const migrationsOf = ({ features }: Pick<Tracker, 'features'>): Migrations =>
+  Object.assign({}, ...features.map((feature) => feature.migrations));
+
 export async function openTracker(options: TrackerOptions): Promise<Tracker> {
   const setup = await loadSetup(options);
   const { dataDir, webDir, clock = systemClock, log = pino({ level: 'silent' }) } = options;
-  const migrations = Object.assign({}, ...setup.features.map((feature) => feature.migrations));
-  const store = await openStore(join(dataDir, STORE_FILE), options.mode ?? 'live', migrations);
+  const location = options.databaseUrl ? { url: options.databaseUrl } : { file: join(dataDir, STORE_FILE) };
+  await mkdir(dataDir, { recursive: true });
+  const store = await openStore(location, options.mode ?? 'live', migrationsOf(setup));
   const { mode } = await store.db.selectFrom('store').select('mode').executeTakeFirstOrThrow();
   const shelf = new Shelf(store.db);
   const tracker = {
@@ -87,11 +99,15 @@ export async function openTracker(options: TrackerOptions): Promise<Tracker> {
     close: () => store.db.destroy(),
   };
   await shelf.refresh();
-  const polls = mode !== 'saved';
-  return {
-    ...tracker,
-    feeds: polls ? setup.features.flatMap((feature) => feature.feeds?.(tracker) ?? []) : [],
-  };
+  try {
+    return {
+      ...tracker,
+      feeds: mode === 'saved' ? [] : setup.features.flatMap((feature) => feature.feeds?.(tracker) ?? []),
+    };
+  } catch (error) {
+    await tracker.close();
+    throw error;
+  }
 }
 
 export function requireFormat({ features }: Pick<Tracker, 'features'>, id: string): Format {

@@ -1,4 +1,5 @@
 import { Tallies } from '../count/tallies.ts';
+import { Count } from '../model/basics.ts';
 import { Contest, HistoryEntry } from '../model/contest.ts';
 import { Election } from '../model/election.ts';
 import { Party } from '../model/party.ts';
@@ -39,4 +40,9 @@ export const sourcesResource = defineResource(
   'sources',
   'Who publishes the figures, with notices and coverage',
   Source.array(),
+);
+export const withdrawnResource = defineResource(
+  'withdrawn',
+  'The revisions that the operator has taken down',
+  Count.array(),
 );

@@ -48,8 +48,9 @@ export async function buildApi(tracker: Tracker): Promise<FastifyInstance> {
     description ??= prepareBody(JSON.stringify(api.swagger()));
     return sendBody(request, reply, await description, cacheControl(tracker, 'slow'));
   });
+  // A replica that has lost its database still serves, so it stays healthy for a load balancer, and says what it lacks.
   api.get('/healthz', hidden, (_request, reply) =>
-    reply.header('cache-control', 'no-store').send({ ok: true }),
+    reply.header('cache-control', 'no-store').send({ ok: true, database: !tracker.shelf.degraded }),
   );
   for (const feature of tracker.features) await feature.routes?.(api, tracker);
   return api;

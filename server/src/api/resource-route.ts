@@ -51,6 +51,8 @@ export function serveResource<Data>(
       const body = await find((parameter ? request.query[parameter] : request.params.id) ?? '');
       if (body === undefined)
         return sendError(reply, 404, 'notFound', 'Nothing is published at this address.');
+      // The documents are public, so any site's script may read them.
+      reply.headers({ 'access-control-allow-origin': '*', 'x-content-type-options': 'nosniff' });
       return sendBody(request, reply, body, cacheControl(tracker, freshness));
     },
   );

@@ -9,9 +9,9 @@ export type Freshness = 'live' | 'slow' | 'immutable';
 const LIVE_SECONDS = 10;
 
 /** No `s-maxage`: it would switch off both stale directives. */
-export function cacheControl({ shelf, clock }: Tracker, freshness: Freshness): string {
+export function cacheControl({ shelf, clock, mode }: Tracker, freshness: Freshness): string {
   if (freshness === 'immutable') return 'public, max-age=31536000, immutable';
-  if (clock.speed > 1) return 'no-cache';
+  if (mode !== 'live' && clock.speed > 1) return 'no-cache';
   if (freshness === 'slow') return 'public, max-age=300, stale-if-error=86400';
   // A copy cached just before a publication must not outlive it, or the phones that ask just after would miss it.
   const nextCheckAt = shelf.document(statusResource)?.data.nextCheckAt;

@@ -120,7 +120,7 @@ export function addFileCommands(program: Command, session: Session, checkout: Ch
           ? ` ${countEn(stale, 'record')} older than what is held ${stale === 1 ? 'was' : 'were'} dropped.`
           : '';
         console.log(
-          `${path}: ${revisions > 0 ? `stored ${countEn(revisions, 'revision')}` : 'nothing changed'} in ${tracker.dataDir}.${dropped}${note ? ` ${note}` : ''}`,
+          `${path}: ${revisions > 0 ? `stored ${countEn(revisions, 'revision')}` : 'nothing changed'} in ${tracker.store.name}.${dropped}${note ? ` ${note}` : ''}`,
         );
       },
     );

@@ -3,6 +3,7 @@ import { features } from '../features.ts';
 import { InputError } from '../input/problem.ts';
 import type { Checkout } from './checkout.ts';
 import { addFileCommands } from './files.ts';
+import { addOperatorCommands } from './operator.ts';
 import { Session } from './session.ts';
 import { addStartCommands } from './start.ts';
 import { addStatusCommand } from './status.ts';
@@ -28,6 +29,7 @@ export async function runCli(checkout: Checkout = {}, argv: readonly string[] = 
   addStartCommands(program, session, checkout);
   addFileCommands(program, session, checkout);
   addStatusCommand(program, session);
+  addOperatorCommands(program, session);
   for (const feature of features) feature.commands?.(program, (command) => session.open(command));
   // A reader such as `head` may close the pipe early.
   process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));

@@ -15,8 +15,13 @@ export class Session {
   optionsOf(command: Command, mode?: 'live' | 'saved'): TrackerOptions {
     const { data, config } = command.optsWithGlobals<{ data?: string; config?: string }>();
     const exists = (folder: string): boolean => existsSync(join(folder, STORE_FILE));
-    const usual = mode ?? (!exists(DEFAULT_FOLDERS.live) && exists(DEFAULT_FOLDERS.saved) ? 'saved' : 'live');
-    return { dataDir: data ?? DEFAULT_FOLDERS[usual], configFile: config, mode: mode ?? 'live' };
+    // Saved files keep to a store of their own, whatever the environment says.
+    const databaseUrl = mode === 'saved' ? undefined : process.env.DATABASE_URL || undefined;
+    const usual =
+      mode ??
+      (databaseUrl ? 'live' : undefined) ??
+      (!exists(DEFAULT_FOLDERS.live) && exists(DEFAULT_FOLDERS.saved) ? 'saved' : 'live');
+    return { dataDir: data ?? DEFAULT_FOLDERS[usual], configFile: config, mode: mode ?? 'live', databaseUrl };
   }
 
   keep(tracker: Tracker): Tracker {
@@ -45,8 +50,20 @@ export class Session {
     const advice = mode === 'live' ? 'serve it with `serve --offline`, or give' : 'give';
     throw new InputError(
       'wrongMode',
-      `the store in ${options.dataDir} holds ${tracker.mode} data: ${advice} another --data folder`,
+      `the store ${tracker.store.name} holds ${tracker.mode} data: ${advice} another --data folder`,
     );
+  }
+
+  /** For a command that would do nothing useful to a new store, such as a backup of a mistyped folder. */
+  openExisting(command: Command): Promise<Tracker> {
+    const { dataDir, databaseUrl } = this.optionsOf(command);
+    if (databaseUrl === undefined && !existsSync(join(dataDir, STORE_FILE))) {
+      throw new InputError(
+        'noStore',
+        `there is no store in ${dataDir}: give --data, or start or import first`,
+      );
+    }
+    return this.open(command);
   }
 
   async close(): Promise<void> {

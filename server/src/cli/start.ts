@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { type Command, InvalidArgumentError, Option } from 'commander';
+import { type Command, Option } from 'commander';
 import { type Logger, pino } from 'pino';
 import { InputError } from '../input/problem.ts';
 import { rehearsal } from '../rehearsal/rehearsal.ts';
 import { openScenario, type Scenario } from '../scenario.ts';
 import { type ServeOptions, type Server, serve } from '../serve.ts';
 import type { Tracker } from '../tracker.ts';
+import { numberBetween } from './arguments.ts';
 import type { Checkout } from './checkout.ts';
 import type { Session } from './session.ts';
 import { describeStatus } from './status.ts';
@@ -21,14 +22,6 @@ interface StartOptions extends ServeOptions {
 
 const DEFAULT_PORT = 8080;
 const MAX_SPEED = 3600;
-
-const numberBetween =
-  (least: number, most: number) =>
-  (text: string): number => {
-    if (!/^\d+$/.test(text) || Number(text) < least || Number(text) > most)
-      throw new InvalidArgumentError(`Give a whole number from ${least} to ${most}.`);
-    return Number(text);
-  };
 
 export function savedFiles({ saved }: Checkout): NonNullable<Checkout['saved']> {
   if (saved === undefined)
@@ -168,14 +161,28 @@ export function addStartCommands(program: Command, session: Session, checkout: C
     'run in production: poll the sources and serve, with no fallback to invented data',
   )
     .option('--offline', 'poll no source and send no alert')
-    .action(async (options: ServeOptions & { web: boolean }, command: Command) => {
-      const webDir = options.web ? checkout.builtWeb?.() : undefined;
-      const tracker = await session.open(command, options.offline ? undefined : 'live', {
-        log: serverLog('info'),
-        webDir,
-      });
-      const server = await serve(tracker, options);
-      console.log(`Serving ${tracker.mode} data from ${tracker.dataDir}. Ready: ${server.url}`);
-      await untilStopped(server);
-    });
+    .option(
+      '--metrics-port <number>',
+      'serve Prometheus metrics at /metrics on this port',
+      numberBetween(1, 65_535),
+    )
+    .option('--metrics-host <address>', 'the address to serve metrics on', '127.0.0.1')
+    .action(
+      async (
+        options: ServeOptions & { web: boolean; metricsPort?: number; metricsHost: string },
+        command: Command,
+      ) => {
+        const webDir = options.web ? checkout.builtWeb?.() : undefined;
+        const tracker = await session.open(command, options.offline ? undefined : 'live', {
+          log: serverLog('info'),
+          webDir,
+        });
+        const metrics = options.metricsPort
+          ? { host: options.metricsHost, port: options.metricsPort }
+          : undefined;
+        const server = await serve(tracker, { ...options, metrics });
+        console.log(`Serving ${tracker.mode} data from ${tracker.store.name}. Ready: ${server.url}`);
+        await untilStopped(server);
+      },
+    );
 }

@@ -33,7 +33,7 @@ export async function describeStatus(tracker: Tracker): Promise<string[]> {
   ];
   const reports = await reportFeeds(tracker, new View(tracker.store.db), tracker.clock.now());
   const lines = [
-    `Store: ${tracker.dataDir} (${tracker.mode})`,
+    `Store: ${tracker.store.name} (${tracker.mode})`,
     held.length > 0 ? 'Elections:' : 'Elections: none is stored yet.',
     ...held.map(
       ({ id, status, contestCount, ridingCount }) =>

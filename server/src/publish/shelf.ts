@@ -1,4 +1,5 @@
 import { type Document, pathOf, type Resource } from '@election-tracker/core/api/document';
+import { statusResource } from '@election-tracker/core/api/results';
 import type { Mode } from '@election-tracker/core/model/basics';
 import { LRUCache } from 'lru-cache';
 import { MEGABYTE } from '../ingest/format.ts';
@@ -24,6 +25,7 @@ export class Shelf {
   #entries = new Map<string, Entry>();
   #store: { id: string; mode: Mode } | undefined;
   #revision = 0;
+  #degraded = false;
   #refreshing: Promise<unknown> = Promise.resolve();
 
   constructor(db: Database) {
@@ -37,7 +39,22 @@ export class Shelf {
     return done;
   }
 
+  /** True while the store cannot be read. The documents stay up, and the status says so. */
+  get degraded(): boolean {
+    return this.#degraded;
+  }
+
+  setDegraded(degraded: boolean): void {
+    this.#degraded = degraded;
+  }
+
   body(path: string): Promise<Body> | undefined {
+    const status = this.#degraded && path === statusResource.path && this.document(statusResource);
+    if (status) {
+      return this.derive(`degraded ${status.revision}`, () =>
+        prepareBody(JSON.stringify({ ...status, data: { ...status.data, degraded: true } })),
+      );
+    }
     const entry = this.#entries.get(path);
     if (entry) entry.body ??= prepareBody(entry.text);
     return entry?.body;

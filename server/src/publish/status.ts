@@ -4,10 +4,13 @@ import type { SourceHealth, Status } from '@election-tracker/core/model/status';
 import { HOUR_MS, MINUTE_MS, withOffset } from '@election-tracker/core/time/instant';
 import { PACES } from '../ingest/feed.ts';
 import { type FeedReport, reportFeeds } from '../ingest/feed-state.ts';
+import { NOTICE_KEY, noticeTopic } from '../operations/notice.ts';
 import { countingElections, nextCountStartMs } from '../results/schedule.ts';
 import type { Change } from '../store/change.ts';
+import { systemClock } from '../time/clock.ts';
 import { instantIn } from '../time/zones.ts';
 import type { Tracker } from '../tracker.ts';
+import { publishedData } from './published.ts';
 import { type Draft, draft } from './publisher.ts';
 
 /** A status written this close to the minute is read after it, and so names the following one. */
@@ -15,31 +18,49 @@ const LOOK_AHEAD_MS = 1500;
 /** However fast a replay runs, phones are not asked to come back sooner. */
 const SHORTEST_INTERVAL_MS = 2000;
 
+type Timing = Pick<Status, 'counting' | 'nextCheckAt' | 'intervalMs' | 'spreadMs'>;
+
+async function timingOf({ clock, catalogue, config }: Tracker, change: Change): Promise<Timing> {
+  const { nowMs, cause } = change;
+  const spreadMs = Math.round((config.spreadSeconds * 1000) / clock.speed);
+  if (cause !== 'poll' && cause !== 'clock') {
+    // Only the loop may promise a next check: an import must not make a dead ingester look live.
+    const {
+      counting = [],
+      nextCheckAt = null,
+      intervalMs = HOUR_MS,
+    } = (await publishedData(change.db, statusResource)) ?? {};
+    return { counting, nextCheckAt, intervalMs, spreadMs };
+  }
+  const counting = await countingElections(catalogue, change, nowMs);
+  const stepMs = counting.length > 0 ? MINUTE_MS : HOUR_MS;
+  const fromMs = nowMs + LOOK_AHEAD_MS;
+  const dueMs = Math.min(Math.ceil(fromMs / stepMs) * stepMs, nextCountStartMs(catalogue, fromMs));
+  const onTheWallMs =
+    clock === systemClock
+      ? dueMs
+      : Date.now() + Math.max((dueMs - nowMs) / clock.speed, SHORTEST_INTERVAL_MS);
+  return {
+    counting,
+    nextCheckAt: withOffset(Math.round(onTheWallMs / 1000) * 1000, 0),
+    intervalMs: Math.round(Math.max(stepMs / clock.speed, SHORTEST_INTERVAL_MS)),
+    spreadMs,
+  };
+}
+
 export async function statusDraft(tracker: Tracker, change: Change): Promise<Draft> {
-  const { clock, catalogue, config, mode } = tracker;
-  const { nowMs } = change;
-  const reports = (await reportFeeds(tracker, change, nowMs)).filter(
+  const { catalogue, mode } = tracker;
+  const reports = (await reportFeeds(tracker, change, change.nowMs)).filter(
     ({ state }) => state.tried_at !== null || state.paused,
   );
-  const polled = reports.length > 0;
-  const counting = polled ? await countingElections(catalogue, change, nowMs) : [];
-  const stepMs = counting.length > 0 ? MINUTE_MS : HOUR_MS;
-  const dueMs = Math.min(
-    Math.ceil((nowMs + LOOK_AHEAD_MS) / stepMs) * stepMs,
-    nextCountStartMs(catalogue, nowMs + LOOK_AHEAD_MS),
-  );
-  const intervalMs = Math.round(Math.max(stepMs / clock.speed, SHORTEST_INTERVAL_MS));
-  const onTheWallMs =
-    mode === 'live' ? dueMs : Date.now() + Math.max((dueMs - nowMs) / clock.speed, SHORTEST_INTERVAL_MS);
+  const notice = await change.get(noticeTopic, NOTICE_KEY);
   const status: Status = {
-    counting,
-    nextCheckAt: polled ? withOffset(Math.round(onTheWallMs / 1000) * 1000, 0) : null,
-    intervalMs,
-    spreadMs: Math.round((config.spreadSeconds * 1000) / clock.speed),
+    ...(await timingOf(tracker, change)),
     revisions: await revisionsOf(change),
     sources: [...Map.groupBy(reports, ({ feed }) => feed.source)].map(([id, feeds]) =>
       healthOf(tracker, id, feeds),
     ),
+    ...(notice && { notice }),
     ...(mode === 'replay' && catalogue.elections[0] && { replayOf: catalogue.elections[0].id }),
   };
   return draft(statusResource, status, []);

@@ -52,6 +52,8 @@ export async function guardResults(
     firstFigures ||= (before === undefined || before.stage === 'notStarted') && validVotes(candidates) > 0;
     // What was typed in may be wrong or partial, and must stay open to correction.
     if (before === undefined || before.role === 'entered' || before.candidates.length === 0) continue;
+    // A list of candidates changes until nominations close.
+    if (results.role === 'roster' || before.role === 'roster') continue;
     const names = new Set(before.candidates.map(({ name }) => name));
     const strangers = candidates.filter(({ name }) => !names.has(name));
     const surnames = strangers.length > 0 ? [...names].map(surnameOf) : [];

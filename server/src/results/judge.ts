@@ -44,6 +44,8 @@ export function judge(
   stampMs: number,
   fetchedAtMs: number,
 ): Verdict {
+  if ((held.role === 'roster') !== (next.role === 'roster'))
+    return next.role === 'roster' ? 'outranked' : 'publish';
   const rise = levelOf(next.stage) - levelOf(held.stage);
   const retyped = held.role === 'entered' && next.role === 'entered';
   if (rise > 0) return 'publish';

@@ -14,8 +14,8 @@ import type { Contest } from '@election-tracker/core/model/contest';
 import type { Election } from '@election-tracker/core/model/election';
 import type { Riding } from '@election-tracker/core/model/riding';
 import type { Vote } from '../catalogue/catalogue.ts';
+import { publishedData } from '../publish/published.ts';
 import { type Draft, draft, type Publisher, takeDown } from '../publish/publisher.ts';
-import type { Database } from '../store/tables.ts';
 import { instantIn } from '../time/zones.ts';
 import { contestsOf } from './contests.ts';
 import { CONTESTS, partiesTopic, RIDINGS } from './records.ts';
@@ -47,19 +47,11 @@ function electionOf(vote: Vote, contests: readonly Contest[]): Election {
   };
 }
 
-async function publishedElections(db: Database): Promise<Map<string, Election>> {
-  const row = await db
-    .selectFrom('documents')
-    .select('content')
-    .where('path', '=', electionsResource.path)
-    .executeTakeFirst();
-  const elections: Election[] = row?.content ? JSON.parse(row.content).data : [];
-  return new Map(elections.map((election) => [election.id, election]));
-}
-
 export const publishElections: Publisher = async ({ tracker: { catalogue }, change, touched }) => {
   if (!touched(CONTESTS)) return [];
-  const before = await publishedElections(change.db);
+  const before = new Map(
+    (await publishedData(change.db, electionsResource))?.map((election) => [election.id, election]),
+  );
   const drafts: Draft[] = [];
   const elections: Election[] = [];
   for (const vote of catalogue.elections) {

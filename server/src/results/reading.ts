@@ -46,9 +46,10 @@ export interface ContestReading {
  * - `live` carries the time of its own last change, and governs a count;
  * - `fallback` carries only the time it was served, and stands in when the live source fails;
  * - `official` is a settled tabulation;
- * - `entered` was copied into one of our tables.
+ * - `entered` was copied into one of our tables;
+ * - `roster` lists the candidates before a count, and gives way to any other kind.
  */
-export type Role = 'live' | 'fallback' | 'official' | 'entered';
+export type Role = 'live' | 'fallback' | 'official' | 'entered' | 'roster';
 
 /** What a file says of one election. */
 export interface Results {
@@ -60,6 +61,8 @@ export interface Results {
   readonly stampMs?: number | undefined;
   /** True when the file is meant to hold only some of the ridings. */
   readonly partial?: boolean | undefined;
+  /** For the operator, such as the columns that were not read. */
+  readonly note?: string | undefined;
   /** A riding comes more than once only for sets of figures at different stages. */
   readonly contests: readonly ContestReading[];
 }

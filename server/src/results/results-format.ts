@@ -74,7 +74,11 @@ export function defineResultsFormat({ jurisdiction, parse, ...layout }: ResultsL
           `cannot tell which election of the catalogue this is (${missing}): name it with --election, or add it to the configuration file`,
         );
       }
-      return { stale, ...(missing && { note: `The catalogue lacks ${missing}, which was left out.` }) };
+      const notes = [
+        ...parts.map(({ note }) => note),
+        missing && `The catalogue lacks ${missing}, which was left out.`,
+      ];
+      return { stale, note: [...new Set(notes.filter(Boolean))].join(' ') || undefined };
     },
   };
 }

@@ -126,9 +126,16 @@ async function storeContest(
       { ...next, correction: held !== undefined && isCorrection(held, next) },
       origin,
     );
-  } else if (held && role === 'official' && isOfficial(held.stage) && sameVotes(held, next)) {
+  } else if (
+    held &&
+    role === 'official' &&
+    held.role !== role &&
+    isOfficial(held.stage) &&
+    sameVotes(held, next)
+  ) {
     await storeFacts(next, code, vote, context);
   }
+  if (role === 'roster') await storeIncumbents(next, code, vote, context);
   await change.mark(topic, code, {
     ...marks,
     ...(verdict !== 'stale' && {
@@ -139,28 +146,40 @@ async function storeContest(
   return verdict === 'stale';
 }
 
-/** A settled table that agrees with the figures held is no new count, but may know more about it. */
-async function storeFacts(
-  { candidates, rejected, electors, turnout, role }: StoredContest,
+/** Sitting members are kept apart from the figures, since the files that give the count seldom mark them. */
+async function storeIncumbents(
+  { candidates }: StoredContest,
   code: string,
   vote: Vote,
   { change, origin }: StoreContext,
 ): Promise<void> {
-  if ((await change.get(contestsTopic(vote.id), code))?.role === role) return;
-  if (candidates.every(({ incumbent }) => incumbent !== null)) {
-    await change.put(
-      incumbentsTopic(vote.id),
-      code,
-      candidates.filter(({ incumbent }) => incumbent).map(({ name }) => name),
-      origin,
-    );
-  }
-  if (electors !== null && (await change.get(factsTopic(vote.id), code)) === undefined) {
-    await change.put(
+  if (candidates.some(({ incumbent }) => incumbent === null)) return;
+  await change.put(
+    incumbentsTopic(vote.id),
+    code,
+    candidates
+      .filter(({ incumbent }) => incumbent)
+      .map(({ name }) => name)
+      .sort(),
+    origin,
+  );
+}
+
+/** A settled table that agrees with the figures held is no new count, but may know more about it. */
+async function storeFacts(
+  contest: StoredContest,
+  code: string,
+  vote: Vote,
+  context: StoreContext,
+): Promise<void> {
+  const { candidates, rejected, electors, turnout } = contest;
+  await storeIncumbents(contest, code, vote, context);
+  if (electors !== null && (await context.change.get(factsTopic(vote.id), code)) === undefined) {
+    await context.change.put(
       factsTopic(vote.id),
       code,
       { validVotes: validVotes(candidates), rejected, electors, turnout },
-      origin,
+      context.origin,
     );
   }
 }

@@ -11,10 +11,18 @@ export const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilde
   column.notNull().primaryKey();
 
 const own: Migrations = {
-  async '0001-store'({ schema }, dialect) {
+  async '0001-store'(db, dialect) {
+    const { schema } = db;
+    await schema
+      .createTable('leader')
+      .addColumn('holder', 'text')
+      .addColumn('beat', 'integer', required)
+      .execute();
+    await (db as unknown as Database).insertInto('leader').values({ holder: null, beat: 0 }).execute();
     await schema
       .createTable('store')
-      .addColumn('id', 'text', primary)
+      .addColumn('one', 'integer', primary)
+      .addColumn('id', 'text', required)
       .addColumn('mode', 'text', required)
       .addColumn('revision', 'integer', required)
       .execute();
@@ -44,6 +52,7 @@ const own: Migrations = {
       .addColumn('recorded_at', 'text', required)
       .addColumn('withdrawn_at', 'text')
       .execute();
+    await schema.createIndex('revisions_by_receipt').on('revisions').column('receipt_id').execute();
     await schema.createIndex('revisions_by_record').on('revisions').columns(['topic', 'key', 'id']).execute();
     await schema
       .createIndex('revisions_withdrawn')

@@ -3,32 +3,80 @@ import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { Mode } from '@election-tracker/core/model/basics';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, type Dialect as KyselyDialect, PostgresDialect, SqliteDialect } from 'kysely';
+import { InputError } from '../input/problem.ts';
 import { type Migrations, migrate } from './migrations.ts';
 import type { Database, Dialect, Tables } from './tables.ts';
 
 export interface Store {
   readonly db: Database;
   readonly dialect: Dialect;
+  /** Where it is, with no password. */
+  readonly name: string;
 }
+
+/** A SQLite file, or the `postgres://` address of a database. */
+export type Location = { readonly file: string } | { readonly url: string };
 
 export const newStoreId = (): string => randomUUID().slice(0, 8);
 
-/** Opens or creates a store. `mode` is recorded only in a new one. */
-export async function openStore(file: string, mode: Mode, migrations: Migrations): Promise<Store> {
+async function sqlite(file: string): Promise<KyselyDialect> {
   await mkdir(dirname(file), { recursive: true });
   const database = new Sqlite(file, { timeout: 15_000 });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+  return new SqliteDialect({ database });
+}
+
+async function postgres(connectionString: string): Promise<KyselyDialect> {
+  const [{ Pool }, { default: cursor }] = await Promise.all([import('pg'), import('pg-cursor')]);
+  // The time limits keep a database that hangs, or a replica that froze in a write, from stopping the others.
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: 3000,
+    query_timeout: 60_000,
+    idle_in_transaction_session_timeout: 30_000,
+    keepAlive: true,
+  });
+  // A dropped connection also fails its next query, where it is handled. Unheard, the event would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool, cursor });
+}
+
+function nameOf(location: Location): string {
+  if ('file' in location) return location.file;
+  const url = URL.parse(location.url);
+  if (url === null || !/^postgres(?:ql)?:$/.test(url.protocol))
+    throw new InputError('badConfig', 'DATABASE_URL must look like postgres://USER:PASSWORD@HOST/DATABASE');
+  return `postgres://${url.host}${url.pathname}`;
+}
+
+/** Opens or creates a store. `mode` is recorded only in a new one. */
+export async function openStore(location: Location, mode: Mode, migrations: Migrations): Promise<Store> {
+  const [name, dialect] = [
+    nameOf(location),
+    'file' in location ? ('sqlite' as const) : ('postgres' as const),
+  ];
+  let db: Database | undefined;
   try {
-    await migrate(db, 'sqlite', migrations);
+    db = new Kysely<Tables>({
+      dialect: await ('file' in location ? sqlite(location.file) : postgres(location.url)),
+    });
+    await migrate(db, dialect, migrations);
     if ((await db.selectFrom('store').select('id').executeTakeFirst()) === undefined) {
-      await db.insertInto('store').values({ id: newStoreId(), mode, revision: 0 }).execute();
+      await db
+        .insertInto('store')
+        .values({ one: 1, id: newStoreId(), mode, revision: 0 })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     }
+    return { db, dialect, name };
   } catch (error) {
-    await db.destroy();
-    throw error;
+    await db?.destroy();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw error instanceof InputError
+      ? error
+      : new InputError('cannotOpenStore', `cannot open the store ${name}: ${message || code}`);
   }
-  return { db, dialect: 'sqlite' };
 }

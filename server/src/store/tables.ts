@@ -4,7 +4,9 @@ import type { Kysely } from 'kysely';
 /** Times are ISO text in UTC, and flags are 0 or 1, so that SQLite and Postgres hold the same values. */
 export interface Tables {
   /** One row. Every write updates it first, which puts writers in single file. */
-  store: { id: string; mode: Mode; revision: number };
+  store: { one: 1; id: string; mode: Mode; revision: number };
+  /** One row: the lock that lets a single process ingest. Its holder raises `beat` every second. */
+  leader: { holder: string | null; beat: number };
   archive: { sha256: string; size: number; gzip: Buffer };
   /** One fetch or import that a revision cites, or that was refused for `problem`. */
   receipts: {

@@ -16,6 +16,8 @@ import { openScenario } from '../scenario.ts';
 import { type Clock, sleep } from '../time/clock.ts';
 import { loadSetup, type Tracker, type TrackerOptions } from '../tracker.ts';
 
+import { testDatabaseUrl } from './postgres.ts';
+
 /** A clock that moves only when a test moves it. */
 export class TestClock implements Clock {
   readonly speed = 1;
@@ -76,7 +78,7 @@ export async function openHarness({
   const builtIn = !options.catalogue && !parts.some(({ catalogue }) => catalogue);
   const tracker = await openScenario(
     { mode, clock, parts },
-    { ...options, ...(builtIn && { catalogue: undefined }) },
+    { databaseUrl: await testDatabaseUrl(), ...options, ...(builtIn && { catalogue: undefined }) },
   );
   await republish(tracker);
   const api = await buildApi(tracker);

@@ -46,7 +46,8 @@ export const dayIn = (place: Jurisdiction, epochMs: number): string => instantIn
 /** When the clocks of a place read `time` ("20:00" or "20:00:30") on a day: twice when they go back, earliest first. */
 export function localTimes(place: Jurisdiction, day: string, time: string): number[] {
   const asUtc = Date.parse(`${day}T${time}Z`);
-  if (Number.isNaN(asUtc)) return [];
+  // `Date.parse` rolls February 30 over into March.
+  if (Number.isNaN(asUtc) || !new Date(asUtc).toISOString().startsWith(day)) return [];
   const around = new Set([offsetAt(place, asUtc - 12 * HOUR_MS), offsetAt(place, asUtc + 24 * HOUR_MS)]);
   const times = [...around].map((offset) => asUtc - offset * MINUTE_MS);
   const exact = times.filter((epochMs) => epochMs + offsetAt(place, epochMs) * MINUTE_MS === asUtc);

@@ -125,7 +125,7 @@ function parseDownload(bytes: Uint8Array): Results[] {
       }
       let party = parties.get(cells[8]);
       if (party === undefined) {
-        party = { key: cells[8], nameFr: cells[9] };
+        party = { key: cells[8], nameEn: cells[8], nameFr: cells[9] };
         parties.set(cells[8], party);
       }
       set.candidates.push({

@@ -62,7 +62,7 @@ function sumRiding(ridingCode: string, rows: PollRow[]): ContestReading {
     const votes = own.reduce((sum, row) => sum + parseCount(row.votes, 'the count of votes', row.line), 0);
     return {
       name: personName(given, middle, surname),
-      party: { key: partyEn, nameFr: partyFr },
+      party: { key: partyEn, nameEn: partyEn, nameFr: partyFr },
       incumbent: incumbent.toUpperCase() === 'Y',
       votes,
     };

@@ -35,13 +35,14 @@ function splitCandidate(
     if (key !== undefined) {
       return {
         name: rest === undefined ? before.slice(0, -key.length - 1) : (starred as string),
-        party: { key, nameFr },
+        party: { key, nameEn: key, nameFr },
         incumbent: rest !== undefined,
       };
     }
   }
   const [key, nameFr] = rest?.split('/') ?? [];
-  if (starred && key && nameFr) return { name: starred, party: { key, nameFr }, incumbent: true };
+  if (starred && key && nameFr)
+    return { name: starred, party: { key, nameEn: key, nameFr }, incumbent: true };
   throw new InputError(
     'unknownParty',
     `cannot tell the name from the party in ${quote(text)}: add the party's label to the configuration file`,

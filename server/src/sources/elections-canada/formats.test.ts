@@ -1,0 +1,162 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { readRecords } from '../../testing/harness.ts';
+import { FERNHOLME, LARKSHAW } from '../../testing/night.ts';
+import { download } from './download.ts';
+import { writeDownload, writeTable11, writeTable12 } from './imitation.ts';
+import { pollByPoll } from './poll-by-poll.ts';
+import { table11, table12 } from './tables.ts';
+
+const set = (type, votes, rejected = 0) => ({ type, votes, rejected, electors: 2000 });
+const SERVED_MS = Date.parse('2026-03-02T12:05:00-05:00');
+const file = writeDownload(SERVED_MS, [
+  [FERNHOLME, [set('preliminary', [500, 490, 10]), set('validated', [500, 505, 10], 4)]],
+  [LARKSHAW, [set('preliminary', [29, 1971])]],
+]);
+
+describe('the download', () => {
+  test("gives each riding's most advanced rows, with unknowns as null", async () => {
+    expect(await readRecords(download, file)).toMatchObject([
+      {
+        ridingCode: '10001',
+        nameEn: 'Fernholme—Otter Cove',
+        stage: 'validated',
+        rejected: 4,
+        updatedAt: '2026-03-02T13:35:00-03:30',
+      },
+      {
+        ridingCode: '59001',
+        stage: 'counting',
+        rejected: null,
+        pollsReported: null,
+        candidates: [{ name: 'Yara Eskombre', partyId: 'ca-con', votes: 1971 }, { votes: 29 }],
+      },
+    ]);
+  });
+
+  test('keeps a quotation mark in a name, and two namesakes apart', async () => {
+    const twins = {
+      ...LARKSHAW,
+      candidates: ['Liberal', 'Independent', 'Independent'].map((party) => ({
+        given: 'Lior "Bo"',
+        surname: 'Ulmiquet',
+        party,
+      })),
+    };
+    const [{ candidates }] = await readRecords(
+      download,
+      writeDownload(SERVED_MS, [[twins, [set('validated', [9, 4, 4])]]]),
+    );
+    expect(candidates.map(({ name, votes }) => `${name} ${votes}`)).toEqual([
+      'Lior "Bo" Ulmiquet 9',
+      'Lior "Bo" Ulmiquet 4',
+      'Lior "Bo" Ulmiquet 4',
+    ]);
+  });
+
+  test('reads the same whatever its line ends, BOM, blank lines, row order or trailing tabs', async () => {
+    const clean = await readRecords(download, file);
+    const [stamp, header, ...rest] = file.trimEnd().split('\r\n');
+    const [rows, notes] = [rest.slice(0, -1), rest.at(-1)];
+    const shuffled = fc.shuffledSubarray(rows, { minLength: rows.length });
+    await fc.assert(
+      fc.asyncProperty(
+        shuffled,
+        fc.constantFrom('\n', '\r\n', '\r', '\n\n', '\r\n\t\t\r\n'),
+        fc.constantFrom('', '\ufeff'),
+        fc.constantFrom('', '\t'.repeat(13)),
+        async (order, end, bom, tabs) => {
+          expect(
+            await readRecords(download, bom + [stamp + tabs, header, ...order, notes + tabs].join(end)),
+          ).toEqual(clean);
+        },
+      ),
+      { seed: 45, numRuns: 40 },
+    );
+  });
+
+  test('gives the right votes or a named fault when it is cut, or loses a character, anywhere', async () => {
+    const votes = (records) =>
+      records.map(({ candidates }) => candidates.map((candidate) => candidate.votes));
+    const clean = votes(await readRecords(download, file));
+    await fc.assert(
+      fc.asyncProperty(fc.nat(file.length - 1), fc.boolean(), async (at, cut) => {
+        const result = await readRecords(download, file.slice(0, at) + (cut ? '' : file.slice(at + 1))).then(
+          votes,
+          ({ name }) => name,
+        );
+        expect([clean, 'InputError']).toContainEqual(result);
+      }),
+      { seed: 7, numRuns: 200 },
+    );
+  });
+});
+
+describe('the official tables', () => {
+  const sitting = {
+    ...FERNHOLME,
+    candidates: FERNHOLME.candidates.map((one, place) => ({ ...one, incumbent: place === 1 })),
+  };
+  const settled = [[sitting, set('validated', [500, 405, 10], 4)]];
+
+  test('mark a sitting member, who need not have the most votes', async () => {
+    const [{ nameFr, candidates }] = await readRecords(table12, writeTable12(settled));
+    expect(nameFr).toBe('Fernholme—Anse-aux-Loutres');
+    expect(candidates.map(({ name, partyId, incumbent }) => [name, partyId, incumbent])).toEqual([
+      ['Adèle Bramebois', 'ca-lib', false],
+      ['Jasper Kestorwick', 'ca-con', true],
+      ['Uma Pellivane', 'ca-ind', false],
+    ]);
+  });
+
+  test('refuse a lost row, and a party that cannot be told from the name', async () => {
+    await expect(
+      readRecords(table12, writeTable12(settled).replace(/\r\n.*Pellivane.*/, '')),
+    ).rejects.toMatchObject({ code: 'wrongShare', line: 2 });
+    await expect(
+      readRecords(table12, writeTable12(settled).replace('Liberal/Liberal', 'New Lantern/Lanterne')),
+    ).rejects.toMatchObject({ code: 'unknownParty', line: 2 });
+  });
+
+  test('give electors and turnout, and refuse ballots that do not add up', async () => {
+    expect(await readRecords(table11, writeTable11(settled))).toMatchObject([
+      { validVotes: 915, rejected: 4, electors: 2000, turnout: 46 },
+    ]);
+    await expect(readRecords(table11, writeTable11(settled).replace(',919,', ',920,'))).rejects.toMatchObject(
+      { code: 'wrongTotal', line: 2 },
+    );
+  });
+});
+
+describe('a poll-by-poll file', () => {
+  const header =
+    "Electoral District Number,Electoral District Name_English,Electoral District Name_French,Polling Station Number,Rejected Ballots for Polling Station,Electors for Polling Station,Candidate's Family Name,Candidate's Middle Name,Candidate's First Name,Political Affiliation Name_English,Political Affiliation Name_French,Incumbent Indicator,Candidate Poll Votes Count";
+  const row = (poll, rejected, name, party, votes) =>
+    `59001,Larkshaw,Larkshaw,"${poll}",${rejected},300,${name},,Noé,${party},${party},N,${votes}`;
+  const rows = [
+    row(' 1', 2, 'Roskavène', 'Liberal', 90),
+    row(' 1', 2, 'Wexustan', 'Conservative', 70),
+    row('S/R 1', 1, 'Roskavène', 'Liberal', 5),
+    row('S/R 1', 1, 'Wexustan', 'Conservative', 6),
+  ];
+
+  test.each(['utf8', 'latin1'])(
+    'in %s counts rejected ballots and electors once a poll',
+    async (encoding) => {
+      const [riding] = await readRecords(pollByPoll, Buffer.from([header, ...rows].join('\r\n'), encoding));
+      expect(riding).toMatchObject({
+        rejected: 3,
+        electors: 600,
+        candidates: [{ name: 'Noé Roskavène', votes: 95 }, { votes: 76 }],
+      });
+    },
+  );
+
+  test.each([
+    ['rowLost', rows.slice(0, 3)],
+    ['cutOff', rows.slice(0, 2)],
+    ['repeatedRow', [rows[0], ...rows]],
+  ])('is refused for %s', async (code, kept) => {
+    await expect(readRecords(pollByPoll, [header, ...kept].join('\n'))).rejects.toMatchObject({ code });
+  });
+});
