@@ -5,11 +5,18 @@ import { existsSync, globSync, readFileSync, statSync } from 'node:fs';
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { InputError } from '@election-tracker/server/input/problem';
+import { SCREENS_FILE } from '@election-tracker/server/pages/web-files';
 
 const ROOT = join(import.meta.dirname, '..');
 export const WEB_DIR = join(ROOT, 'app', 'dist');
 const STAMP = '.inputs';
-const INPUTS = ['package-lock.json', 'app/*.{ts,js,json}', 'app/{src,public,assets}/**', 'core/src/**'];
+const INPUTS = [
+  'package-lock.json',
+  'app/*.{ts,js,json}',
+  'app/{src,public,assets}/**',
+  'core/src/**',
+  'scripts/web/*',
+];
 const PROGRESS_MS = 10_000;
 
 function inputsHash(): string {
@@ -26,7 +33,7 @@ function inputsHash(): string {
 }
 
 export const builtWeb = (): string | undefined =>
-  existsSync(join(WEB_DIR, 'index.html')) ? WEB_DIR : undefined;
+  existsSync(join(WEB_DIR, SCREENS_FILE)) ? WEB_DIR : undefined;
 
 /** Exports the web app, unless the last export was made from these very files. */
 export async function buildWeb(): Promise<string> {
@@ -55,6 +62,9 @@ export async function buildWeb(): Promise<string> {
   const [code] = await once(expo, 'close');
   clearInterval(progress);
   if (code !== 0) throw new InputError('webBuild', `the web app did not build:\n${output}`);
+  // Loaded late: a checkout that only serves needs no bundler.
+  const { finishExport } = await import('./web/finish.ts');
+  await finishExport(staging);
   await writeFile(join(staging, STAMP), wanted);
   await rm(WEB_DIR, { recursive: true, force: true });
   await rename(staging, WEB_DIR);

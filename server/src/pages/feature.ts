@@ -1,12 +1,23 @@
-import fastifyStatic from '@fastify/static';
 import type { Feature } from '../feature.ts';
+import { appLinkRoutes, appLinksSettings } from './app-links.ts';
+import { textRoutes } from './text/routes.ts';
+import { textOnlyRoutes, webAppRoutes } from './web-app.ts';
 
+/** All that is served outside the API. */
 export const pages: Feature = {
-  async routes(api, { webDir }) {
-    if (webDir === undefined) return;
-    await api.register(fastifyStatic, { root: webDir, wildcard: false });
-    api.get('/*', { schema: { hide: true } }, (request, reply) =>
-      request.url.startsWith('/v1/') ? reply.callNotFound() : reply.sendFile('index.html'),
-    );
+  settings: [appLinksSettings],
+  async routes(api, tracker) {
+    await api.register(async (site) => {
+      // Pages have no place in the OpenAPI document.
+      site.addHook('onRoute', (route) => {
+        route.schema = { ...route.schema, hide: true };
+      });
+      appLinkRoutes(site, tracker);
+      // Each has a scope of its own, for its own content security policy.
+      await site.register((scope) => textRoutes(scope, tracker));
+      const { webDir } = tracker;
+      if (webDir === undefined) textOnlyRoutes(site);
+      else await site.register((scope) => webAppRoutes(scope, tracker, webDir));
+    });
   },
 };

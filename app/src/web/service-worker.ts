@@ -1,0 +1,23 @@
+import { createHandlerBoundToURL, type PrecacheEntry, precacheAndRoute } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { screenPaths } from './site';
+
+// It keeps the app's own files and nothing else. Figures are kept by the app, which can say how old they are.
+
+/** Written in by the build. */
+declare const APP_FILES: PrecacheEntry[];
+declare const self: {
+  skipWaiting(): Promise<void>;
+  readonly clients: { claim(): Promise<void> };
+  addEventListener(type: 'install' | 'activate', listener: () => void): void;
+};
+
+self.addEventListener('install', () => void self.skipWaiting());
+self.addEventListener('activate', () => void self.clients.claim());
+
+precacheAndRoute(APP_FILES);
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), {
+    allowlist: screenPaths.map((path) => new RegExp(`^${path.replace(/:\w+/g, '[^/?]+')}(?:\\?|$)`)),
+  }),
+);
