@@ -1,0 +1,28 @@
+import { parseJson, validate } from '@election-tracker/server/input/validate';
+import { type } from 'arktype';
+
+const Conversion = type({ headings: 'string[]', data: '(string | number | null)[][]' });
+
+const TITLES: Readonly<Record<string, string>> = {
+  Date: 'fieldEnd',
+  Citation: 'sourceUrl',
+  PollingMethod: 'method',
+};
+
+/** PollsterAudit's JSON copy of a Wikipedia table, as a `polls-table` whose rows credit that article. */
+export function pollsTableOf(bytes: Buffer, article: string): string {
+  const { headings, data } = validate(Conversion, parseJson(bytes.toString()));
+  const rows = data.map((row) =>
+    row.map((cell, at) => {
+      if (cell === null || cell === '—N/a') return '';
+      // Midnight UTC: on a Canadian clock it would be the day before.
+      return headings[at] === 'Date' ? new Date(cell).toISOString().slice(0, 10) : String(cell);
+    }),
+  );
+  return [
+    [...headings.map((heading) => TITLES[heading] ?? heading), 'compiledUrl'],
+    ...rows.map((row) => [...row, article]),
+  ]
+    .map((row) => row.map((cell) => `"${cell.replaceAll('"', '""')}"`).join())
+    .join('\n');
+}
