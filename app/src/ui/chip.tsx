@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
+import { useLayout } from '../design/layout';
 import { makeStyles } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
 import { Text } from './text';
@@ -54,9 +55,10 @@ export function Chip({ label, leading, figure, selected = false, ...rest }: Chip
   );
 }
 
-/** A line of chips that scrolls sideways, out to the screen's edges. */
+/** A line of chips that scrolls sideways, out to the screen's edges. In a wide window, where a mouse could not, it wraps. */
 export function ChipRow({ children }: { readonly children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (useLayout().wide) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -95,6 +97,7 @@ const useStyles = makeStyles((colours) => ({
     backgroundColor: colours.card,
   },
   selected: { backgroundColor: colours.ink, borderColor: colours.ink },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   line: { gap: space.sm, paddingHorizontal: space.lg },
 }));

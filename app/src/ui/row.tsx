@@ -2,6 +2,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../design/layout';
 import { space } from '../design/tokens';
 import { Icon, type IconShape } from './icon';
 
@@ -18,9 +19,10 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
 
 /** One line of a list or of `<Card rows>`. */
 export function Row({ title, detail, icon, trailing, url, style, ...rest }: RowProps): ReactNode {
+  const { cramped } = useLayout();
   const content = (
     <>
-      {icon && <Icon icon={icon} />}
+      {icon && !cramped && <Icon icon={icon} />}
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {detail ? (
@@ -29,7 +31,10 @@ export function Row({ title, detail, icon, trailing, url, style, ...rest }: RowP
           </Text>
         ) : null}
       </View>
-      {trailing ?? ((url || rest.to) && <Icon icon={url ? ArrowUpRight : ChevronRight} tone="muted" small />)}
+      {trailing ??
+        ((url || (rest.to && !cramped)) && (
+          <Icon icon={url ? ArrowUpRight : ChevronRight} tone="muted" small />
+        ))}
     </>
   );
   if (!url && !rest.to && !rest.onPress) return <View style={[styles.row, style]}>{content}</View>;

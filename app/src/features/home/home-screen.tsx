@@ -12,6 +12,7 @@ import { TextLink } from '../../ui/link';
 import { Screen } from '../../ui/screen';
 import { Columns, Section } from '../../ui/section';
 import { LoadingState } from '../../ui/states';
+import { watchedRidingsAtom } from '../follow/follows-atom';
 import { MunicipalCard } from '../municipal/municipal-card';
 import { Onboarding } from '../onboarding/onboarding';
 import { ElectionRow } from '../results/election-row';
@@ -51,6 +52,7 @@ function FeaturedElections(): ReactNode {
 export function HomeScreen(): ReactNode {
   const text = useText(homeText);
   const { findRiding } = useText(contestText);
+  const hasRidings = useAtomValue(watchedRidingsAtom).length > 0;
   if (!useAtomValue(onboardedAtom)) return <Onboarding />;
   return (
     <Screen
@@ -62,11 +64,12 @@ export function HomeScreen(): ReactNode {
         first={
           <>
             <WatchedRidings />
-            <FeaturedElections />
+            {!hasRidings && <FeaturedElections />}
           </>
         }
         second={
           <>
+            {hasRidings && <FeaturedElections />}
             <StandingsCard />
             <UpcomingCard />
             <MunicipalCard />

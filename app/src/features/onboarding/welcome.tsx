@@ -45,12 +45,12 @@ export function Welcome(): ReactNode {
       <Text tone="muted">{text.promise}</Text>
       <Emblem />
       <LanguageChoice />
+      <IndependenceNotice />
       <Card rows>
         <Row icon={Link} title={text.sourced} />
         <Row icon={Scale} title={text.noCalls} />
         <Row icon={Lock} title={text.private} />
       </Card>
-      <IndependenceNotice />
     </>
   );
 }

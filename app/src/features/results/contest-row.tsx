@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   row: { gap: space.xxs, paddingVertical: space.md },
   top: { flexDirection: 'row', gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  state: { flex: 0.8 },
+  state: { flex: 1 },
   margin: { minWidth: 90 },
   grow: { flex: 1 },
 });

@@ -103,7 +103,9 @@ function GeneralElection({
         />
       </View>
       {pane === 'summary' && <ElectionSummary election={election} contests={contests} />}
-      {pane === 'ridings' && data && <RidingFilters contests={data} filter={filter} onChange={setFilter} />}
+      {pane === 'ridings' && data && (
+        <RidingFilters contests={data} filter={filter} matches={listed.length} onChange={setFilter} />
+      )}
     </>
   );
   return (

@@ -4,7 +4,7 @@ import { either } from '@election-tracker/core/text/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePartyOf } from '../../data/hooks';
-import { useColours } from '../../design/theme';
+
 import { space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
 import { StackedBar, Swatch } from '../../ui/bar';
@@ -17,7 +17,7 @@ import { ridingSegments, stagesLine } from './totals';
 interface TotalProps {
   readonly name: string;
   readonly detail?: string;
-  readonly colour: string;
+  readonly colour?: string;
   readonly count: number;
 }
 
@@ -25,9 +25,7 @@ function Total({ name, detail, colour, count }: TotalProps): ReactNode {
   const language = useLanguage();
   return (
     <View accessible style={styles.total}>
-      <View style={styles.swatch}>
-        <Swatch colour={colour} />
-      </View>
+      <View style={styles.swatch}>{colour && <Swatch colour={colour} />}</View>
       <View style={styles.words}>
         <Text variant="strong">{name}</Text>
         {detail ? (
@@ -52,7 +50,7 @@ export function PartyRidings({
 }): ReactNode {
   const language = useLanguage();
   const text = useText(resultsText);
-  const { edge } = useColours();
+
   const partyOf = usePartyOf();
   return (
     <Section title={text.mostVotes}>
@@ -72,8 +70,8 @@ export function PartyRidings({
               />
             );
           })}
-        {summary.tied > 0 && <Total name={text.tied} colour={edge} count={summary.tied} />}
-        {summary.noVotes > 0 && <Total name={text.noVotes} colour={edge} count={summary.noVotes} />}
+        {summary.tied > 0 && <Total name={text.tied} count={summary.tied} />}
+        {summary.noVotes > 0 && <Total name={text.noVotes} count={summary.noVotes} />}
       </Card>
     </Section>
   );
@@ -81,6 +79,6 @@ export function PartyRidings({
 
 const styles = StyleSheet.create({
   total: { flexDirection: 'row', gap: space.sm },
-  swatch: { paddingTop: 5 },
+  swatch: { width: 12, paddingTop: 5 },
   words: { flex: 1 },
 });

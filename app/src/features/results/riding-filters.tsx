@@ -6,6 +6,7 @@ import { useText } from '../../preferences/language';
 import { Chip, ChipRow } from '../../ui/chip';
 import { Stack } from '../../ui/line';
 import { SearchField } from '../../ui/search-field';
+import { Text } from '../../ui/text';
 import { resultsText } from './text';
 
 export interface RidingFilter {
@@ -16,10 +17,11 @@ export interface RidingFilter {
 interface Props {
   readonly contests: readonly Contest[];
   readonly filter: RidingFilter;
+  readonly matches: number;
   readonly onChange: (filter: RidingFilter) => void;
 }
 
-export function RidingFilters({ contests, filter, onChange }: Props): ReactNode {
+export function RidingFilters({ contests, filter, matches, onChange }: Props): ReactNode {
   const text = useText(resultsText);
   const places = useText(placeNames);
   const provinces = PROVINCES.filter((province) => contests.some((contest) => contest.province === province));
@@ -42,6 +44,9 @@ export function RidingFilters({ contests, filter, onChange }: Props): ReactNode 
           ))}
         </ChipRow>
       )}
+      <Text role="status" variant="small" tone="muted">
+        {matches > 0 ? text.listed(matches) : ''}
+      </Text>
     </Stack>
   );
 }

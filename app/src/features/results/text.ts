@@ -35,6 +35,8 @@ export const resultsText = defineText(
     noTotals: 'Totals are not available, since they would leave some ridings out.',
     search: 'Search ridings or candidates',
     everywhere: 'All',
+    listed: (count: number) =>
+      `${countEn(count, 'riding')}, with the candidate who has the most votes and the margin`,
     noMatch: 'No riding or candidate matches. Check the spelling, or try fewer words.',
     unknownElection: 'There is no such election here.',
     notAvailable: 'Results not available',
@@ -81,6 +83,7 @@ export const resultsText = defineText(
     noTotals: 'Les totaux ne sont pas disponibles, car ils omettraient des circonscriptions.',
     search: 'Circonscription ou candidature',
     everywhere: 'Toutes',
+    listed: (count) => `${countFr(count, 'circonscription')}, avec la candidature en tête et l’écart`,
     noMatch:
       'Aucune circonscription ni candidature ne correspond. Vérifiez l’orthographe ou essayez moins de mots.',
     unknownElection: 'Cette élection est introuvable.',
