@@ -1,4 +1,6 @@
 import type { Contest } from '@election-tracker/core/model/contest';
+import type { Source } from '@election-tracker/core/model/source';
+import type { Status } from '@election-tracker/core/model/status';
 import { TestClock } from '@election-tracker/server/testing/harness';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -10,6 +12,13 @@ import { startRehearsal, startSaved, type TestServer } from './support/server.ts
 const title = (page: Page, name: string | RegExp) => page.getByRole('heading', { level: 1, name });
 const shown = async (page: Page) => (await page.getByRole('main').innerText()).replace(/\s+/g, ' ');
 const pathOf = (page: Page) => page.url().replace(/^http:\/\/[^/]+/, '');
+
+const editAnswer = (page: Page, path: string, edit: (data: never) => unknown) =>
+  page.route(`**/v1/${path}`, async (route) => {
+    const json = await (await route.fetch()).json();
+    edit(json.data as never);
+    await route.fulfill({ json });
+  });
 
 describe.skipIf(!hasBrowser)('results during a count', () => {
   let server: TestServer;
@@ -93,14 +102,40 @@ describe.skipIf(!hasBrowser)('results during a count', () => {
     }
   });
 
+  test('a riding carries its authority’s own term and notice, and says when its figures were copied or may be behind', async () => {
+    const edits: Record<string, (data: never) => void> = {
+      status: (status: Status) =>
+        Object.assign(status, {
+          degraded: true,
+          notice: { en: 'Polls stay open late in one town.', fr: '' },
+        }),
+      sources: (sources: Source[]) => {
+        for (const source of sources)
+          Object.assign(source, {
+            noticeEn: 'Used by permission.',
+            stageTerms: { counting: { en: 'Initial count', fr: '' } },
+          });
+      },
+      'contests?*': (contests: Contest[]) =>
+        Object.assign(contests.find(({ id }) => id === contest.id) ?? {}, { entered: true }),
+    };
+    const { page } = await openApp(`${server.url}/r/${contest.id}`, {
+      language: 'fr',
+      prepare: (page) =>
+        Promise.all(Object.entries(edits).map(([path, edit]) => editAnswer(page, path, edit))),
+    });
+    await page.getByText('Used by permission.').waitFor();
+    expect(await shown(page)).toMatch(
+      /ne reçoit plus de mises à jour.*Polls stay open late.*nomme cette étape « Initial count ».*ont été recopiés/,
+    );
+  });
+
   test('a contest that this version cannot read leaves the other ridings and takes away the totals', async () => {
     const { page } = await openApp(`${server.url}/elections/${TONIGHT}`, {
       prepare: (page) =>
-        page.route('**/v1/contests?*', async (route) => {
-          const json = await (await route.fetch()).json();
-          json.data[0].stage = 'audited';
-          await route.fulfill({ json });
-        }),
+        editAnswer(page, 'contests?*', ([first]: Contest[]) =>
+          Object.assign(first ?? {}, { stage: 'audited' }),
+        ),
     });
     await page.getByText('Totals are not available').waitFor();
     expect(await shown(page)).toContain('1 entry cannot be shown');

@@ -6,8 +6,8 @@ import {
 } from '@election-tracker/core/api/results';
 import { isOfficial } from '@election-tracker/core/count/stage';
 import type { Contest } from '@election-tracker/core/model/contest';
-import type { Status } from '@election-tracker/core/model/status';
-import { MINUTE_MS } from '@election-tracker/core/time/instant';
+
+import { hasStopped } from '@election-tracker/core/time/overdue';
 import { addressOfQuery, type Documents, hasFailed } from './documents';
 import { type Address, announcedRevision, type Held } from './held';
 
@@ -18,17 +18,6 @@ export type Freshness =
   | { readonly kind: 'saved'; readonly asOf: number }
   /** The server answers, but no longer hears from these sources; from any, when the list is empty. */
   | { readonly kind: 'sourceLost'; readonly sourceIds: readonly string[] };
-
-/** A check that is this late is no longer merely slow. */
-const OVERDUE_MS = 3 * MINUTE_MS;
-
-function hasStopped({ document, fetchedAt, clockOffsetMs }: Held<Status>): boolean {
-  const { degraded, nextCheckAt } = document.data;
-  return (
-    degraded === true ||
-    (nextCheckAt !== null && fetchedAt + clockOffsetMs - Date.parse(nextCheckAt) > OVERDUE_MS)
-  );
-}
 
 /** These cite every authority, and hold no figures that could fall behind. */
 const NAME_LISTS = [electionsResource, partiesResource, ridingsResource].map(({ path }) => path);
@@ -61,7 +50,8 @@ export function freshnessOf(documents: Documents): Freshness {
     return { kind: 'saved', asOf: Math.min(...times) };
   }
 
-  if (hasStopped(status)) return { kind: 'sourceLost', sourceIds: [] };
+  if (hasStopped(status.document.data, status.fetchedAt + status.clockOffsetMs))
+    return { kind: 'sourceLost', sourceIds: [] };
   const cited = new Set(shown.flatMap(({ address, held }) => awaitedSources(address, held)));
   const sourceIds = status.document.data.sources
     .filter(({ id, state }) => state !== 'ok' && cited.has(id))

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { FakeServer, TALLIES_PATH } from '../../testing/fake-server';
+import { CONTESTS_PATH, FakeServer, TALLIES_PATH } from '../../testing/fake-server';
 import { openPhone } from '../../testing/phone';
 import { contestOf } from '../../testing/records';
 import { clockOffsetOf } from './held';
@@ -111,4 +111,28 @@ test('keeps one timer however often it is pulled', async () => {
   for (const _ of [1, 2, 3]) await phone.pull();
   await pass(110);
   expect(statusSeconds().filter((second) => second > 20)).toEqual([65, 125]);
+});
+
+test('does not wait longer because it was pulled while offline', async () => {
+  server.isDown = true;
+  const phone = await openPhone(server, { luck: 0 });
+  for (const _ of [1, 2, 3]) await phone.pull();
+  await pass(60);
+  expect(statusSeconds().at(-1)).toBe(80);
+});
+
+test('keeps its beat while a slow document is on its way', async () => {
+  server.overrides.set(CONTESTS_PATH, () => new Promise(() => undefined));
+  await openPhone(server);
+  await pass(110);
+  expect(statusSeconds()).toEqual([20, 65, 125]);
+});
+
+test('tries a failed document again within a minute, even on a quiet day', async () => {
+  server.status = { counting: [], nextCheckAt: null };
+  server.overrides.set(CONTESTS_PATH, () => ({ ok: false, status: 503, body: undefined }));
+  const phone = await openPhone(server, { luck: 0 });
+  server.overrides.clear();
+  await pass(60);
+  expect(phone.votes()).toHaveLength(2);
 });

@@ -32,14 +32,20 @@ export class RefreshLoop {
   }
 
   /** Refreshes now. With `pulled`, the documents that status does not list are fetched too. */
-  async refresh({ pulled = false } = {}): Promise<void> {
+  async refresh({ pulled = false, scheduled = false } = {}): Promise<void> {
     const reached = await this.#documents.checkStatus();
-    if (reached) await this.#documents.catchUp({ unlisted: pulled });
-    this.#failures = reached ? 0 : this.#failures + 1;
-    if (!this.#running) return;
+    // Only the loop's own tries lengthen the wait: pulling three times must not cost five minutes.
+    this.#failures = reached ? 0 : Math.max(1, this.#failures + Number(scheduled));
+    this.#schedule();
+    if (!reached) return;
+    await this.#documents.catchUp({ unlisted: pulled });
+    this.#catchUpLater(0);
+    if (this.#documents.onScreen().some(hasFailed)) this.#schedule();
+  }
+
+  #schedule(): void {
     clearTimeout(this.#timer);
-    this.#timer = setTimeout(() => void this.refresh(), this.#waitMs());
-    if (reached) this.#catchUpLater(0);
+    if (this.#running) this.#timer = setTimeout(() => void this.refresh({ scheduled: true }), this.#waitMs());
   }
 
   #waitMs(): number {

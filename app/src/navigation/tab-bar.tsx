@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       aria-label={text.sections}
       style={
         wide
-          ? [styles.rail, { paddingTop: insets.top + space.xl }]
+          ? [styles.rail, { paddingTop: insets.top + space.xl, paddingLeft: insets.left + space.md }]
           : [styles.bar, { paddingBottom: insets.bottom }]
       }
     >

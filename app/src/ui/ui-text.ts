@@ -1,9 +1,10 @@
 import { countEn, countFr, NBSP } from '@election-tracker/core/text/numbers';
+import { productText } from '@election-tracker/core/text/product';
 import { defineText } from '@election-tracker/core/text/text';
 
 export const uiText = defineText(
   {
-    appName: 'Election Tracker',
+    appName: productText.en.name,
     back: 'Back',
     close: 'Close',
     cancel: 'Cancel',
@@ -29,7 +30,7 @@ export const uiText = defineText(
     opensOutside: (label: string) => `${label} (opens in the browser)`,
   },
   {
-    appName: 'Suivi électoral',
+    appName: productText.fr.name,
     back: 'Retour',
     close: 'Fermer',
     cancel: 'Annuler',

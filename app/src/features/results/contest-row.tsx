@@ -40,7 +40,7 @@ export const ContestRow = memo(function ContestRow({
   const state = dotted(
     hasCount(contest) && count.stage[stage],
     stage === 'counting' && pollsLine(contest, language),
-    outcome && count.outcome[outcome.kind],
+    outcome !== null && count.outcome[outcome.kind],
   );
   const margin = marginLine(contest, language);
   const title = (

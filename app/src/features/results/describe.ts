@@ -2,6 +2,7 @@ import { leadOf } from '@election-tracker/core/count/lead';
 import type { Language } from '@election-tracker/core/model/basics';
 import type { CandidateResult, Contest } from '@election-tracker/core/model/contest';
 import type { Election } from '@election-tracker/core/model/election';
+import { joined } from '@election-tracker/core/share/report';
 import { countText } from '@election-tracker/core/text/count';
 import { formatDay, formatMoment } from '@election-tracker/core/text/dates';
 import { NBSP } from '@election-tracker/core/text/numbers';
@@ -9,8 +10,8 @@ import { offsetOf } from '@election-tracker/core/time/instant';
 import { contestText } from './text';
 
 /** Joins the parts that there are, and starts the line with a capital. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  const line = parts.filter(Boolean).join(`${NBSP}· `);
+export function dotted(...parts: (string | false | undefined)[]): string {
+  const line = joined(parts, `${NBSP}· `);
   return line.charAt(0).toUpperCase() + line.slice(1);
 }
 

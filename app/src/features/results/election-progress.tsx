@@ -27,7 +27,7 @@ export function ElectionProgress({ election, contests, summary: { stages, polls 
   const lines = [
     dotted(count.ridings(election.ridingCount), stagesLine(stages, language)),
     dotted(
-      polls && count.polls(polls.reported, polls.total),
+      polls !== null && count.polls(polls.reported, polls.total),
       updatedAt && asOf(voteMoment(updatedAt, serverNow(), language)),
     ),
     polls && polls.ridings < contests.length && text.pollsOfSome(polls.ridings),

@@ -52,7 +52,11 @@ export function ElectionSummary({
     <Columns
       first={
         <>
-          <PartyRidings summary={summary.data} ridingCount={election.ridingCount} />
+          <PartyRidings
+            summary={summary.data}
+            contests={contests.data ?? []}
+            ridingCount={election.ridingCount}
+          />
           <PopularVote summary={summary.data} />
         </>
       }

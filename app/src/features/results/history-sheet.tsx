@@ -2,7 +2,7 @@ import { ranked, validVotes } from '@election-tracker/core/count/lead';
 import { HttpsUrl } from '@election-tracker/core/model/basics';
 import type { HistoryEntry } from '@election-tracker/core/model/contest';
 
-import { formatDateTime, formatOffset } from '@election-tracker/core/text/dates';
+import { quotedTime } from '@election-tracker/core/share/report';
 import type { ReactNode } from 'react';
 import { serverNow } from '../../data/client';
 import { usePartyOf } from '../../data/hooks';
@@ -58,7 +58,7 @@ export function HistorySheet({
           <Text variant="small">{receipt.url}</Text>
         )}
         <Text variant="small" tone="muted">
-          {text.readAt(`${formatDateTime(receipt.fetchedAt, language)} (${formatOffset(receipt.fetchedAt)})`)}
+          {text.readAt(quotedTime(receipt.fetchedAt, language))}
         </Text>
         <Text variant="caption" tone="muted" selectable>
           {`${text.fingerprint}\n${receipt.sha256}`}

@@ -1,16 +1,19 @@
+import { leadOf } from '@election-tracker/core/count/lead';
 import type { Summary } from '@election-tracker/core/count/summary';
+import type { Contest } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
 import { formatCount } from '@election-tracker/core/text/numbers';
 import { either } from '@election-tracker/core/text/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePartyOf } from '../../data/hooks';
-
 import { space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
 import { StackedBar, Swatch } from '../../ui/bar';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { hasCount } from './describe';
 import { resultsText } from './text';
 import { ridingSegments, stagesLine } from './totals';
 
@@ -43,15 +46,28 @@ function Total({ name, detail, colour, count }: TotalProps): ReactNode {
 
 export function PartyRidings({
   summary,
+  contests,
   ridingCount,
 }: {
+  readonly contests: readonly Contest[];
   readonly summary: Summary;
   readonly ridingCount: number;
 }): ReactNode {
   const language = useLanguage();
   const text = useText(resultsText);
 
+  const { outcome } = useText(countText);
   const partyOf = usePartyOf();
+  const unheld = contests.filter(
+    (contest) => !hasCount(contest) && leadOf(contest.candidates).kind === 'noVotes',
+  );
+  const rest = [
+    [text.tied, summary.tied],
+    [text.noVotes, summary.noVotes - unheld.length],
+    ...(['acclaimed', 'postponed'] as const).map(
+      (kind) => [outcome[kind], unheld.filter((contest) => contest.outcome?.kind === kind).length] as const,
+    ),
+  ] as const;
   return (
     <Section title={text.mostVotes}>
       <Card>
@@ -70,8 +86,7 @@ export function PartyRidings({
               />
             );
           })}
-        {summary.tied > 0 && <Total name={text.tied} count={summary.tied} />}
-        {summary.noVotes > 0 && <Total name={text.noVotes} count={summary.noVotes} />}
+        {rest.map(([name, count]) => count > 0 && <Total key={name} name={name} count={count} />)}
       </Card>
     </Section>
   );
