@@ -3,6 +3,7 @@ import { CONTESTS_PATH, FakeServer, TALLIES_PATH } from '../../testing/fake-serv
 import { openPhone } from '../../testing/phone';
 import { contestOf } from '../../testing/records';
 import { clockOffsetOf } from './held';
+import type { Answer } from './request';
 
 const MINUTE_START = Date.parse('2030-10-22T01:45:00Z');
 let server: FakeServer;
@@ -130,8 +131,11 @@ test('keeps its beat while a slow document is on its way', async () => {
 
 test('tries a failed document again within a minute, even on a quiet day', async () => {
   server.status = { counting: [], nextCheckAt: null };
-  server.overrides.set(CONTESTS_PATH, () => ({ ok: false, status: 503, body: undefined }));
+  const failure = Promise.withResolvers<Answer>();
+  server.overrides.set(CONTESTS_PATH, () => failure.promise);
   const phone = await openPhone(server, { luck: 0 });
+  failure.resolve({ ok: false, status: 503, body: undefined });
+  await pass(0);
   server.overrides.clear();
   await pass(60);
   expect(phone.votes()).toHaveLength(2);

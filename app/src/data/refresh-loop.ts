@@ -17,6 +17,10 @@ export class RefreshLoop {
   constructor(documents: Documents, luck: number = Math.random()) {
     this.#documents = documents;
     this.#luck = luck;
+    // A document can fail as its screen opens, an hour before the next quiet-day check.
+    documents.queries.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'error' && this.#failures === 0) this.#schedule();
+    });
   }
 
   start(): void {
@@ -40,7 +44,6 @@ export class RefreshLoop {
     if (!reached) return;
     await this.#documents.catchUp({ unlisted: pulled });
     this.#catchUpLater(0);
-    if (this.#documents.onScreen().some(hasFailed)) this.#schedule();
   }
 
   #schedule(): void {

@@ -13,16 +13,18 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   readonly title: string;
   readonly detail?: string;
   readonly icon?: IconShape;
+  /** Takes the place of the icon. */
+  readonly leading?: ReactNode;
   /** Takes the place of the chevron. */
   readonly trailing?: ReactNode;
 }
 
 /** One line of a list or of `<Card rows>`. */
-export function Row({ title, detail, icon, trailing, url, style, ...rest }: RowProps): ReactNode {
+export function Row({ title, detail, icon, leading, trailing, url, style, ...rest }: RowProps): ReactNode {
   const { cramped } = useLayout();
   const content = (
     <>
-      {icon && !cramped && <Icon icon={icon} />}
+      {leading ?? (icon && !cramped && <Icon icon={icon} />)}
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {detail ? (
@@ -37,7 +39,12 @@ export function Row({ title, detail, icon, trailing, url, style, ...rest }: RowP
         ))}
     </>
   );
-  if (!url && !rest.to && !rest.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!url && !rest.to && !rest.onPress)
+    return (
+      <View accessible={rest.accessible} style={[styles.row, style]}>
+        {content}
+      </View>
+    );
   return (
     <Touchable url={url} {...rest} style={[styles.row, style]}>
       {content}

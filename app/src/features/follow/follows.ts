@@ -1,3 +1,4 @@
+import type { Contest } from '@election-tracker/core/model/contest';
 import type { Riding } from '@election-tracker/core/model/riding';
 import { type } from 'arktype';
 
@@ -17,6 +18,12 @@ export type Follows = typeof Follows.infer;
 export const NO_FOLLOWS: Follows = { federal: null, provincial: null, followed: [] };
 
 const kept = ({ id, nameEn, nameFr }: KeptRiding): KeptRiding => ({ id, nameEn, nameFr });
+
+export const ridingOf = ({ ridingId, nameEn, nameFr }: Contest): KeptRiding => ({
+  id: ridingId,
+  nameEn,
+  nameFr,
+});
 
 export const myRidings = ({ federal, provincial }: Follows): KeptRiding[] =>
   [federal, provincial].filter((riding) => riding !== null);

@@ -12,6 +12,7 @@ import { Stack } from '../../ui/line';
 import { ListScreen, Screen } from '../../ui/screen';
 import { Columns } from '../../ui/section';
 import { FollowStar } from '../follow/follow-star';
+import { ridingOf } from '../follow/follows';
 import { useFollows } from '../follow/use-follows';
 import { ShareButton } from '../share/share-button';
 import { ContestFigures } from './contest-figures';
@@ -46,7 +47,7 @@ export function ContestDetail({
       <>
         <ShareButton contest={contest} />
         {(riding?.current !== false || isFollowed(contest.ridingId)) && (
-          <FollowStar riding={{ id: contest.ridingId, nameEn: contest.nameEn, nameFr: contest.nameFr }} />
+          <FollowStar riding={ridingOf(contest)} />
         )}
       </>
     ),

@@ -11,6 +11,7 @@ import { space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
 import { StackedBar, Swatch } from '../../ui/bar';
 import { Card } from '../../ui/card';
+import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { hasCount } from './describe';
@@ -27,20 +28,18 @@ interface TotalProps {
 function Total({ name, detail, colour, count }: TotalProps): ReactNode {
   const language = useLanguage();
   return (
-    <View accessible style={styles.total}>
-      <View style={styles.swatch}>{colour && <Swatch colour={colour} />}</View>
-      <View style={styles.words}>
-        <Text variant="strong">{name}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      <Text variant="title" figures>
-        {formatCount(count, language)}
-      </Text>
-    </View>
+    <Row
+      accessible
+      title={name}
+      detail={detail}
+      leading={<View style={styles.swatch}>{colour && <Swatch colour={colour} />}</View>}
+      trailing={
+        <Text variant="title" figures>
+          {formatCount(count, language)}
+        </Text>
+      }
+      style={styles.total}
+    />
   );
 }
 
@@ -93,7 +92,6 @@ export function PartyRidings({
 }
 
 const styles = StyleSheet.create({
-  total: { flexDirection: 'row', gap: space.sm },
+  total: { alignItems: 'flex-start', gap: space.sm, minHeight: 0, paddingVertical: 0 },
   swatch: { width: 12, paddingTop: 5 },
-  words: { flex: 1 },
 });
