@@ -1,0 +1,42 @@
+import { InputError, quote } from '../../input/problem.ts';
+
+export const sum = (counts: readonly number[]): number => counts.reduce((total, count) => total + count, 0);
+
+/** A file's own total shows a row that was lost, repeated or changed. */
+export function checkTotal(what: string, added: number, stated: number, line?: number): void {
+  if (added !== stated)
+    throw new InputError('wrongTotal', `${what} add up to ${added}, but the file says ${stated}`, line);
+}
+
+/**
+ * Where a file has no totals, its printed shares do that work. `printed` is a percentage to any number of decimals,
+ * and must agree with one of `wholes`.
+ */
+export function checkShare(printed: string, votes: number, wholes: readonly number[], line?: number): void {
+  const [, figure, decimals = ''] = /^(\d+(?:\.(\d+))?) ?%?$/.exec(printed) ?? [];
+  const slack = 0.5 * 10 ** -decimals.length + 1e-6;
+  if (wholes.some((whole) => whole === 0 || Math.abs(Number(figure) - (100 * votes) / whole) <= slack))
+    return;
+  throw new InputError(
+    'wrongShare',
+    `${votes} of ${wholes[0]} votes is not the ${quote(printed)} that the file says: a row is lost, repeated or wrong`,
+    line,
+  );
+}
+
+/** For files that list each candidate once. */
+export function checkDistinct(
+  rows: readonly { name: string; party: { key: string }; line?: number }[],
+): void {
+  const seen = new Set<string>();
+  for (const { name, party, line } of rows) {
+    if (seen.size === seen.add(`${name}\n${party.key}`).size)
+      throw new InputError('repeatedRow', `${quote(name)} is listed twice in one riding`, line);
+  }
+}
+
+export type Group<Row> = [Row, ...Row[]];
+
+/** The rows that share each key, in the order that the keys first appear. */
+export const groupsOf = <Row>(rows: readonly Row[], keyOf: (row: Row) => string): Group<Row>[] =>
+  [...Map.groupBy(rows, keyOf).values()] as Group<Row>[];

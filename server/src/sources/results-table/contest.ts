@@ -1,0 +1,100 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import { isOpen } from '@election-tracker/core/count/stage';
+import type { Jurisdiction } from '@election-tracker/core/model/basics';
+import { fold } from '@election-tracker/core/text/fold';
+import { InputError, quote } from '../../input/problem.ts';
+import { asCount, asLink, asMoment, asText, asYesNo, type CellReader } from '../../input/table-cells.ts';
+import type { CandidateReading, ContestReading } from '../../results/reading.ts';
+import { provinceOf } from '../elections-canada/riding.ts';
+import { checkDistinct, checkTotal, type Group } from '../provincial/checks.ts';
+import { codeOfName, isUnnumbered, ridingCodeOf } from '../provincial/names.ts';
+import { NO_AFFILIATION } from '../provincial/parties.ts';
+import { asOutcome, asStage, type Column, type Row } from './columns.ts';
+
+/** Authorities print these among the candidates, and copied along they would count as votes. */
+const NOT_A_PERSON =
+  /^(?:(?:grand |sous |sub ?)?totals?|totaux|rejected|declined|spoiled|valid|turnout|majority|bulletins|votes|participation|majorite)\b/;
+const WITHOUT_PARTIES: readonly Jurisdiction[] = ['NT', 'NU'];
+
+/** The rows of one riding. What concerns the whole riding may be on any one of them, or the same on several. */
+export function readContest(rows: Group<Row>, place: Jurisdiction): ContestReading {
+  const [{ line }] = rows;
+  const nameEn = rows[0].required('riding', asText);
+  const refuse = (code: string, cause: string, at = line): InputError =>
+    new InputError(code, `${quote(nameEn)} ${cause}`, at);
+  function shared<Value>(column: Column, read: CellReader<Value>): Value | undefined {
+    const [first, ...rest] = rows.filter((row) => row.optional(column, asText) !== undefined);
+    const value = first?.required(column, read);
+    const other = rest.find((row) => row.required(column, read) !== value);
+    if (other) throw refuse('conflict', `has another ${column} on line ${first?.line}`, other.line);
+    return value;
+  }
+
+  const [stage, sourceUrl] = [shared('stage', asStage), shared('source', asLink)];
+  if (stage === undefined) throw refuse('blankCell', 'has no stage');
+  if (sourceUrl === undefined) throw refuse('blankCell', "has no source: link to the authority's page");
+  const kind = shared('outcome', asOutcome);
+  const [pollsReported, pollsTotal] = [shared('pollsReported', asCount), shared('pollsTotal', asCount)];
+  if ((pollsReported === undefined) !== (pollsTotal === undefined))
+    throw refuse('badPolls', 'needs both pollsReported and pollsTotal, or neither');
+  if (!isOpen(stage) && (pollsReported ?? 0) < (pollsTotal ?? 0))
+    throw refuse('badStage', `cannot be ${stage} with ${pollsReported} of ${pollsTotal} polls reporting`);
+  if (kind === 'postponed' && stage !== 'notStarted')
+    throw refuse('badStage', 'is postponed, so its stage must be notStarted');
+  if (kind === 'acclaimed' && (rows.length > 1 || isOpen(stage)))
+    throw refuse(
+      'badStage',
+      'is an acclamation, which needs one candidate and the stage complete or validated',
+    );
+
+  const counted = stage !== 'notStarted' && kind !== 'acclaimed';
+  const marksIncumbents = rows.some((row) => row.optional('incumbent', asYesNo));
+  const candidates = rows.map((row) => readCandidate(row, place, counted, marksIncumbents));
+  checkDistinct(candidates);
+  if (counted && !isOpen(stage) && validVotes(candidates) === 0)
+    throw refuse('badStage', `cannot be ${stage} with no votes: is it an acclamation?`);
+  const stated = shared('validVotes', asCount);
+  if (stated !== undefined) checkTotal(`the votes of ${quote(nameEn)}`, validVotes(candidates), stated, line);
+
+  const ridingCode =
+    shared('ridingCode', (cell) => ridingCodeOf(place, cell)) ??
+    (isUnnumbered(place) ? codeOfName(nameEn) : null);
+  return {
+    ridingCode,
+    nameEn,
+    nameFr: shared('ridingFr', asText),
+    province: place === 'federal' && ridingCode !== null ? provinceOf(ridingCode, line) : undefined,
+    stage,
+    outcome: kind && { kind, sourceUrl },
+    pollsReported,
+    pollsTotal,
+    rejected: shared('rejected', asCount),
+    electors: shared('electors', asCount),
+    stampMs: shared('time', asMoment(place)),
+    sourceUrl,
+    candidates,
+    line,
+  };
+}
+
+function readCandidate(
+  row: Row,
+  place: Jurisdiction,
+  counted: boolean,
+  marksIncumbents: boolean,
+): CandidateReading & { line: number } {
+  const { line } = row;
+  const name = row.required('candidate', asText);
+  if (NOT_A_PERSON.test(fold(name)))
+    throw new InputError('notACandidate', `${quote(name)} is not a candidate: remove the row`, line);
+  if (!counted && row.optional('votes', asCount))
+    throw new InputError('badStage', `${quote(name)} has votes, in a riding where none were counted`, line);
+  const key = WITHOUT_PARTIES.includes(place) ? row.optional('party', asText) : row.required('party', asText);
+  return {
+    name,
+    party: key === undefined ? NO_AFFILIATION : { key },
+    votes: counted ? row.required('votes', asCount) : null,
+    incumbent: row.optional('incumbent', asYesNo) ?? (marksIncumbents ? false : undefined),
+    line,
+  };
+}

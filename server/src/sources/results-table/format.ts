@@ -1,0 +1,72 @@
+import { fold } from '@election-tracker/core/text/fold';
+import { requireElection, type Vote } from '../../catalogue/catalogue.ts';
+import { MEGABYTE, type ReadContext } from '../../ingest/format.ts';
+import { InputError, quote } from '../../input/problem.ts';
+import { ignoredNote, readTable } from '../../input/table.ts';
+import { asText } from '../../input/table-cells.ts';
+import { PartyFinder } from '../../results/parties.ts';
+import type { ContestReading, Results } from '../../results/reading.ts';
+import { defineResultsFormat } from '../../results/results-format.ts';
+import { groupsOf } from '../provincial/checks.ts';
+import { COLUMNS, type Row } from './columns.ts';
+import { readContest } from './contest.ts';
+
+async function parse(bytes: Uint8Array, context: ReadContext): Promise<Results[]> {
+  const { rows, ignored } = await readTable(bytes, COLUMNS);
+  if (rows.length === 0) throw new InputError('noContests', 'the table has a header and no rows');
+  const named = rows.some((row) => row.optional('election', asText) !== undefined);
+  const voteOf = (row: Row): Vote => {
+    const id = named ? row.required('election', asText).toLowerCase() : context.electionId;
+    if (id === undefined)
+      throw new InputError('unknownElection', 'name the election, in an election column or with --election');
+    try {
+      return requireElection(context.catalogue, id);
+    } catch (error) {
+      throw new InputError('unknownElection', (error as Error).message, row.line);
+    }
+  };
+  return groupsOf(rows, (row) => voteOf(row).id).map((ofElection) => {
+    const vote = voteOf(ofElection[0]);
+    const contests = groupsOf(ofElection, (row) => fold(row.required('riding', asText))).map((ofRiding) =>
+      readContest(ofRiding, vote.jurisdiction),
+    );
+    checkCodes(contests);
+    const note = [ignoredNote(ignored), unknownPartiesNote(contests, vote, context)]
+      .filter(Boolean)
+      .join(' ');
+    return { role: 'entered', electionId: vote.id, partial: true, contests, note };
+  });
+}
+
+/** A name that is misspelt on one row would otherwise split its riding in two. */
+function checkCodes(contests: readonly ContestReading[]): void {
+  for (const [{ nameEn }, other] of groupsOf(contests, (contest) => contest.ridingCode ?? contest.nameEn)) {
+    if (other !== undefined) {
+      throw new InputError(
+        'conflict',
+        `${quote(nameEn)} and ${quote(other.nameEn)} have the same code, ${other.ridingCode}`,
+        other.line,
+      );
+    }
+  }
+}
+
+function unknownPartiesNote(
+  contests: readonly ContestReading[],
+  vote: Vote,
+  { catalogue }: ReadContext,
+): string {
+  const finder = new PartyFinder(catalogue, vote.jurisdiction);
+  for (const { party } of contests.flatMap(({ candidates }) => candidates)) finder.idOf(party);
+  const names = [...finder.unknown.values()].map(({ nameEn }) => quote(nameEn));
+  return names.length > 0
+    ? `These parties are not in the catalogue, and show in grey: ${names.join(', ')}.`
+    : '';
+}
+
+export const resultsTable = defineResultsFormat({
+  id: 'results-table',
+  summary: "Results of any vote, copied from the authority's page into a CSV or XLSX table",
+  maxBytes: 8 * MEGABYTE,
+  parse,
+});
