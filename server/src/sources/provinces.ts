@@ -12,6 +12,7 @@ import { electionsPei } from './elections-pei/feature.ts';
 import { electionsQuebec } from './elections-quebec/feature.ts';
 import { electionsSk } from './elections-sk/feature.ts';
 import { electionsYukon } from './elections-yukon/feature.ts';
+import { enteredResults } from './results-table/feature.ts';
 
 export const provinces: readonly Feature[] = [
   electionsNl,
@@ -27,4 +28,5 @@ export const provinces: readonly Feature[] = [
   electionsYukon,
   electionsNwt,
   electionsNunavut,
+  enteredResults,
 ];

@@ -1,4 +1,10 @@
 import type { Feature } from '../../feature.ts';
+import { areaResults } from './area-results.ts';
 import { authority } from './authority.ts';
+import { elections } from './elections.ts';
+import { parties } from './parties.ts';
 
-export const electionsNb: Feature = { catalogue: { sources: [authority] } };
+export const electionsNb: Feature = {
+  catalogue: { sources: [authority], parties, elections },
+  formats: [areaResults],
+};

@@ -11,7 +11,7 @@ export const authority: SourceEntry = {
   url: SITE,
   resultsUrl: `${SITE}/2025-general-election-official-results/`,
   voterUrlEn: SITE,
-  coverage: 'official',
+  coverage: 'live',
   stageTerms: stageTerms(PRELIMINARY_RESULTS, {
     en: 'Official addition of the votes',
     fr: 'Addition officielle des votes',

@@ -1,0 +1,75 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import { MEGABYTE, type ReadContext } from '../../ingest/format.ts';
+import { parseCount, tidy } from '../../input/cells.ts';
+import { type Row, readCsv } from '../../input/csv.ts';
+import { asMoment } from '../../input/table-cells.ts';
+import { decodeText } from '../../input/text.ts';
+import type { ContestReading, Results } from '../../results/reading.ts';
+import { defineResultsFormat } from '../../results/results-format.ts';
+import { checkDistinct, checkShare, type Group, groupsOf } from '../provincial/checks.ts';
+import { ridingCodeOf } from '../provincial/names.ts';
+import { NO_AFFILIATION } from '../provincial/parties.ts';
+import { dateInAddress } from './address.ts';
+import { initialCount, REJECTED_ROW } from './boxes.ts';
+
+const COLUMNS = {
+  code: /^electoral district code$/,
+  district: /^electoral district name$/,
+  candidate: /^candidates ballot name$/,
+  affiliation: /^affiliation$/,
+  votes: /^total valid votes$/,
+  share: /^of popular vote$/,
+  boxes: /^in district ballot box count$/,
+  advanceBoxes: /^advancetotals$/,
+  finalBoxes: /^finaltotals$/,
+  date: /^date$/,
+  time: /^time$/,
+  status: /^initial count status$/,
+};
+
+function readDistrict(rows: Group<Row<keyof typeof COLUMNS>>): ContestReading & { stampMs: number } {
+  const counts = rows.map(({ candidate, affiliation, votes, share, line }) => ({
+    name: tidy(candidate),
+    party: affiliation === '' ? NO_AFFILIATION : { key: affiliation },
+    votes: parseCount(votes, 'the count of votes', line),
+    share,
+    line,
+  }));
+  checkDistinct(counts);
+  const candidates = counts.filter(({ name }) => !REJECTED_ROW.test(name));
+  const rejected = counts.find(({ name }) => REJECTED_ROW.test(name))?.votes;
+  const valid = validVotes(candidates);
+  // Since 2026, the printed shares divide by the rejected ballots too.
+  for (const { share, votes, line } of candidates)
+    checkShare(share, votes, [valid, valid + (rejected ?? 0)], line);
+  const { code, district, boxes, advanceBoxes, finalBoxes, date, time, status, line } =
+    rows.find(({ candidate }) => !REJECTED_ROW.test(candidate)) ?? rows[0];
+  const saidComplete = /^complete$/i.test(status)
+    ? !/not verified/i.test(boxes)
+    : /counting complete/i.test(boxes);
+  // The day comes first.
+  const day = date.split('/').reverse().join('-');
+  return {
+    ridingCode: ridingCodeOf('BC', code),
+    nameEn: tidy(district),
+    ...initialCount([advanceBoxes, finalBoxes], valid, saidComplete, line),
+    rejected,
+    stampMs: asMoment('BC')(`${day} ${time}`, 'the time', line),
+    candidates,
+    line,
+  };
+}
+
+function parse(bytes: Uint8Array, { url }: ReadContext): Results[] {
+  const contests = groupsOf(readCsv(decodeText(bytes), COLUMNS), ({ code }) => code).map(readDistrict);
+  const stampMs = contests.reduce((latest, contest) => Math.max(latest, contest.stampMs), 0);
+  return [{ role: 'live', date: dateInAddress(url), stampMs, contests }];
+}
+
+export const liveCsv = defineResultsFormat({
+  id: 'elections-bc-csv',
+  summary: "Elections BC's election-night CSV of candidates",
+  jurisdiction: 'BC',
+  maxBytes: 4 * MEGABYTE,
+  parse,
+});

@@ -1,0 +1,73 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import { MEGABYTE } from '../../ingest/format.ts';
+import { parseCount, tidy } from '../../input/cells.ts';
+import { InputError, quote } from '../../input/problem.ts';
+import type { Sheet } from '../../input/workbook.ts';
+import type { ContestReading } from '../../results/reading.ts';
+import { defineResultsFormat } from '../../results/results-format.ts';
+import { checkDistinct, checkTotal, type Group } from '../provincial/checks.ts';
+import { bothLanguages, codeOfName, givenFirst } from '../provincial/names.ts';
+import { readSheets } from '../provincial/sheets.ts';
+
+type SheetRow = Record<'division' | 'name' | 'party' | 'votes' | 'cast' | 'electors', string> & {
+  line: number;
+};
+
+const [DECLINED, REJECTED] = [/^declined\b/i, /^rejected\b/i];
+const isFigure = (cell: string): boolean => /^\d[\d, ]*$/.test(cell);
+
+/** A division is named on its first row only, and ends with a row that has its ballots cast and no name. */
+function divisionsOf({ rows }: Sheet): Group<SheetRow>[] {
+  const divisions: Group<SheetRow>[] = [];
+  for (const [index, cells] of rows.entries()) {
+    const [division = '', name = '', party = '', votes = '', , cast = '', electors = ''] = cells.map(tidy);
+    const row = { division, name, party, votes, cast, electors, line: index + 1 };
+    if (division !== '' && party !== '' && isFigure(votes)) divisions.push([row]);
+    // Titles, headers and the province's total are the other rows with something in the first column.
+    else if (division === '' && [votes, cast].some(isFigure)) divisions.at(-1)?.push(row);
+  }
+  return divisions;
+}
+
+function readDivision(rows: Group<SheetRow>): ContestReading {
+  const [{ division, line }] = rows;
+  const counts = rows
+    .filter(({ name }) => name !== '')
+    .map((row) => ({
+      name: givenFirst(row.name),
+      party: { key: row.party },
+      votes: parseCount(row.votes, 'the count of votes', row.line),
+      line: row.line,
+    }));
+  checkDistinct(counts);
+  const candidates = counts.filter(({ name }) => !DECLINED.test(name) && !REJECTED.test(name));
+  const stray = candidates.find(({ party }) => party.key === '');
+  if (stray) throw new InputError('badLayout', `${quote(stray.name)} has no party`, stray.line);
+  const totals = rows.find(({ name, cast }) => name === '' && cast !== '');
+  if (totals === undefined)
+    throw new InputError('rowLost', `${quote(division)} has no row of ballots cast`, line);
+  const cast = parseCount(totals.cast, 'the count of ballots cast', totals.line);
+  checkTotal(`the ballots of ${quote(division)}`, validVotes(counts), cast, totals.line);
+  const [nameEn, nameFr] = bothLanguages(division);
+  return {
+    ridingCode: codeOfName(nameEn),
+    nameEn,
+    nameFr,
+    stage: 'validated',
+    rejected: counts.find(({ name }) => REJECTED.test(name))?.votes,
+    electors: parseCount(totals.electors, 'the count of registered voters', totals.line),
+    candidates,
+    line,
+  };
+}
+
+export const summaryOfVotes = defineResultsFormat({
+  id: 'elections-manitoba-summary',
+  summary: "Elections Manitoba's Summary of Votes Received, a workbook",
+  jurisdiction: 'MB',
+  maxBytes: 8 * MEGABYTE,
+  async parse(bytes) {
+    const sheets = await readSheets(bytes, (sheet) => divisionsOf(sheet).map(readDivision));
+    return [{ role: 'official', contests: sheets.flat() }];
+  },
+});

@@ -1,0 +1,99 @@
+import { unofficialStage } from '@election-tracker/core/count/stage';
+import { Count } from '@election-tracker/core/model/basics';
+import { type } from 'arktype';
+import { MEGABYTE } from '../../ingest/format.ts';
+import { tidy } from '../../input/cells.ts';
+import { InputError, quote } from '../../input/problem.ts';
+import { asMoment } from '../../input/table-cells.ts';
+import { decodeText } from '../../input/text.ts';
+import { parseJson, validate } from '../../input/validate.ts';
+import type { ContestReading, Results } from '../../results/reading.ts';
+import { defineResultsFormat } from '../../results/results-format.ts';
+import { checkDistinct, checkShare, checkTotal, sum } from '../provincial/checks.ts';
+import { bothLanguages, ridingCodeOf } from '../provincial/names.ts';
+import { authority } from './authority.ts';
+
+const Contest = type({
+  contestName: 'string',
+  isAcclaimed: 'boolean',
+  'eligibleVoters?': Count,
+  choiceResults: type({
+    choiceName: 'string',
+    votes: Count,
+    percentage: 'string',
+    isIncumbent: '0 | 1',
+    isDisabled: '0 | 1',
+    partyBreakdown: [{ partyName: 'string > 0' }],
+  }).array(),
+});
+const Progress = type({ polls: Count, closedPolls: Count, tabulators: Count, closedTabulators: Count });
+const AreaFile = type({
+  statistics: { projectName: 'string', timeStamp: 'string', partyStats: type({ candidates: Count }).array() },
+  // One object, keyed by area. An area's key is not its district's number, and one area is the whole province.
+  areaResults: [{ '[string]': { statistics: Progress, contestResults: Contest.array() } }],
+});
+
+function readContest(contest: typeof Contest.infer, progress: typeof Progress.infer): ContestReading {
+  const { contestName, isAcclaimed, choiceResults } = contest;
+  const [, number, names] = /^MLA \/ [^,]+, (\d+) (.+)$/.exec(contestName) ?? [];
+  if (number === undefined || names === undefined)
+    throw new InputError('badLayout', `${quote(contestName)} is not the contest of a provincial district`);
+  const valid = sum(choiceResults.map(({ votes }) => votes));
+  const candidates = choiceResults.flatMap(
+    ({ choiceName, votes, percentage, isIncumbent, isDisabled, partyBreakdown }) => {
+      checkShare(percentage, votes, [valid]);
+      if (isDisabled && votes > 0)
+        throw new InputError('badLayout', `${quote(choiceName)} is off the ballot, yet has votes`);
+      const [nameEn, nameFr] = bothLanguages(partyBreakdown[0].partyName);
+      const party = { key: nameEn, nameEn, nameFr };
+      return isDisabled
+        ? []
+        : { name: tidy(choiceName), party, votes: isAcclaimed ? null : votes, incumbent: isIncumbent === 1 };
+    },
+  );
+  checkDistinct(candidates);
+  const [nameEn, nameFr] = bothLanguages(names);
+  const district = { ridingCode: ridingCodeOf('NB', number), nameEn, nameFr, candidates };
+  if (isAcclaimed)
+    return {
+      ...district,
+      stage: 'complete',
+      outcome: { kind: 'acclaimed', sourceUrl: authority.resultsUrl ?? authority.url },
+    };
+  const { polls, closedPolls, tabulators, closedTabulators } = progress;
+  const stage = unofficialStage(closedPolls, polls, valid);
+  return {
+    ...district,
+    // Advance and special ballots have tabulators of their own, which may report after the last poll.
+    stage: stage === 'complete' && closedTabulators < tabulators ? 'counting' : stage,
+    pollsReported: closedPolls,
+    pollsTotal: polls,
+    electors: contest.eligibleVoters,
+  };
+}
+
+function parse(bytes: Uint8Array): Results[] {
+  const { statistics, areaResults } = validate(AreaFile, parseJson(decodeText(bytes)));
+  const areas = Object.values(areaResults[0]);
+  const contests = areas.flatMap((area) =>
+    area.contestResults.map((contest) => readContest(contest, area.statistics)),
+  );
+  const listed = areas.flatMap((area) => area.contestResults).flatMap(({ choiceResults }) => choiceResults);
+  checkTotal('the candidates', listed.length, sum(statistics.partyStats.map(({ candidates }) => candidates)));
+  return [
+    {
+      role: 'live',
+      date: /\b\d{4} \d\d \d\d\b/.exec(statistics.projectName)?.[0].replaceAll(' ', '-'),
+      stampMs: asMoment('NB')(statistics.timeStamp, 'timeStamp', 1),
+      contests,
+    },
+  ];
+}
+
+export const areaResults = defineResultsFormat({
+  id: 'elections-nb-results',
+  summary: "Elections New Brunswick's election-night arearesults.json",
+  jurisdiction: 'NB',
+  maxBytes: 8 * MEGABYTE,
+  parse,
+});

@@ -1,0 +1,72 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import { MEGABYTE } from '../../ingest/format.ts';
+import { parseCount, tidy } from '../../input/cells.ts';
+import { type Row, readCsv } from '../../input/csv.ts';
+import { asDay, asYesNo } from '../../input/table-cells.ts';
+import { decodeText } from '../../input/text.ts';
+import type { ContestReading, Results } from '../../results/reading.ts';
+import { defineResultsFormat, type ResultsFormat } from '../../results/results-format.ts';
+import { checkDistinct, checkShare, type Group, groupsOf } from '../provincial/checks.ts';
+import { collectEveryElection } from '../provincial/collect.ts';
+import { ridingCodeOf } from '../provincial/names.ts';
+
+const COLUMNS = {
+  IsGeneralElection: /^isgeneralelection$/,
+  PollingDate: /^pollingdate$/,
+  ElectoralDistrictNumber: /^electoraldistrictnumber$/,
+  ElectoralDistrictNameEnglish: /^electoraldistrictnameenglish$/,
+  ElectoralDistrictNameFrench: /^electoraldistrictnamefrench$/,
+  NameOfCandidates: /^nameofcandidates$/,
+  PoliticalInterestCode: /^politicalinterestcode$/,
+  TotalValidBallotsCast: /^totalvalidballotscast$/,
+  PercentOfTotalValidBallotsCast: /^percentoftotalvalidballotscast$/,
+  IsMemberOfPreviousLegislature: /^ismemberofpreviouslegislature$/,
+};
+
+function readDistrict(rows: Group<Row<keyof typeof COLUMNS>>): ContestReading {
+  const candidates = rows.map((row) => ({
+    name: tidy(row.NameOfCandidates),
+    party: { key: row.PoliticalInterestCode },
+    // Despite its title, this is the candidate's own votes.
+    votes: parseCount(row.TotalValidBallotsCast, 'TotalValidBallotsCast', row.line),
+    incumbent: asYesNo(row.IsMemberOfPreviousLegislature, 'IsMemberOfPreviousLegislature', row.line),
+    // Despite its title, this is a fraction.
+    share: (Number(row.PercentOfTotalValidBallotsCast) * 100).toFixed(5),
+    line: row.line,
+  }));
+  checkDistinct(candidates);
+  for (const { share, votes, line } of candidates) checkShare(share, votes, [validVotes(candidates)], line);
+  const [first] = rows;
+  return {
+    ridingCode: ridingCodeOf('ON', first.ElectoralDistrictNumber),
+    nameEn: tidy(first.ElectoralDistrictNameEnglish),
+    nameFr: tidy(first.ElectoralDistrictNameFrench),
+    stage: 'validated',
+    candidates,
+    line: first.line,
+  };
+}
+
+/** The file of a general election also holds the by-elections since the one before, in the same districts. */
+function parse(bytes: Uint8Array): Results[] {
+  const rows = readCsv(decodeText(bytes), COLUMNS);
+  if (rows.length === 0) return [{ role: 'official', contests: [] }];
+  return groupsOf(rows, (row) => `${row.PollingDate} ${row.IsGeneralElection}`).map((event) => {
+    const [{ PollingDate, IsGeneralElection, line }] = event;
+    return {
+      role: 'official',
+      date: asDay(PollingDate, 'PollingDate', line),
+      kind: asYesNo(IsGeneralElection, 'IsGeneralElection', line) ? 'general' : 'by',
+      contests: groupsOf(event, (row) => row.ElectoralDistrictNumber).map(readDistrict),
+    };
+  });
+}
+
+export const officialTabulation: ResultsFormat = defineResultsFormat({
+  id: 'elections-ontario-official',
+  summary: "Elections Ontario's CSV of valid votes for each candidate, with the by-elections that it holds",
+  jurisdiction: 'ON',
+  maxBytes: 8 * MEGABYTE,
+  parse,
+  collect: (run, address) => collectEveryElection(run, officialTabulation, address),
+});

@@ -1,0 +1,144 @@
+import { Count } from '@election-tracker/core/model/basics';
+import type { Stage } from '@election-tracker/core/model/contest';
+import { type } from 'arktype';
+import type { Address } from '../../catalogue/entries.ts';
+import type { FeedRun } from '../../ingest/feed.ts';
+import { MEGABYTE, type ReadContext } from '../../ingest/format.ts';
+import { tidy } from '../../input/cells.ts';
+import { InputError, quote } from '../../input/problem.ts';
+import { decodeText } from '../../input/text.ts';
+import { parseJson, validate } from '../../input/validate.ts';
+import type { ContestReading, PartyLabel, Results } from '../../results/reading.ts';
+import { contestsTopic } from '../../results/records.ts';
+import { defineResultsFormat, type ResultsFormat } from '../../results/results-format.ts';
+import { checkTotal, sum } from '../provincial/checks.ts';
+import { bothLanguages } from '../provincial/names.ts';
+
+const District = type({
+  numeroCirconscription: Count,
+  nomCirconscription: 'string > 0',
+  isResultatsFinaux: 'boolean',
+  nbBureauComplete: Count,
+  nbBureauTotal: Count,
+  nbVoteValide: Count,
+  nbVoteRejete: Count,
+  nbVoteExerce: Count,
+  nbElecteurInscrit: Count,
+  'tauxParticipation?': 'string | number | null',
+  candidats: type({
+    nom: 'string',
+    prenom: 'string',
+    numeroPartiPolitique: Count,
+    'abreviationPartiPolitique?': 'string | null',
+    nbVoteTotal: Count,
+  }).array(),
+});
+
+const ResultsFile = type({
+  statistiques: {
+    iso8601DateMAJ: 'string',
+    isResultatsFinaux: 'boolean',
+    nbCirconscription: Count,
+    nbVoteValide: Count,
+    partisPolitiques: type({ numeroPartiPolitique: Count, nomPartiPolitique: 'string' }).array(),
+  },
+  circonscriptions: District.array(),
+});
+
+const ARCHIVE = /\/archives\/(gen|part)(\d{4}-\d\d-\d\d)\//;
+/** Before a count, the address answers with one of these, or with `{}`. */
+export const NOTHING_YET = [403, 404];
+
+/** The name holds French, then English if the party has both. */
+export function partyOf(number: number | string, names: string): PartyLabel {
+  const [nameFr, nameEn] = bothLanguages(names);
+  return { key: String(number), nameEn, nameFr };
+}
+
+/** A comma comes before the milliseconds, which `Date` does not read. */
+function stampOf(text: string): number {
+  const stampMs = /(?:Z|[+-]\d\d:\d\d)$/.test(text) ? Date.parse(text.replace(',', '.')) : Number.NaN;
+  if (Number.isNaN(stampMs)) throw new InputError('badStamp', `its time, ${quote(text)}, cannot be read`);
+  return stampMs;
+}
+
+/** A district is called final as soon as its polls are in, and its votes still change for weeks. */
+function stageOf(district: typeof District.infer, settled: boolean): Stage {
+  if (district.nbBureauComplete === 0 && district.nbVoteValide === 0) return 'notStarted';
+  if (!district.isResultatsFinaux) return 'counting';
+  return settled ? 'validated' : 'complete';
+}
+
+function parse(bytes: Uint8Array, { url }: ReadContext): Results[] {
+  const json = parseJson(decodeText(bytes));
+  if (JSON.stringify(json) === '{}') return [];
+  const { statistiques: whole, circonscriptions: districts } = validate(ResultsFile, json);
+  checkTotal('the districts', districts.length, whole.nbCirconscription);
+  // No whole file from the middle of a count is known, so nothing says that these agree before the end.
+  if (whole.isResultatsFinaux)
+    checkTotal(
+      "the districts' valid votes",
+      sum(districts.map(({ nbVoteValide }) => nbVoteValide)),
+      whole.nbVoteValide,
+    );
+
+  // The file names neither its election nor its stage: only the address of an archive does.
+  const [, folder, date] = ARCHIVE.exec(url) ?? [];
+  const settled = folder !== undefined && whole.isResultatsFinaux;
+  const partyNames = new Map(
+    whole.partisPolitiques.map((party) => [party.numeroPartiPolitique, party.nomPartiPolitique]),
+  );
+  const contests = districts.map((district): ContestReading => {
+    const { nomCirconscription: name, nbVoteValide: valid, nbVoteRejete: rejected, candidats } = district;
+    checkTotal(`the votes of ${quote(name)}`, sum(candidats.map(({ nbVoteTotal }) => nbVoteTotal)), valid);
+    checkTotal(`the ballots of ${quote(name)}`, valid + rejected, district.nbVoteExerce);
+    const turnout = Number.parseFloat(String(district.tauxParticipation));
+    return {
+      ridingCode: String(district.numeroCirconscription),
+      nameEn: tidy(name),
+      nameFr: tidy(name),
+      stage: stageOf(district, settled),
+      pollsReported: district.nbBureauComplete,
+      pollsTotal: district.nbBureauTotal,
+      rejected,
+      electors: district.nbElecteurInscrit,
+      // While polls are out, the figure is a forecast.
+      turnout: district.isResultatsFinaux && turnout >= 0 ? turnout : undefined,
+      candidates: candidats.map(
+        ({ prenom, nom, numeroPartiPolitique: party, abreviationPartiPolitique, nbVoteTotal }) => ({
+          name: tidy(`${prenom} ${nom}`),
+          party: partyOf(party, partyNames.get(party) ?? abreviationPartiPolitique ?? ''),
+          votes: nbVoteTotal,
+        }),
+      ),
+    };
+  });
+  const kind = folder === undefined ? undefined : folder === 'gen' ? 'general' : 'by';
+  return [
+    { role: settled ? 'official' : 'live', date, kind, stampMs: stampOf(whole.iso8601DateMAJ), contests },
+  ];
+}
+
+async function collect(run: FeedRun, { url, when }: Address, electionId: string): Promise<void> {
+  const held = await run.view.all(contestsTopic(electionId));
+  // In the middle of a count, a refusal is a fault like any other.
+  const underWay = when === 'live' && held.some(({ stage }) => stage === 'counting');
+  const answer = await run.fetch(url, {
+    maxBytes: quebecResults.maxBytes,
+    allow: underWay ? [] : NOTHING_YET,
+  });
+  const parsed = answer.status === 200 ? await run.deliver(quebecResults, answer, electionId) : [];
+  if (parsed?.length !== 0) return;
+  if (underWay) throw new InputError('noContests', 'the file has gone empty in the middle of the count');
+  run.note(`${url} holds no results yet.`);
+}
+
+export const quebecResults: ResultsFormat = defineResultsFormat({
+  id: 'elections-quebec-results',
+  summary:
+    "Élections Québec's resultats.json, live or archived (validated only when --url is that of an archive)",
+  jurisdiction: 'QC',
+  maxBytes: 8 * MEGABYTE,
+  parse,
+  collect,
+});
