@@ -24,7 +24,7 @@ export const ScheduledVote = type({
   date: Day,
   pollsCloseAt: Instant,
   state: type("'upcoming' | 'noResult'").describe(
-    'upcoming until its voting day ends; noResult for a recent vote of which we hold no figures',
+    'upcoming until its voting day has ended everywhere in Canada; noResult for a recent vote of which we hold no figures',
   ),
   authority: type('string').describe('the id of an entry of /v1/sources'),
   sourceUrl: HttpsUrl,
@@ -42,6 +42,9 @@ export const NextGeneral = type({
   fixedDate: type('boolean').describe('whether its law fixes a voting day'),
   authority: type('string').describe('the id of an entry of /v1/sources'),
   electionId: type('string | null').describe('its entry of /v1/elections, once it has one'),
+  lapsed: Day.or('null').describe(
+    'a recent day that the law had fixed, and for which we know of no election',
+  ),
   act: type('string').describe('the statute that sets the date or the limit, by its English title'),
 });
 export type NextGeneral = typeof NextGeneral.infer;

@@ -1,0 +1,52 @@
+import { compareText } from '@election-tracker/core/count/lead';
+import type { Nominee } from '@election-tracker/core/model/scheduled';
+import { fold } from '@election-tracker/core/text/fold';
+import type { Vote } from '../catalogue/catalogue.ts';
+import type { StoreContext } from '../ingest/format.ts';
+import { InputError, quote } from '../input/problem.ts';
+import { PartyFinder } from '../results/parties.ts';
+import { partiesTopic } from '../results/records.ts';
+import { type Topic, topic } from '../store/view.ts';
+
+/** One riding's candidates, as a page or a table gives them. */
+export interface ListReading {
+  readonly ridingCode: string;
+  readonly ridingName: string | null;
+  readonly candidates: readonly { readonly name: string; readonly party: string }[];
+  readonly sourceUrl: string;
+  readonly entered: boolean;
+  readonly line?: number;
+}
+
+export interface NomineeList extends Pick<ListReading, 'ridingName' | 'sourceUrl' | 'entered'> {
+  readonly candidates: Nominee[];
+}
+
+export const NOMINEES = 'nominees:';
+/** Keyed by riding code. */
+export const nomineesTopic = (electionId: string): Topic<NomineeList> => topic(NOMINEES + electionId);
+
+export async function storeNominees(
+  vote: Vote,
+  { ridingCode, ridingName, candidates, sourceUrl, entered, line }: ListReading,
+  { catalogue, change, origin }: StoreContext,
+): Promise<void> {
+  if (!vote.ridingCodes?.includes(ridingCode))
+    throw new InputError(
+      'anotherElection',
+      `${vote.id} is not a by-election in riding ${quote(ridingCode)}`,
+      line,
+    );
+  const parties = new PartyFinder(catalogue, vote.jurisdiction);
+  const nominees = candidates
+    .map(({ name, party }) => ({ name, partyId: party === '' ? '' : parties.idOf({ key: party }) }))
+    .sort((a, b) => compareText(fold(a.name), fold(b.name)) || compareText(a.partyId, b.partyId));
+  await change.put(
+    nomineesTopic(vote.id),
+    ridingCode,
+    { ridingName, sourceUrl, entered, candidates: nominees },
+    origin,
+  );
+  for (const [id, party] of parties.unknown)
+    if ((await change.get(partiesTopic, id)) === undefined) await change.put(partiesTopic, id, party, origin);
+}

@@ -1,0 +1,90 @@
+import { nextGeneralResource, scheduledVotesResource } from '@election-tracker/core/api/scheduled';
+import { ridingIdOf } from '@election-tracker/core/model/riding';
+import type { ScheduledRiding, ScheduledVote } from '@election-tracker/core/model/scheduled';
+import { addDays, openDay } from '@election-tracker/core/time/day';
+import type { Catalogue, Vote } from '../catalogue/catalogue.ts';
+import { draft, type Publisher } from '../publish/publisher.ts';
+import { CONTESTS, contestsTopic, RIDINGS } from '../results/records.ts';
+import { ridingsOf } from '../results/ridings.ts';
+import type { View } from '../store/view.ts';
+import { instantIn } from '../time/zones.ts';
+import { nextGenerals, RECENT_DAYS } from './next-general.ts';
+import { NOMINEES, nomineesTopic } from './nominees.ts';
+
+async function ridingsOfVote(view: View, catalogue: Catalogue, vote: Vote): Promise<ScheduledRiding[]> {
+  const map = catalogue.maps.find(({ id }) => id === vote.mapId);
+  if (map === undefined || vote.ridingCodes === undefined) return [];
+  const named = await ridingsOf(view, catalogue, map);
+  const [lists, contests] = [
+    await view.heads(nomineesTopic(vote.id)),
+    await view.heads(contestsTopic(vote.id)),
+  ];
+  return vote.ridingCodes.map((code) => {
+    const [list, contest] = [lists.get(code)?.body, contests.get(code)?.body];
+    const riding = named.find((one) => one.code === code);
+    const fromContest = contest && {
+      candidates: contest.candidates.map(({ name, partyId }) => ({ name, partyId })),
+      sourceUrl: contest.sourceUrl ?? vote.sourceUrl,
+      entered: contest.role === 'entered',
+    };
+    const { candidates = null, sourceUrl = null, entered = false } = fromContest ?? list ?? {};
+    return {
+      id: ridingIdOf(vote.mapId, code),
+      code,
+      nameEn: riding?.nameEn ?? list?.ridingName ?? null,
+      nameFr: riding?.nameFr ?? list?.ridingName ?? null,
+      candidates,
+      sourceUrl,
+      entered,
+    };
+  });
+}
+
+/** A vote leaves the list with its first figures, or once every riding has an outcome that needs none. */
+async function scheduledVotes(view: View, catalogue: Catalogue, today: string): Promise<ScheduledVote[]> {
+  const since = addDays(today, -RECENT_DAYS);
+  const votes: ScheduledVote[] = [];
+  for (const vote of catalogue.elections.filter(({ date }) => date >= since).reverse()) {
+    const contests = await view.all(contestsTopic(vote.id));
+    const settled = contests.filter(({ outcome }) => outcome !== null).length === vote.ridingCount;
+    if (settled || contests.some(({ stage, outcome }) => stage !== 'notStarted' && outcome === null))
+      continue;
+    const { id, jurisdiction, kind, date, authority, sourceUrl } = vote;
+    votes.push({
+      id,
+      jurisdiction,
+      kind,
+      date,
+      pollsCloseAt: instantIn(jurisdiction, vote.pollsCloseMs),
+      state: date >= today ? 'upcoming' : 'noResult',
+      authority,
+      sourceUrl,
+      ridings: await ridingsOfVote(view, catalogue, vote),
+      contestCount: contests.length,
+    });
+  }
+  return votes;
+}
+
+export const publishScheduled: Publisher = async ({ tracker: { catalogue, mode }, change, touched }) => {
+  if (change.cause !== 'clock' && ![NOMINEES, CONTESTS, RIDINGS].some(touched)) return [];
+  const today = openDay(change.nowMs);
+  const votes = await scheduledVotes(change, catalogue, today);
+  const generals = nextGenerals(
+    catalogue,
+    today,
+    mode === 'rehearsal' ? catalogue.sources[0]?.id : undefined,
+  );
+  return [
+    draft(
+      scheduledVotesResource,
+      votes,
+      votes.map(({ authority }) => authority),
+    ),
+    draft(
+      nextGeneralResource,
+      generals,
+      generals.map(({ authority }) => authority),
+    ),
+  ];
+};

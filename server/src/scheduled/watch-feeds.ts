@@ -1,0 +1,77 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import { openDay } from '@election-tracker/core/time/day';
+import type { Vote } from '../catalogue/catalogue.ts';
+import type { Address } from '../catalogue/entries.ts';
+import { prepare } from '../ingest/delivery.ts';
+import type { Feed, FeedRun } from '../ingest/feed.ts';
+import { identify } from '../results/identify.ts';
+import type { Results } from '../results/reading.ts';
+import type { ResultsFormat } from '../results/results-format.ts';
+import { paceOfAddress } from '../results/schedule.ts';
+import { resultsPage } from '../sources/elections-canada/sweep.ts';
+import { requireFormat, type Tracker } from '../tracker.ts';
+
+/** Between votes, some authorities take their live file down. */
+const NOTHING_THERE = [403, 404, 410];
+
+function unknownVote(
+  { catalogue }: Tracker,
+  { jurisdiction, date: knownDate }: Vote,
+  results: Results,
+): string | undefined {
+  const { date, contests } = results;
+  if (date !== undefined) {
+    const known = catalogue.elections.some(
+      (vote) => vote.jurisdiction === jurisdiction && vote.date === date,
+    );
+    return known || date < knownDate ? undefined : `a vote of ${date}`;
+  }
+  const counted = contests.some(({ candidates }) => validVotes(candidates) > 0);
+  if (!counted || results.partial || identify(catalogue, jurisdiction, results)) return undefined;
+  return `a vote in ${contests.length === 1 ? 'one riding' : 'several ridings'}`;
+}
+
+async function watch(run: FeedRun, vote: Vote, format: ResultsFormat, url: string): Promise<void> {
+  const answer = await run.fetch(url, { maxBytes: format.maxBytes, allow: NOTHING_THERE });
+  if (answer.status !== 200) return;
+  const { parsed = [], error } = await prepare(run.tracker, format, answer);
+  if (error !== undefined) return run.fault(url, error);
+  for (const results of parsed) {
+    const found = unknownVote(run.tracker, vote, results);
+    if (found) run.note(`${url} shows ${found} that the catalogue lacks: add it to the configuration file.`);
+  }
+}
+
+/**
+ * Reads each live address once a day after its own count has settled, and stores nothing:
+ * it only tells the operator when the address has moved on to a vote that we do not know.
+ */
+export function watchFeeds(tracker: Omit<Tracker, 'feeds'>): Feed[] {
+  const { catalogue, clock } = tracker;
+  const watched = new Map<string, { vote: Vote; address: Address }>();
+  const today = openDay(clock.now());
+  for (const vote of catalogue.elections.toReversed()) {
+    for (const address of vote.addresses) {
+      const id = `watch/${address.format}`;
+      if (address.when === 'live' && (vote.date <= today || !watched.has(id)))
+        watched.set(id, { vote, address });
+    }
+  }
+  return [...watched].flatMap(([id, { vote, address }]): Feed[] => {
+    const format = requireFormat(tracker, address.format) as ResultsFormat;
+    // A format that is collected takes many requests. Elections Canada's landing page names its vote in one.
+    if (format.collect && format !== resultsPage) return [];
+    const url = format === resultsPage ? `${address.url}?lang=e` : address.url;
+    return [
+      {
+        id,
+        source: vote.authority,
+        async pace(view, nowMs) {
+          const counting = (await paceOfAddress(catalogue, vote, address, view, nowMs)) === 'minute';
+          return counting || nowMs < vote.pollsCloseMs ? 'idle' : 'day';
+        },
+        run: (run) => watch(run, vote, format, url),
+      },
+    ];
+  });
+}
