@@ -1,0 +1,141 @@
+import type { Province } from '@election-tracker/core/model/basics';
+import { fold } from '@election-tracker/core/text/fold';
+import { InputError, quote } from '../input/problem.ts';
+import type { TableRow } from '../input/table.ts';
+import {
+  asCount,
+  asDay,
+  asJurisdiction,
+  asLink,
+  asOneOf,
+  asYesNo,
+  type CellReader,
+} from '../input/table-cells.ts';
+
+export const COLUMNS = {
+  province: { aka: ['province or territory', 'province ou territoire'] },
+  municipality: { aka: ['municipalité'] },
+  code: { aka: ['municipality code', 'code de la municipalité'], optional: true },
+  kind: { aka: ['type', 'election type', 'type d’élection'], optional: true },
+  voteDay: { aka: ['vote date', 'voting day', 'date', 'jour du scrutin', 'date du scrutin'] },
+  advanceDay: { aka: ['advance days', 'advance voting', 'vote par anticipation'], optional: true },
+  office: { aka: ['post', 'poste'] },
+  body: { aka: ['borough', 'board', 'arrondissement', 'conseil scolaire'], optional: true },
+  ward: { aka: ['district', 'quartier'], optional: true },
+  seat: { aka: ['seat number', 'siège', 'numéro du siège'], optional: true },
+  seats: { aka: ['number of seats', 'sièges', 'nombre de sièges'], optional: true },
+  candidate: { aka: ['name', 'candidate name', 'candidat', 'candidature', 'nom'], optional: true },
+  party: { aka: ['slate', 'parti', 'équipe'], optional: true },
+  status: { aka: ['statut'], optional: true },
+  incumbent: { aka: ['sortant'], optional: true },
+  votes: { aka: ['voix'], optional: true },
+  sourceUrl: { aka: ['source', 'source link', 'lien', 'lien source'] },
+};
+type Column = keyof typeof COLUMNS;
+
+const asKind = asOneOf({
+  general: ['general election', 'générale', 'élection générale'],
+  by: ['by-election', 'partielle', 'élection partielle'],
+});
+
+const asStatus = asOneOf({
+  candidate: ['running', 'active', 'candidat', 'candidature'],
+  acclaimed: ['acclamation', 'par acclamation', 'sans opposition'],
+  withdrawn: ['withdrew', 'désistement', 'retrait'],
+  deceased: ['décès'],
+  vacant: ['poste vacant'],
+  remove: ['supprimer'],
+});
+
+const asProvince: CellReader<Province> = (cell, column, line) => {
+  const place = asJurisdiction(cell, column, line);
+  if (place === 'federal')
+    throw new InputError('unknownWord', `${column} is ${quote(cell)}, not a province or a territory`, line);
+  return place;
+};
+
+/** Days are set apart by `;`, `|`, "and" or "et"; ISO days also by a comma or a space. */
+const asDays: CellReader<string> = (cell, column, line) =>
+  cell
+    .split(/ ?[;|] ?| and | et |(?<=\d{4}-\d\d-\d\d)[, ]+(?=\d{4}-)/)
+    .filter(Boolean)
+    .map((day) => asDay(day, column, line))
+    .sort()
+    .join();
+
+/** A spreadsheet drops the zeros that start a number. Quebec's codes have five digits. */
+const asCode =
+  (province: Province): CellReader<string> =>
+  (cell) =>
+    province === 'QC' && /^\d{1,4}$/.test(cell) ? cell.padStart(5, '0') : cell;
+
+const asNumbered: CellReader<string> = (cell) => cell.replace(/^0*(\d+)(?:[.,]00?)?$/, '$1');
+
+const CONTACT_DETAIL = /\S@\S|\d{3}\W{0,2}\d{3}\W?\d{4}|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/;
+const MAX_NAME_LENGTH = 150;
+
+const asName: CellReader<string> = (cell, column, line) => {
+  if (CONTACT_DETAIL.test(cell))
+    throw new InputError(
+      'contactDetail',
+      `${column} holds an email address, a phone number or a postal code, which are never published`,
+      line,
+    );
+  if (cell.length > MAX_NAME_LENGTH || fold(cell) === '')
+    throw new InputError(
+      'notAName',
+      `${column} is ${quote(cell)}, not a name of at most ${MAX_NAME_LENGTH} characters`,
+      line,
+    );
+  return cell;
+};
+
+/** Most cells of a long table repeat those above them. */
+function remembering<Value>(read: CellReader<Value>): CellReader<Value> {
+  const known = new Map<string, Value>();
+  return (cell, column, line) => {
+    const value = known.get(cell) ?? read(cell, column, line);
+    known.set(cell, value);
+    return value;
+  };
+}
+
+export function readRows(rows: readonly TableRow<Column>[]) {
+  const [day, days, link, name] = [
+    remembering(asDay),
+    remembering(asDays),
+    remembering(asLink),
+    remembering(asName),
+  ];
+  const [place, kind, status, yesNo] = [
+    remembering(asProvince),
+    remembering(asKind),
+    remembering(asStatus),
+    remembering(asYesNo),
+  ];
+  return rows.map((row) => {
+    const province = row.required('province', place);
+    return {
+      line: row.line,
+      province,
+      municipality: row.required('municipality', name),
+      code: row.optional('code', asCode(province)) ?? null,
+      kind: row.optional('kind', kind),
+      voteDay: row.required('voteDay', day),
+      advanceDay: row.optional('advanceDay', days),
+      office: row.optional('office', name),
+      body: row.optional('body', name),
+      ward: row.optional('ward', asNumbered),
+      seat: row.optional('seat', asNumbered),
+      seats: row.optional('seats', asCount),
+      name: row.optional('candidate', asName),
+      party: row.optional('party', name),
+      status: row.optional('status', status),
+      incumbent: row.optional('incumbent', yesNo) ?? null,
+      votes: row.optional('votes', asCount) ?? null,
+      sourceUrl: row.required('sourceUrl', link),
+    };
+  });
+}
+
+export type MunicipalRow = ReturnType<typeof readRows>[number];

@@ -1,0 +1,24 @@
+import { Day } from '@election-tracker/core/model/basics';
+import { type } from 'arktype';
+import type { SourceEntry } from '../../catalogue/entries.ts';
+import { defineSettings } from '../../config/config.ts';
+
+export const toronto: SourceEntry = {
+  id: 'toronto',
+  jurisdiction: null,
+  nameEn: 'City of Toronto',
+  nameFr: 'Ville de Toronto',
+  url: 'https://www.toronto.ca/city-government/elections/',
+  coverage: 'live',
+  checkedOn: '2027-01-06',
+};
+
+/** The City's files give no voting day. That of a general election follows from the law; the rest is given here. */
+export const torontoSettings = defineSettings(
+  'toronto',
+  type({
+    byElectionDays: Day.array().default(() => ['2023-06-26']),
+    /** By voting day. */
+    advanceDays: type({ '[string]': Day.array() }).default(() => ({})),
+  }),
+);
