@@ -1,7 +1,129 @@
+import type { Document } from '@election-tracker/core/api/document';
+import type { Petition } from '@election-tracker/core/model/petition';
+import { formatDateTime, formatDay } from '@election-tracker/core/text/dates';
+import { formatCount } from '@election-tracker/core/text/numbers';
+import { either } from '@election-tracker/core/text/text';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
+import { useLayout } from '../../design/layout';
 import type { ScreenProps } from '../../navigation/go';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Stack } from '../../ui/line';
+import { SourceLink } from '../../ui/link';
+import { phoneMoment } from '../../ui/phone-clock';
 import { Screen } from '../../ui/screen';
+import { Columns, Section } from '../../ui/section';
+import { EmptyState, Pending } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { dotted } from '../results/describe';
+import { SourceNotice } from '../results/source-notice';
+import { SignaturesByProvince } from './breakdown';
+import { pageLink } from './house-link';
+import { PetitionWording } from './petition-wording';
+import { PostButton } from './post-button';
+import { SignButton } from './sign-button';
+import { petitionsText, petitionText } from './text';
+import { useOpenPetitions } from './use-open-petitions';
 
-export function PetitionScreen(_props: ScreenProps<'Petition'>): ReactNode {
-  return <Screen title="Petition" />;
+interface Props {
+  readonly petition: Petition;
+  readonly document: Document<unknown>;
+}
+
+function CountCard({ petition, document }: Props): ReactNode {
+  const language = useLanguage();
+  const text = useText(petitionText);
+  const { noEndorsement } = useText(petitionsText);
+  const { signatures, countedAt, closesAt } = petition;
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <Text variant="display" figures>
+          {formatCount(signatures, language)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {text.validated(signatures, phoneMoment(Date.parse(countedAt), language))}
+        </Text>
+        <SourceLink sourceId={document.sources[0]} url={pageLink(petition, language)} />
+      </Stack>
+      <Text variant="small">{text.closes(formatDateTime(closesAt, language))}</Text>
+      <Stack>
+        <SignButton petition={petition} />
+        <PostButton petition={petition} mode={document.mode} />
+      </Stack>
+      <Text variant="caption" tone="muted" align="center">
+        {noEndorsement}
+      </Text>
+    </Card>
+  );
+}
+
+function Sponsor({ petition: { sponsor, sponsorRiding, opensAt } }: Pick<Props, 'petition'>): ReactNode {
+  const language = useLanguage();
+  const text = useText(petitionText);
+  return (
+    <Section title={text.sponsor}>
+      <Stack gap="xxs">
+        <Text variant="strong">{dotted(sponsor, sponsorRiding)}</Text>
+        {opensAt ? <Text variant="small">{text.opened(formatDay(opensAt, language))}</Text> : null}
+        <Text variant="small" tone="muted">
+          {text.notSupport}
+        </Text>
+      </Stack>
+    </Section>
+  );
+}
+
+function Detail({ petition, document }: Props): ReactNode {
+  const language = useLanguage();
+  const { wide } = useLayout();
+  const { id, breakdown, signatures } = petition;
+  const count = <CountCard petition={petition} document={document} />;
+  return (
+    <Screen
+      title={either(language, petition.titleEn, petition.titleFr)}
+      eyebrow={dotted(id, either(language, petition.categoryEn, petition.categoryFr))}
+      width="wide"
+    >
+      <Columns
+        first={
+          <>
+            {!wide && count}
+            <PetitionWording petition={petition} />
+            <Sponsor petition={petition} />
+          </>
+        }
+        second={
+          <>
+            {wide && count}
+            {breakdown && <SignaturesByProvince breakdown={breakdown} total={signatures} />}
+            <SourceNotice sourceId={document.sources[0] ?? ''} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function PetitionScreen({ route }: ScreenProps<'Petition'>): ReactNode {
+  const text = useText(petitionText);
+  const { missing } = useText(petitionsText);
+  const petitions = useOpenPetitions();
+  const petition = petitions.data?.find(({ id }) => id === route.params.id);
+  if (petition && petitions.document) return <Detail petition={petition} document={petitions.document} />;
+  return (
+    <Screen title={text.title}>
+      {petitions.data ? (
+        <EmptyState
+          icon={ScrollText}
+          title={text.notOpen}
+          message={text.notOpenWhy}
+          action={{ label: text.openPetitions, to: ['Petitions'] }}
+        />
+      ) : (
+        <Pending of={petitions} missing={missing} />
+      )}
+    </Screen>
+  );
 }

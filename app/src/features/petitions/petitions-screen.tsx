@@ -1,7 +1,111 @@
-import type { ReactNode } from 'react';
+import { petitionListResource } from '@election-tracker/core/api/house';
+import type { Petition, PetitionList } from '@election-tracker/core/model/petition';
+import { filterPetitions, type PetitionFilter } from '@election-tracker/core/petitions/search';
+import { formatDay } from '@election-tracker/core/text/dates';
+import Info from 'lucide-react-native/icons/info';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useDocument } from '../../data/use-document';
+import { useLanguage, useText } from '../../preferences/language';
+import { Line } from '../../ui/line';
+import { SourceLink, TextLink } from '../../ui/link';
+import { Note } from '../../ui/note';
+import { phoneMoment } from '../../ui/phone-clock';
+import { ListScreen, Screen } from '../../ui/screen';
+import { EmptyState, Pending, SkippedNote } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { SourceNotice } from '../results/source-notice';
+import { houseLink } from './house-link';
+import { PetitionFilters } from './petition-filters';
+import { PetitionRow } from './petition-row';
+import { petitionsText } from './text';
+import { useOpenPetitions } from './use-open-petitions';
 
-import { Screen } from '../../ui/screen';
+const UNFILTERED: PetitionFilter = { query: '', category: null, order: 'mostSigned' };
+
+const keyOf = ({ id }: Petition): string => id;
+const renderItem = (petition: Petition): ReactNode => <PetitionRow petition={petition} />;
+
+function ListNote({ list, saved }: { readonly list: PetitionList; readonly saved: boolean }): ReactNode {
+  const text = useText(petitionsText);
+  const day = formatDay(list.asOf, useLanguage());
+  const url = houseLink(list.sourceUrl);
+  const partial = list.read < list.announced;
+  if (!partial && !saved) return null;
+  return (
+    <Note icon={Info} message={partial ? text.partial(list.read, list.announced, day) : text.savedOn(day)}>
+      {url ? <TextLink label={text.fullList} url={url} /> : null}
+    </Note>
+  );
+}
 
 export function PetitionsScreen(): ReactNode {
-  return <Screen title="Petitions" />;
+  const language = useLanguage();
+  const text = useText(petitionsText);
+  const petitions = useOpenPetitions();
+  const list = useDocument(petitionListResource);
+  const [filter, setFilter] = useState(UNFILTERED);
+  // The field answers each key at once, and the list follows when it can.
+  const applied = useDeferredValue(filter);
+  const shown = useMemo(() => filterPetitions(petitions.data ?? [], applied), [petitions.data, applied]);
+
+  // Without the list's own document, a partial list would pass for a whole one.
+  if (!petitions.data || !list.document) {
+    return (
+      <Screen title={text.title}>
+        <Pending of={petitions.data ? list : petitions} missing={text.missing} />
+      </Screen>
+    );
+  }
+  const { data: about, mode, sources } = list.document;
+  const source = <SourceLink sourceId={sources[0]} url={houseLink(about.sourceUrl)} />;
+  if (petitions.data.length === 0) {
+    return (
+      <Screen title={text.title}>
+        <ListNote list={about} saved={mode === 'saved'} />
+        <EmptyState
+          icon={ScrollText}
+          title={text.none}
+          message={about.dissolved ? text.dissolved : text.noneListed}
+        >
+          {source}
+        </EmptyState>
+      </Screen>
+    );
+  }
+  const countedAt = petitions.data[0]?.countedAt ?? about.asOf;
+  return (
+    <ListScreen
+      title={text.title}
+      items={shown}
+      keyOf={keyOf}
+      renderItem={renderItem}
+      initialNumToRender={8}
+      header={
+        <>
+          <ListNote list={about} saved={mode === 'saved'} />
+          <SkippedNote count={petitions.skipped} />
+          <PetitionFilters petitions={petitions.data} filter={filter} onChange={setFilter} />
+          <Line>
+            <Text role="status" variant="small" tone="muted">
+              {text.countAsOf(shown.length, phoneMoment(Date.parse(countedAt), language))}
+            </Text>
+            {source}
+            <Text variant="small" tone="muted">
+              {text.noEndorsement}
+            </Text>
+          </Line>
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={Search}
+          message={text.noMatch}
+          action={{ label: text.showAll, onPress: () => setFilter(UNFILTERED) }}
+        />
+      }
+      footer={<SourceNotice sourceId={sources[0] ?? ''} />}
+    />
+  );
 }

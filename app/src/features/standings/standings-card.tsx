@@ -1,5 +1,70 @@
+import type { Document } from '@election-tracker/core/api/document';
+import { standingsResource } from '@election-tracker/core/api/house';
+import type { Standings } from '@election-tracker/core/model/standings';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDocument } from '../../data/use-document';
+import { useLayout } from '../../design/layout';
+import { space } from '../../design/tokens';
+import { useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { TextLink } from '../../ui/link';
+import { Section } from '../../ui/section';
+import { LoadingState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { BenchMark } from './bench-mark';
+import { SeatDiagram } from './seat-diagram';
+import { StandingsSource } from './standings-source';
+import { standingsText } from './text';
+import { useBenches } from './use-benches';
 
-export function StandingsCard(): ReactNode {
-  return null;
+/** The diagram, each caucus's seats, the time and the source. */
+export function StandingsSummary({ document }: { readonly document: Document<Standings> }): ReactNode {
+  const text = useText(standingsText);
+  const { cramped } = useLayout();
+  const benches = useBenches(document.data);
+  return (
+    <Card>
+      <SeatDiagram benches={benches} total={document.data.totalSeats} />
+      <View role="list" style={styles.benches}>
+        {benches.map((bench) => (
+          <View
+            key={bench.key}
+            accessible
+            role="listitem"
+            aria-label={text.seatsOf(bench.name, bench.seats)}
+            style={[styles.bench, cramped && styles.whole]}
+          >
+            <BenchMark bench={bench} />
+            <Text variant="small" style={styles.name}>
+              {bench.short}
+            </Text>
+            <Text variant="strong" figures>
+              {bench.seats}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <StandingsSource document={document} />
+    </Card>
+  );
 }
+
+/** On Home. With no standings to show it takes no room: the banner above says when the server cannot be reached. */
+export function StandingsCard(): ReactNode {
+  const text = useText(standingsText);
+  const { document, state } = useDocument(standingsResource);
+  if (!document) return state === 'loading' && <LoadingState rows={2} />;
+  return (
+    <Section title={text.house} action={<TextLink label={text.details} to={['Standings']} />}>
+      <StandingsSummary document={document} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  benches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
+  bench: { width: '47%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  whole: { width: '100%' },
+  name: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import type { Petition } from '@election-tracker/core/model/petition';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useLanguage, useText } from '../../preferences/language';
+import { TextLink } from '../../ui/link';
+import { Note } from '../../ui/note';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { pageLink } from './house-link';
+import { petitionText } from './text';
+
+/** The House's words, unaltered, in the reader's language when it has been read. */
+export function PetitionWording({ petition }: { readonly petition: Petition }): ReactNode {
+  const language = useLanguage();
+  const text = useText(petitionText);
+  const versions = {
+    en: { ask: petition.askEn, grounds: petition.groundsEn },
+    fr: { ask: petition.askFr, grounds: petition.groundsFr },
+  };
+  const shown = versions[language].ask ? language : language === 'en' ? 'fr' : 'en';
+  const { ask, grounds } = versions[shown];
+  const url = pageLink(petition, language);
+  // `lang` is for browsers, and `accessibilityLanguage` for iOS.
+  const spoken = { accessibilityLanguage: `${shown}-CA`, lang: `${shown}-CA` };
+  const paragraphs = (lines: readonly string[]) =>
+    [...lines.entries()].map(([position, line]) => (
+      <Text key={position} selectable {...spoken}>
+        {line}
+      </Text>
+    ));
+  return (
+    <>
+      {shown !== language && (
+        <Note icon={Info} message={ask ? text.otherLanguage : text.noText}>
+          {url ? <TextLink label={text.readThere} url={url} /> : null}
+        </Note>
+      )}
+      {ask ? <Section title={text.asks}>{paragraphs(ask.split('\n'))}</Section> : null}
+      {grounds.length > 0 && <Section title={text.grounds}>{paragraphs(grounds)}</Section>}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { useLayout } from '../../design/layout';
+import { legible } from '../../design/legible';
+import { useColours, useScheme } from '../../design/theme';
+import { space } from '../../design/tokens';
+import { Swatch } from '../../ui/bar';
+import { Text } from '../../ui/text';
+
+export interface PollBar {
+  readonly key: string;
+  readonly name: string;
+  readonly letters: string;
+  readonly colour: string;
+  readonly share: number;
+  /** As published, with its percent sign. */
+  readonly figure: string;
+}
+
+interface Props {
+  readonly bars: readonly PollBar[];
+  readonly width: number;
+}
+
+const HEIGHT = 92;
+/** Polls share one scale, unless a share would pass it. */
+const FULL_SCALE = 50;
+const WIDEST_BAR = 40;
+/** The room that "44.4%" needs. */
+const LABEL_WIDTH = 45;
+
+function Columns({ bars, width }: Props): ReactNode {
+  const scheme = useScheme();
+  const { line } = useColours();
+  const slot = width / bars.length;
+  const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
+  return (
+    <View aria-hidden style={[styles.chart, { borderColor: line }]}>
+      <BarChart
+        data={bars.map(({ share, colour }) => ({ value: share, frontColor: legible(colour, scheme) }))}
+        width={width}
+        height={HEIGHT}
+        maxValue={Math.max(FULL_SCALE, ...bars.map(({ share }) => share))}
+        barWidth={barWidth}
+        spacing={slot - barWidth}
+        initialSpacing={(slot - barWidth) / 2}
+        endSpacing={0}
+        barBorderTopLeftRadius={3}
+        barBorderTopRightRadius={3}
+        yAxisLabelWidth={0}
+        yAxisExtraHeight={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        hideYAxisText
+        disableScroll
+        disablePress
+      />
+    </View>
+  );
+}
+
+/** One poll's bars, with each figure in text: under its bar, or in a list where that would not fit. */
+export const PollChart = memo(function PollChart({ bars, width }: Props): ReactNode {
+  const fits = width / bars.length >= LABEL_WIDTH * useLayout().textScale;
+  return (
+    <View style={styles.figure}>
+      {width > 0 ? <Columns bars={bars} width={width} /> : <View style={styles.chart} />}
+      <View role="list" style={(fits || width === 0) && styles.labels}>
+        {bars.map(({ key, name, letters, colour, figure }) =>
+          fits || width === 0 ? (
+            <View key={key} accessible role="listitem" aria-label={`${name} ${figure}`} style={styles.label}>
+              <Text variant="smallStrong" numberOfLines={1}>
+                {figure}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {letters}
+              </Text>
+            </View>
+          ) : (
+            <View key={key} accessible role="listitem" aria-label={`${name} ${figure}`} style={styles.line}>
+              <Swatch colour={colour} />
+              <Text variant="small" style={styles.name}>
+                {name}
+              </Text>
+              <Text variant="smallStrong" figures>
+                {figure}
+              </Text>
+            </View>
+          ),
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  figure: { gap: 6 },
+  chart: {
+    height: HEIGHT + 1,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
+  },
+  labels: { flexDirection: 'row' },
+  label: { flex: 1, alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xxs },
+  name: { flex: 1 },
+});

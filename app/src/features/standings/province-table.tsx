@@ -1,0 +1,126 @@
+import { compareText } from '@election-tracker/core/count/lead';
+import { type Jurisdiction, PROVINCES } from '@election-tracker/core/model/basics';
+import { fold } from '@election-tracker/core/text/fold';
+import { placeNames } from '@election-tracker/core/text/places';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../../design/layout';
+import { makeStyles } from '../../design/theme';
+import { space } from '../../design/tokens';
+import { useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { BenchMark } from './bench-mark';
+import { standingsText } from './text';
+import type { Bench } from './use-benches';
+
+const COLUMN_WIDTH = 31;
+const NAME_WIDTH = 96;
+
+interface Line {
+  readonly place: Jurisdiction;
+  readonly seats: readonly number[];
+}
+
+const sum = (seats: readonly number[]): number => seats.reduce((total, count) => total + count, 0);
+
+interface Props {
+  readonly benches: readonly Bench[];
+  readonly lines: readonly Line[];
+}
+
+function Grid({ benches, lines }: Props): ReactNode {
+  const styles = useStyles();
+  const text = useText(standingsText);
+  const places = useText(placeNames);
+  const cell = [styles.cell, { minWidth: COLUMN_WIDTH * useLayout().textScale }];
+  return (
+    <View role="table" aria-label={text.byProvince}>
+      <View role="row" style={[styles.row, styles.head]}>
+        <View role="columnheader" aria-label={text.place} style={styles.name} />
+        {benches.map((bench) => (
+          <View key={bench.key} role="columnheader" aria-label={bench.name} style={cell}>
+            <BenchMark bench={bench} />
+            <Text variant="caption" tone="muted">
+              {bench.letters}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {lines.map(({ place, seats }) => {
+        const variant = place === 'federal' ? 'smallStrong' : 'small';
+        // A phone's screen reader knows no tables, and takes each row as one sentence.
+        const spoken = benches.flatMap(({ name }, at) => (seats[at] ? text.seatsOf(name, seats[at]) : []));
+        return (
+          <View
+            key={place}
+            accessible
+            role="row"
+            aria-label={[places[place], ...spoken].join('. ')}
+            style={[styles.row, styles.ruled]}
+          >
+            <Text role="rowheader" variant={variant} style={styles.name}>
+              {places[place]}
+            </Text>
+            {benches.map(({ key }, at) => (
+              <View key={key} role="cell" style={cell}>
+                <Text variant={variant} tone={seats[at] ? 'ink' : 'muted'} figures>
+                  {seats[at] || '–'}
+                </Text>
+              </View>
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+/** The same figures in words, where the columns would not fit. */
+function Sentences({ benches, lines }: Props): ReactNode {
+  const styles = useStyles();
+  const text = useText(standingsText);
+  const places = useText(placeNames);
+  return lines.map(({ place, seats }, index) => (
+    <View key={place} accessible style={[styles.block, index > 0 && styles.ruled]}>
+      <Text variant="smallStrong">{text.seatsOf(places[place], sum(seats))}</Text>
+      <Text variant="small" tone="muted" figures>
+        {benches.flatMap(({ short }, at) => (seats[at] ? `${short}\u00a0${seats[at]}` : [])).join(' · ')}
+      </Text>
+    </View>
+  ));
+}
+
+export function ProvinceTable({ benches }: Pick<Props, 'benches'>): ReactNode {
+  const places = useText(placeNames);
+  const { textScale } = useLayout();
+  const [width, setWidth] = useState(Number.POSITIVE_INFINITY);
+  const lines: Line[] = [
+    ...[...PROVINCES]
+      .sort((a, b) => compareText(fold(places[a]), fold(places[b])))
+      .map((place) => ({
+        place,
+        seats: benches.map(
+          ({ byProvince }) => byProvince.find(({ province }) => province === place)?.seats ?? 0,
+        ),
+      })),
+    { place: 'federal', seats: benches.map(({ seats }) => seats) },
+  ];
+  const Layout = width >= (NAME_WIDTH + benches.length * COLUMN_WIDTH) * textScale ? Grid : Sentences;
+  return (
+    <Card rows>
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <Layout benches={benches} lines={lines} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+  head: { paddingTop: space.lg },
+  ruled: { borderTopWidth: 1, borderColor: colours.line },
+  name: { flex: 3.2, minWidth: NAME_WIDTH },
+  cell: { flex: 1, alignItems: 'flex-end', gap: space.xs },
+  block: { paddingVertical: space.md },
+}));

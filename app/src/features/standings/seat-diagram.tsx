@@ -1,0 +1,65 @@
+import { hemicycleOf } from '@election-tracker/core/standings/hemicycle';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { legible } from '../../design/legible';
+import { useColours, useScheme } from '../../design/theme';
+import { useText } from '../../preferences/language';
+import { Text } from '../../ui/text';
+import { standingsText } from './text';
+import type { Bench } from './use-benches';
+
+const SCALE = 200;
+const MARGIN = 8;
+const [WIDTH, HEIGHT] = [2 * (SCALE + MARGIN), SCALE + 2 * MARGIN];
+
+const dot = (x: number, y: number, radius: number): string =>
+  `M${(x - radius).toFixed(1)} ${y.toFixed(1)}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+
+/** One dot a seat, and one path a caucus. It is decoration: the figures are in text beside it. */
+export function SeatDiagram({
+  benches,
+  total,
+}: {
+  readonly benches: readonly Bench[];
+  readonly total: number;
+}): ReactNode {
+  const text = useText(standingsText);
+  const scheme = useScheme();
+  const { edge } = useColours();
+  const { seats, seatRadius } = hemicycleOf(total);
+  let taken = 0;
+  return (
+    <View style={styles.frame}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox={`${-WIDTH / 2} ${-SCALE - MARGIN} ${WIDTH} ${HEIGHT}`}
+      >
+        {benches.map(({ key, colour, vacant, seats: count }) => {
+          taken += count;
+          const radius = Math.round(seatRadius * SCALE * 10 - (vacant ? 6 : 0)) / 10;
+          const dots = seats.slice(taken - count, taken).map(({ x, y }) => dot(x * SCALE, y * SCALE, radius));
+          const paint = vacant
+            ? { fill: 'none', stroke: edge, strokeWidth: 1.2 }
+            : { fill: legible(colour, scheme) };
+          return <Path key={key} d={dots.join('')} {...paint} />;
+        })}
+      </Svg>
+      <View accessible style={styles.total}>
+        <Text variant="display" figures fixedSize>
+          {total}
+        </Text>
+        <Text variant="caption" tone="muted" fixedSize>
+          {text.seats}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: 480, aspectRatio: WIDTH / HEIGHT, alignSelf: 'center' },
+  total: { position: 'absolute', left: 0, right: 0, bottom: -2, alignItems: 'center' },
+});

@@ -1,0 +1,26 @@
+import type { Document } from '@election-tracker/core/api/document';
+import type { Standings } from '@election-tracker/core/model/standings';
+import { formatDay } from '@election-tracker/core/text/dates';
+import type { ReactNode } from 'react';
+import { useLanguage, useText } from '../../preferences/language';
+import { Line } from '../../ui/line';
+import { SourceLink } from '../../ui/link';
+import { phoneMoment } from '../../ui/phone-clock';
+import { Text } from '../../ui/text';
+import { standingsText } from './text';
+
+export function StandingsSource({ document }: { readonly document: Document<Standings> }): ReactNode {
+  const language = useLanguage();
+  const { asOf, sourceUrl } = document.data;
+  // A saved file is known by its day alone.
+  const time =
+    document.mode === 'saved' ? formatDay(asOf, language) : phoneMoment(Date.parse(asOf), language);
+  return (
+    <Line>
+      <Text variant="small" tone="muted">
+        {useText(standingsText).asOf(time)}
+      </Text>
+      <SourceLink sourceId={document.sources[0]} url={sourceUrl} />
+    </Line>
+  );
+}
