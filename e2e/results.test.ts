@@ -186,7 +186,7 @@ describe.skipIf(!hasBrowser || !SAVED_FOLDER)('results from the saved files', ()
     const topOf = async (text: string) =>
       (await page.getByText(text).filter({ visible: true }).first().boundingBox())?.y ?? Number.NaN;
     const first = await topOf(ballot?.candidates[0]?.name ?? '');
-    expect(Math.max(await topOf('Validated'), await topOf('Elections Canada'))).toBeLessThan(first);
+    expect(Math.max(await topOf('Count complete'), await topOf('Elections Canada'))).toBeLessThan(first);
 
     const last = page.getByText(ballot?.candidates.at(-1)?.name ?? '');
     expect(await last.count()).toBe(0);

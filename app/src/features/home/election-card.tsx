@@ -20,7 +20,7 @@ import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { ElectionProgress } from '../results/election-progress';
 import { resultsText } from '../results/text';
-import { ridingSegments } from '../results/totals';
+import { hasParties, ridingSegments } from '../results/totals';
 import { useSummary } from '../results/use-summary';
 
 function Totals({
@@ -87,7 +87,7 @@ export function ElectionCard({ election }: { readonly election: Election }): Rea
         </View>
         {summary.data && contests.data ? (
           <>
-            <Totals summary={summary.data} ridingCount={election.ridingCount} />
+            {hasParties(summary.data) && <Totals summary={summary.data} ridingCount={election.ridingCount} />}
             <ElectionProgress election={election} contests={contests.data} summary={summary.data} />
           </>
         ) : hasFigures && summary.state === 'loading' ? (

@@ -17,7 +17,7 @@ export function ContestFigures({ contest }: { readonly contest: Contest }): Reac
   const text = useText(contestText);
   const { cramped } = useLayout();
   const { candidates, rejected, electors, turnout } = contest;
-  const isCounted = candidates.length > 0 && candidates.every(({ votes }) => votes !== null);
+  const isCounted = contest.stage !== 'notStarted' && candidates.every(({ votes }) => votes !== null);
   const figures = [
     [text.validVotes, isCounted && formatCount(validVotes(candidates), language)],
     [text.rejected, rejected !== null && formatCount(rejected, language)],

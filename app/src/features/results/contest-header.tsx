@@ -4,7 +4,7 @@ import { countText } from '@election-tracker/core/text/count';
 import { formatDay } from '@election-tracker/core/text/dates';
 import { either, nameOf } from '@election-tracker/core/text/text';
 import type { ReactNode } from 'react';
-import { serverNow } from '../../data/client';
+import { countNow } from '../../data/client';
 import { useSource } from '../../data/hooks';
 import { useLanguage, useText } from '../../preferences/language';
 import { Tag } from '../../ui/chip';
@@ -60,13 +60,13 @@ export function ContestHeader({
     <Stack gap="md">
       <Line>
         <StageOrOutcome contest={contest} />
-        {margin !== '' && <Tag label={margin} />}
+        {margin !== '' && stage !== 'notStarted' && <Tag label={margin} />}
       </Line>
       {outcome && <OutcomeNote outcome={outcome} />}
       {meaning.length > 0 && <Text variant="small">{meaning.join(' ')}</Text>}
       <Line>
         <Text variant="small" tone="muted">
-          {progressLine(contest, serverNow(), language)}
+          {progressLine(contest, countNow(), language)}
         </Text>
         <SourceLink sourceId={election.authority} url={contest.sourceUrl} />
       </Line>

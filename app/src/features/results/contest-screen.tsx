@@ -2,7 +2,7 @@ import { contestIdOf, splitId } from '@election-tracker/core/model/riding';
 import { nameOf } from '@election-tracker/core/text/text';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useContests, useCounting, useElections, useRidings, useSources } from '../../data/hooks';
+import { useContests, useCounting, useElections, useParties, useRidings, useSources } from '../../data/hooks';
 import { electionOfRiding } from '../../data/riding-elections';
 import type { ScreenProps } from '../../navigation/go';
 import { useLanguage, useText } from '../../preferences/language';
@@ -30,6 +30,8 @@ function RidingDetail({ contestId, ridingId }: Props): ReactNode {
     electionId !== '' && (!elections.data || election?.contestCount) ? electionId : null,
   );
   const ridings = useRidings();
+  // Asked for now, so that the candidates do not appear before their parties.
+  useParties();
   const sources = useSources().data;
 
   const contest = contests.data?.find(({ id }) => id === contestId);

@@ -3,7 +3,7 @@ import type { Contest } from '@election-tracker/core/model/contest';
 import type { Election } from '@election-tracker/core/model/election';
 import { countText } from '@election-tracker/core/text/count';
 import type { ReactNode } from 'react';
-import { serverNow } from '../../data/client';
+import { countNow } from '../../data/client';
 import { useLanguage, useText } from '../../preferences/language';
 import { Stack } from '../../ui/line';
 import { Text } from '../../ui/text';
@@ -24,13 +24,14 @@ export function ElectionProgress({ election, contests, summary: { stages, polls 
   const { asOf, entered } = useText(contestText);
   const count = useText(countText);
   const updatedAt = latestUpdate(contests);
+  const reporting = polls ? count.polls(polls.reported, polls.total) : '';
   const lines = [
     dotted(count.ridings(election.ridingCount), stagesLine(stages, language)),
     dotted(
-      polls !== null && count.polls(polls.reported, polls.total),
-      updatedAt && asOf(voteMoment(updatedAt, serverNow(), language)),
+      polls && polls.ridings < election.ridingCount ? text.pollsIn(reporting, polls.ridings) : reporting,
+      updatedAt && asOf(voteMoment(updatedAt, countNow(), language)),
     ),
-    polls && polls.ridings < contests.length && text.pollsOfSome(polls.ridings),
+
     contests.length < election.ridingCount && text.partial(contests.length, election.ridingCount),
     contests.some((contest) => contest.entered) && entered,
   ].filter((line): line is string => Boolean(line));

@@ -2,7 +2,7 @@ import type { Election } from '@election-tracker/core/model/election';
 import { countText } from '@election-tracker/core/text/count';
 import { formatDay } from '@election-tracker/core/text/dates';
 import type { ReactNode } from 'react';
-import { serverNow } from '../../data/client';
+import { countNow } from '../../data/client';
 import { useLanguage, useText } from '../../preferences/language';
 import { Row } from '../../ui/row';
 import { dotted } from './describe';
@@ -11,7 +11,7 @@ import { resultsText } from './text';
 export function ElectionRow({ election }: { readonly election: Election }): ReactNode {
   const text = useText(resultsText);
   const count = useText(countText);
-  const noFigures = Date.parse(election.pollsCloseAt) > serverNow() ? text.notYet : text.notAvailable;
+  const noFigures = Date.parse(election.pollsCloseAt) > countNow() ? text.notYet : text.notAvailable;
   return (
     <Row
       title={formatDay(election.date, useLanguage())}

@@ -15,6 +15,7 @@ import { ContestRow } from './contest-row';
 import { PartyRidings } from './party-ridings';
 import { PopularVote } from './popular-vote';
 import { resultsText } from './text';
+import { hasParties } from './totals';
 import { useSummary } from './use-summary';
 
 const CLOSEST = 6;
@@ -48,6 +49,7 @@ export function ElectionSummary({
   const summary = useSummary(contests);
   if (summary.data === undefined) return <Pending of={summary} />;
   if (summary.data === null) return <Note message={text.noTotals} />;
+  if (!hasParties(summary.data)) return <SmallestMargins contests={contests.data ?? []} />;
   return (
     <Columns
       first={

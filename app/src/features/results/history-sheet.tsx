@@ -4,7 +4,7 @@ import type { HistoryEntry } from '@election-tracker/core/model/contest';
 
 import { quotedTime } from '@election-tracker/core/share/report';
 import type { ReactNode } from 'react';
-import { serverNow } from '../../data/client';
+import { countNow } from '../../data/client';
 import { usePartyOf } from '../../data/hooks';
 import { useLanguage, useText } from '../../preferences/language';
 import { CandidateRow } from '../../ui/candidate-row';
@@ -37,7 +37,7 @@ export function HistorySheet({
       ) : (
         <>
           <Text variant="small" tone="muted">
-            {progressLine(entry, serverNow(), language)}
+            {progressLine(entry, countNow(), language)}
           </Text>
           {entry.correction && <Note title={text.correction} message={text.correctionMeaning} />}
           {keyed(ranked(candidates)).map(({ key, candidate }) => (

@@ -5,7 +5,7 @@ import { countText } from '@election-tracker/core/text/count';
 import { formatCount } from '@election-tracker/core/text/numbers';
 import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { serverNow } from '../../data/client';
+import { countNow } from '../../data/client';
 import { useDocument } from '../../data/use-document';
 import { makeStyles } from '../../design/theme';
 import { radius, space } from '../../design/tokens';
@@ -55,7 +55,7 @@ const Step = memo(function Step({ entry, isLatest, isEarliest, onOpen }: StepPro
         <Text variant="caption" tone="muted">
           {dotted(
             !entry.withdrawn && pollsLine(entry, language),
-            voteMoment(entry.updatedAt, serverNow(), language),
+            voteMoment(entry.updatedAt, countNow(), language),
           )}
         </Text>
       </View>

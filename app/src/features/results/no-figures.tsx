@@ -1,7 +1,7 @@
 import type { Language } from '@election-tracker/core/model/basics';
 import type { Election } from '@election-tracker/core/model/election';
 import type { ReactNode } from 'react';
-import { serverNow } from '../../data/client';
+import { countNow } from '../../data/client';
 import { useCounting, useSource } from '../../data/hooks';
 import { useLanguage } from '../../preferences/language';
 import { SourceLink } from '../../ui/link';
@@ -16,7 +16,7 @@ function reasonOf(
   language: Language,
 ): [string, string] {
   const text = resultsText[language];
-  const now = serverNow();
+  const now = countNow();
   const isToCome = Date.parse(election.pollsCloseAt) > now;
   if (isToCome && (isLive || isCounting))
     return [text.notYet, text.resultsFrom(voteMoment(election.pollsCloseAt, now, language))];

@@ -60,6 +60,7 @@ export function PartyRidings({
   const unheld = contests.filter(
     (contest) => !hasCount(contest) && leadOf(contest.candidates).kind === 'noVotes',
   );
+  const isOneStage = Object.values(summary.stages).includes(contests.length);
   const rest = [
     [text.tied, summary.tied],
     [text.noVotes, summary.noVotes - unheld.length],
@@ -79,7 +80,7 @@ export function PartyRidings({
               <Total
                 key={partyId}
                 name={either(language, shortEn, shortFr)}
-                detail={stagesLine(ridingsByStage, language)}
+                detail={isOneStage ? '' : stagesLine(ridingsByStage, language)}
                 colour={colour}
                 count={ridings}
               />

@@ -29,7 +29,7 @@ export const resultsText = defineText(
     showAllParties: (count: number) => `Show all ${count} parties`,
     showFewer: 'Show fewer',
     smallestMargins: 'Smallest margins',
-    pollsOfSome: (count: number) => `The poll count covers ${countEn(count, 'riding')} only.`,
+    pollsIn: (polls: string, ridings: number) => `${polls} in ${countEn(ridings, 'riding')}`,
     partial: (held: number, all: number) =>
       `These totals cover ${formatCount(held, 'en')} of ${countEn(all, 'riding')}. The rest are not available.`,
     noTotals: 'Totals are not available, since they would leave some ridings out.',
@@ -76,8 +76,7 @@ export const resultsText = defineText(
     showAllParties: (count) => `Afficher les ${count} partis`,
     showFewer: 'Afficher moins',
     smallestMargins: 'Plus faibles écarts',
-    pollsOfSome: (count) =>
-      `Le nombre de bureaux dépouillés n’est publié que pour ${countFr(count, 'circonscription')}.`,
+    pollsIn: (polls, ridings) => `${polls} dans ${countFr(ridings, 'circonscription')}`,
     partial: (held, all) =>
       `Ces totaux portent sur ${countFr(held, 'circonscription')} sur ${formatCount(all, 'fr')}. Les autres ne sont pas disponibles.`,
     noTotals: 'Les totaux ne sont pas disponibles, car ils omettraient des circonscriptions.',
@@ -106,7 +105,7 @@ export const contestText = defineText(
   {
     riding: 'Riding',
     asOf: (moment: string) => `as of ${moment}`,
-    localTime: (moment: string) => `${moment} local time`,
+    localTime: (moment: string) => `${moment} local${NBSP}time`,
     ownTerm: (authority: string, term: string) => `${authority} calls this stage “${term}”.`,
     entered:
       'These figures were copied from the source into a table. Where they differ, the source is right.',
@@ -147,7 +146,7 @@ export const contestText = defineText(
   {
     riding: 'Circonscription',
     asOf: (moment) => `mise à jour${NBSP}: ${moment}`,
-    localTime: (moment) => `${moment}, heure locale`,
+    localTime: (moment) => `${moment}, heure${NBSP}locale`,
     ownTerm: (authority, term) => `${authority} nomme cette étape «${NBSP}${term}${NBSP}».`,
     entered:
       'Ces chiffres ont été recopiés de la source dans un tableau. En cas d’écart, la source fait foi.',

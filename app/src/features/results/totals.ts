@@ -41,3 +41,6 @@ export function latestUpdate(contests: readonly Contest[]): string | undefined {
   const offsets = new Set(contests.map(({ updatedAt }) => offsetOf(updatedAt)));
   return latest !== undefined && offsets.size > 1 ? onPhoneClock(Date.parse(latest)) : latest;
 }
+
+/** False where everyone runs as an independent, as in Nunavut: there is then nothing to add up. */
+export const hasParties = ({ parties }: Summary): boolean => parties.some(({ votes }) => votes !== null);
