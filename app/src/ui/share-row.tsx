@@ -32,7 +32,7 @@ export function ShareRow({ name, aside, figure, percent, ...bar }: Props): React
             {figure}
           </Text>
           {percent !== undefined && (
-            <Text variant="small" tone="muted" align="right" figures style={{ minWidth: 48 * textScale }}>
+            <Text variant="small" tone="muted" align="right" figures style={{ minWidth: 51 * textScale }}>
               {percent}
             </Text>
           )}

@@ -1,7 +1,7 @@
 import type { HistoryEntry } from '@election-tracker/core/model/contest';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { contestOf } from '../../../testing/records';
-import { keyed, marginLine, pollsLine, voteMoment } from './describe';
+import { keyed, marginLine, pollsLine, progressLine, voteMoment } from './describe';
 import { milestones, reaches } from './milestones';
 import { searchContests } from './riding-search';
 import { latestUpdate } from './totals';
@@ -25,6 +25,14 @@ describe('times, read in Toronto', () => {
     ['British Columbia', '2027-01-18T20:05:00-07:00', '8:05 p.m. local time', '20 h 05, heure locale'],
   ])('follow the offset that the server sends for %s in January 2027', (_, instant, en, fr) => {
     expect([voteMoment(instant, now, 'en'), voteMoment(instant, now, 'fr')].map(plain)).toEqual([en, fr]);
+  });
+
+  test('keep their date on a settled result that was read today', () => {
+    const read = contestOf('1', [1], { pollsReported: null, updatedAt: '2027-01-18T09:00:00-05:00' });
+    expect(plain(progressLine(read, now, 'en'))).toBe('As of 9:00 a.m.');
+    expect(plain(progressLine({ ...read, stage: 'validated' }, now, 'en'))).toBe(
+      'As of Jan. 18, 2027 at 9:00 a.m.',
+    );
   });
 
   test('gain their date once midnight has passed where the vote is', () => {

@@ -1,10 +1,11 @@
 import { leadOf } from '@election-tracker/core/count/lead';
+import { isOfficial } from '@election-tracker/core/count/stage';
 import type { Language } from '@election-tracker/core/model/basics';
 import type { CandidateResult, Contest } from '@election-tracker/core/model/contest';
 import type { Election } from '@election-tracker/core/model/election';
 import { joined } from '@election-tracker/core/share/report';
 import { countText } from '@election-tracker/core/text/count';
-import { formatDay, formatMoment } from '@election-tracker/core/text/dates';
+import { formatDateTime, formatDay, formatMoment } from '@election-tracker/core/text/dates';
 import { NBSP } from '@election-tracker/core/text/numbers';
 import { offsetOf } from '@election-tracker/core/time/instant';
 import { contestText } from './text';
@@ -15,12 +16,16 @@ export function dotted(...parts: (string | false | undefined)[]): string {
   return line.charAt(0).toUpperCase() + line.slice(1);
 }
 
+/** The election as one riding has it: a by-election, however many were held that day. */
 export const electionLine = (election: Election, language: Language): string =>
-  dotted(countText[language].election(election), formatDay(election.date, language));
+  dotted(countText[language].election({ ...election, ridingCount: 1 }), formatDay(election.date, language));
 
-/** A time on the clock of the vote, marked as such when the reader's clock says otherwise. */
-export function voteMoment(instant: string, nowMs: number, language: Language): string {
-  const moment = formatMoment(instant, nowMs, language);
+/** A time on the clock of the vote, marked as such when the reader's clock says otherwise. With no `nowMs`, it is always dated. */
+export function voteMoment(instant: string, nowMs: number | null, language: Language): string {
+  const moment =
+    nowMs === null
+      ? formatDateTime(instant, language, { short: true })
+      : formatMoment(instant, nowMs, language);
   const isReadersClock = offsetOf(instant) === -new Date(instant).getTimezoneOffset();
   return isReadersClock ? moment : contestText[language].localTime(moment);
 }
@@ -31,15 +36,15 @@ type Polls = Pick<Contest, 'pollsReported' | 'pollsTotal'>;
 export const pollsLine = ({ pollsReported, pollsTotal }: Polls, language: Language): string =>
   pollsReported === null || pollsTotal === null ? '' : countText[language].polls(pollsReported, pollsTotal);
 
-export const progressLine = (
-  contest: Polls & Pick<Contest, 'updatedAt'>,
-  nowMs: number,
-  language: Language,
-): string =>
-  dotted(
-    pollsLine(contest, language),
-    contestText[language].asOf(voteMoment(contest.updatedAt, nowMs, language)),
-  );
+type Figures = Polls & Pick<Contest, 'stage' | 'updatedAt'> & { readonly entered?: boolean };
+
+/** Settled figures may have been read today. A bare time would pass them off as tonight's. */
+export const isSettled = ({ stage, entered }: Figures): boolean => isOfficial(stage) || entered === true;
+
+export function progressLine(figures: Figures, nowMs: number, language: Language): string {
+  const moment = voteMoment(figures.updatedAt, isSettled(figures) ? null : nowMs, language);
+  return dotted(pollsLine(figures, language), contestText[language].asOf(moment));
+}
 
 /** An acclaimed or postponed contest has no count, so neither a stage nor a margin. */
 export const hasCount = ({ outcome }: Pick<Contest, 'outcome'>): boolean =>

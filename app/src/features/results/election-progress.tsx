@@ -7,7 +7,7 @@ import { countNow } from '../../data/client';
 import { useLanguage, useText } from '../../preferences/language';
 import { Stack } from '../../ui/line';
 import { Text } from '../../ui/text';
-import { dotted, voteMoment } from './describe';
+import { dotted, isSettled, voteMoment } from './describe';
 import { contestText, resultsText } from './text';
 import { latestUpdate, stagesLine } from './totals';
 
@@ -29,7 +29,7 @@ export function ElectionProgress({ election, contests, summary: { stages, polls 
     dotted(count.ridings(election.ridingCount), stagesLine(stages, language)),
     dotted(
       polls && polls.ridings < election.ridingCount ? text.pollsIn(reporting, polls.ridings) : reporting,
-      updatedAt && asOf(voteMoment(updatedAt, countNow(), language)),
+      updatedAt && asOf(voteMoment(updatedAt, contests.every(isSettled) ? null : countNow(), language)),
     ),
 
     contests.length < election.ridingCount && text.partial(contests.length, election.ridingCount),

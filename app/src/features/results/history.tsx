@@ -18,7 +18,7 @@ import { LoadingState, SkippedNote } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { uiText } from '../../ui/ui-text';
-import { dotted, pollsLine, voteMoment } from './describe';
+import { dotted, isSettled, pollsLine, voteMoment } from './describe';
 import { HistorySheet } from './history-sheet';
 import { milestones, reaches, titleOf } from './milestones';
 import { contestText } from './text';
@@ -55,7 +55,7 @@ const Step = memo(function Step({ entry, isLatest, isEarliest, onOpen }: StepPro
         <Text variant="caption" tone="muted">
           {dotted(
             !entry.withdrawn && pollsLine(entry, language),
-            voteMoment(entry.updatedAt, countNow(), language),
+            voteMoment(entry.updatedAt, isSettled(entry) ? null : countNow(), language),
           )}
         </Text>
       </View>

@@ -109,6 +109,7 @@ export const contestText = defineText(
     ownTerm: (authority: string, term: string) => `${authority} calls this stage “${term}”.`,
     entered:
       'These figures were copied from the source into a table. Where they differ, the source is right.',
+    copied: 'copied from the source',
     outcomeSource: 'Source',
     followedBy: (day: string) => `See the by-election of ${day}`,
     candidates: (count: number) => countEn(count, 'candidate'),
@@ -150,6 +151,7 @@ export const contestText = defineText(
     ownTerm: (authority, term) => `${authority} nomme cette étape «${NBSP}${term}${NBSP}».`,
     entered:
       'Ces chiffres ont été recopiés de la source dans un tableau. En cas d’écart, la source fait foi.',
+    copied: 'chiffres recopiés de la source',
     outcomeSource: 'Source',
     followedBy: (day) => `Voir l’élection partielle du ${day}`,
     candidates: (count) => countFr(count, 'candidature'),
