@@ -14,11 +14,11 @@ export async function sleep(durationMs: number, signal?: AbortSignal): Promise<v
 
 export const systemClock: Clock = { speed: 1, now: () => Date.now(), sleep };
 
-export function scaledClock(startMs: number, speed: number): Clock {
-  const began = Date.now();
+/** Reads `startMs` when the wall clock reads `beganMs`. */
+export function scaledClock(startMs: number, speed: number, beganMs = Date.now()): Clock {
   return {
     speed,
-    now: () => Math.floor(startMs + (Date.now() - began) * speed),
+    now: () => Math.floor(startMs + (Date.now() - beganMs) * speed),
     sleep: (durationMs, signal) => sleep(durationMs / speed, signal),
   };
 }

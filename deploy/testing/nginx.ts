@@ -1,0 +1,107 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { chmod, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import { Agent, request } from 'undici';
+
+const program = [...(process.env.PATH ?? '').split(delimiter), '/usr/sbin']
+  .map((folder) => join(folder, 'nginx'))
+  .find((path) => existsSync(path));
+
+export const hasNginx: boolean = program !== undefined;
+
+export async function freePort(): Promise<number> {
+  await using server = createServer();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return (server.address() as AddressInfo).port;
+}
+
+export interface Nginx extends AsyncDisposable {
+  readonly url: string;
+  readonly plainUrl: string;
+  readonly folder: string;
+  /** Trusts the test's certificate, and no other. */
+  readonly agent: Agent;
+  /** All that nginx has written to its output. */
+  output(): string;
+}
+
+export interface NginxOptions {
+  /** Changes the configuration once it has been pointed at loopback. */
+  edit?(config: string, folder: string): string;
+  /** A command to run nginx under, such as `taskset`. */
+  readonly prefix?: readonly string[];
+}
+
+/** Runs `deploy/nginx.conf` itself, with nothing changed but its ports, paths and name. */
+export async function startNginx(
+  replicaPorts: readonly number[],
+  { edit = (config) => config, prefix = [] }: NginxOptions = {},
+): Promise<Nginx> {
+  const folder = await mkdtemp(join(tmpdir(), 'election-tracker-nginx-'));
+  await chmod(folder, 0o755);
+  const [port, plainPort] = [await freePort(), await freePort()];
+  const certificate =
+    '-x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1 -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1';
+  execFileSync(
+    'openssl',
+    ['req', ...certificate.split(' '), '-keyout', 'privkey.pem', '-out', 'fullchain.pem'],
+    { cwd: folder, stdio: 'ignore' },
+  );
+  const site = (await readFile(join(import.meta.dirname, '..', 'nginx.conf'), 'utf8'))
+    .replace(
+      /127\.0\.0\.1:808(\d)/g,
+      (_, replica) => `127.0.0.1:${replicaPorts[replica - 1] ?? replicaPorts[0]}`,
+    )
+    .replace('listen 80', `listen 127.0.0.1:${plainPort}`)
+    .replace('listen 443', `listen 127.0.0.1:${port}`)
+    .replace('/var/cache/nginx/tracker', join(folder, 'cache'))
+    .replaceAll('/etc/ssl/tracker', folder);
+  const temporary = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
+    .map((name) => `${name}_temp_path ${join(folder, name)};`)
+    .join('\n');
+  const file = join(folder, 'nginx.conf');
+  await writeFile(
+    file,
+    `daemon off; pid ${join(folder, 'pid')}; error_log stderr; events { worker_connections 1000; }\nhttp {\naccess_log off;\n${temporary}\n${edit(site, folder)}}`,
+  );
+
+  const [command = '', ...args] = [...prefix, program ?? 'nginx', '-e', 'stderr', '-c', file];
+  const nginx = spawn(command, args);
+  const exited = once(nginx, 'exit');
+  let output = '';
+  for (const stream of [nginx.stdout, nginx.stderr])
+    stream.on('data', (chunk) => {
+      output += chunk;
+    });
+  const plainUrl = `http://127.0.0.1:${plainPort}`;
+  while (
+    !(await request(plainUrl)
+      .then(({ body }) => body.dump())
+      .then(
+        () => true,
+        () => false,
+      ))
+  ) {
+    if (nginx.exitCode !== null) throw new Error(`nginx did not start: ${output}`);
+    await setTimeout(25);
+  }
+  const agent = new Agent({ connect: { ca: await readFile(join(folder, 'fullchain.pem')) } });
+  return {
+    url: `https://127.0.0.1:${port}`,
+    plainUrl,
+    folder,
+    agent,
+    output: () => output,
+    async [Symbol.asyncDispose]() {
+      await agent.destroy();
+      nginx.kill();
+      await exited;
+      await rm(folder, { recursive: true, force: true });
+    },
+  };
+}
