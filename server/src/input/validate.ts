@@ -9,7 +9,9 @@ export function validate<Schema extends Type>(
 ): Schema['infer'] {
   const result = schema(value);
   if (result instanceof type.errors) {
-    const causes = [...result].slice(0, 3).map(({ message }) => message.slice(0, 200));
+    const causes = [...result]
+      .slice(0, 3)
+      .map(({ propString, message }) => `${propString} ${message}`.trim().slice(0, 200));
     throw new InputError('badLayout', `${what} is not as expected: ${causes.join('; ')}`);
   }
   return result;

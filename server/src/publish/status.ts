@@ -13,6 +13,8 @@ import type { Tracker } from '../tracker.ts';
 import { publishedData } from './published.ts';
 import { type Draft, draft } from './publisher.ts';
 
+import { savedHealth } from './saved-times.ts';
+
 /** A status written this close to the minute is read after it, and so names the following one. */
 const LOOK_AHEAD_MS = 1500;
 /** However fast a replay runs, phones are not asked to come back sooner. */
@@ -57,9 +59,12 @@ export async function statusDraft(tracker: Tracker, change: Change): Promise<Dra
   const status: Status = {
     ...(await timingOf(tracker, change)),
     revisions: await revisionsOf(change),
-    sources: [...Map.groupBy(reports, ({ feed }) => feed.source)].map(([id, feeds]) =>
-      healthOf(tracker, id, feeds),
-    ),
+    sources:
+      mode === 'saved'
+        ? await savedHealth(change)
+        : [...Map.groupBy(reports, ({ feed }) => feed.source)].map(([id, feeds]) =>
+            healthOf(tracker, id, feeds),
+          ),
     ...(notice && { notice }),
     ...(mode === 'replay' && catalogue.elections[0] && { replayOf: catalogue.elections[0].id }),
   };

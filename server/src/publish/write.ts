@@ -4,6 +4,7 @@ import { type Cause, Change } from '../store/change.ts';
 import type { Database } from '../store/tables.ts';
 import type { Tracker } from '../tracker.ts';
 import type { Draft } from './publisher.ts';
+import { noteSavedTimes } from './saved-times.ts';
 import { statusDraft } from './status.ts';
 
 /**
@@ -34,6 +35,7 @@ export async function write<Result>(
         if (await saveDocument(db, document, revision)) published.push(document);
       }
     }
+    if (tracker.mode === 'saved') await noteSavedTimes(change, published);
     for (const feature of tracker.features) await feature.afterChange?.(change, published, tracker);
     await saveDocument(db, await statusDraft(tracker, change), revision);
     return value;

@@ -50,6 +50,9 @@ export function checkResults({ contests }: Results): void {
     if (pollsReported !== undefined && pollsTotal !== undefined && pollsReported > pollsTotal) {
       throw refuse('badPolls', `has ${pollsReported} polls reporting out of ${pollsTotal}`);
     }
+    // Shares would then be of a part of the votes.
+    if (candidates.some(({ votes }) => votes === null) && validVotes(candidates) > 0)
+      throw refuse('notACount', 'has votes for some candidates, and a blank for others');
     if (stage === 'notStarted' && validVotes(candidates) > 0)
       throw refuse('badStage', 'has votes, yet its count has not started');
   }

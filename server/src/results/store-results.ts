@@ -108,7 +108,8 @@ async function storeContest(
     rejected: reading.rejected ?? null,
     electors: reading.electors ?? null,
     turnout: reading.turnout ?? null,
-    updatedAt: instantIn(province, stampMs),
+    // Before a count, a source's stamp may be the hour at which polls will close.
+    updatedAt: instantIn(province, role === 'live' && reading.stage === 'notStarted' ? fetchedAtMs : stampMs),
     sourceUrl: reading.sourceUrl ?? null,
     candidates: candidatesOf(reading.candidates, parties),
     role,

@@ -162,13 +162,9 @@ function readRiding(page: Page, ed: string, date: string, { fetchedAtMs, url }: 
     pollsReported,
     pollsTotal,
     stage: unofficialStage(pollsReported, pollsTotal, valid),
-    // Until a poll reports, the stamp is the hour at which polls will close, not a time of change.
-    stampMs:
-      valid === 0 && pollsReported === 0
-        ? Date.parse(`${date}T12:00:00Z`)
-        : dated
-          ? latestLocalTime('federal', `${hour.padStart(2, '0')}:${minute}`, fetchedAtMs)
-          : undefined,
+    stampMs: dated
+      ? latestLocalTime('federal', `${hour.padStart(2, '0')}:${minute}`, fetchedAtMs)
+      : undefined,
   };
 }
 

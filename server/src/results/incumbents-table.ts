@@ -1,0 +1,63 @@
+import { fold } from '@election-tracker/core/text/fold';
+import { requireElection } from '../catalogue/catalogue.ts';
+import { type Format, MEGABYTE } from '../ingest/format.ts';
+import { InputError, quote } from '../input/problem.ts';
+import { readTable } from '../input/table.ts';
+import { asLink, asText } from '../input/table-cells.ts';
+import { contestsTopic, incumbentsTopic } from './records.ts';
+
+interface Incumbent {
+  readonly electionId: string;
+  readonly ridingCode: string;
+  readonly name: string;
+  readonly sourceUrl: string;
+  readonly line: number;
+}
+
+/** The whole list of an election's sitting members: a riding with no row has none. */
+export const incumbentsTable: Format<Incumbent[]> = {
+  id: 'incumbents-table',
+  summary:
+    'Our table of the sitting members who ran in an election whose files do not mark them (CSV or XLSX)',
+  maxBytes: MEGABYTE,
+  async parse(bytes) {
+    const { rows } = await readTable(bytes, {
+      election: { aka: ['élection'] },
+      'riding code': { aka: ['code de circonscription'] },
+      candidate: { aka: ['candidat', 'candidature'] },
+      source: { aka: ['source link', 'lien'] },
+    });
+    if (rows.length === 0) throw new InputError('empty', 'the table has no rows');
+    return rows.map((row) => ({
+      electionId: row.required('election', asText).toLowerCase(),
+      ridingCode: row.required('riding code', asText),
+      name: row.required('candidate', asText),
+      sourceUrl: row.required('source', asLink),
+      line: row.line,
+    }));
+  },
+  records: (rows) => rows.map(({ line, ...row }) => row),
+  async store(rows, { catalogue, change, origin }) {
+    for (const [electionId, own] of Map.groupBy(rows, (row) => row.electionId)) {
+      const contests = await change.heads(contestsTopic(requireElection(catalogue, electionId).id));
+      const sitting = new Map([...contests.keys()].map((code) => [code, new Set<string>()]));
+      for (const { ridingCode, name, line } of own) {
+        const [match, twin] =
+          contests
+            .get(ridingCode)
+            ?.body.candidates.filter((candidate) => fold(candidate.name) === fold(name)) ?? [];
+        if (match === undefined || twin) {
+          throw new InputError(
+            'unknownCandidate',
+            `riding ${quote(ridingCode)} of ${electionId} has no single candidate called ${quote(name)}; its results must be stored first`,
+            line,
+          );
+        }
+        sitting.get(ridingCode)?.add(match.name);
+      }
+      for (const [code, names] of sitting)
+        await change.put(incumbentsTopic(electionId), code, [...names].sort(), origin);
+    }
+    return undefined;
+  },
+};
