@@ -1,7 +1,129 @@
-import type { ReactNode } from 'react';
+import { municipalVotesResource } from '@election-tracker/core/api/municipal';
+import type { MunicipalVote } from '@election-tracker/core/model/municipal';
+import { ballotsOf, hasFigures, needsVote } from '@election-tracker/core/municipal/posts';
+import { formatDateTime, formatDay } from '@election-tracker/core/text/dates';
+import { placeNames } from '@election-tracker/core/text/places';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDocument } from '../../data/use-document';
+import { space } from '../../design/tokens';
 import type { ScreenProps } from '../../navigation/go';
-import { Screen } from '../../ui/screen';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Line, Stack } from '../../ui/line';
+import { SourceLink } from '../../ui/link';
+import { Note } from '../../ui/note';
+import { ListScreen, Screen } from '../../ui/screen';
+import { EmptyState, Pending } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { dotted } from '../results/describe';
+import { CalendarButton } from '../scheduled/calendar-button';
+import { DayBlock } from '../scheduled/day-block';
+import { countdown, currentDay } from '../scheduled/today';
+import { BallotCard } from './ballot-card';
+import { advanceDaysOf, eventOf } from './describe';
+import { municipalText, voteText } from './text';
 
-export function MunicipalVoteScreen(_props: ScreenProps<'MunicipalVote'>): ReactNode {
-  return <Screen title="Municipal vote" />;
+function Fact({ label, children }: { readonly label: string; readonly children: string }): ReactNode {
+  return (
+    <View accessible style={styles.fact}>
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Text variant="strong">{children}</Text>
+    </View>
+  );
 }
+
+function Days({ vote }: { readonly vote: MunicipalVote }): ReactNode {
+  const language = useLanguage();
+  const text = useText(voteText);
+  const inFull = (day: string): string => dotted(formatDay(day, language, { weekday: true }));
+  return (
+    <Card>
+      <View style={styles.day}>
+        <DayBlock day={vote.voteDay} />
+        <Fact label={dotted(text.votingDay, countdown(vote.voteDay, language))}>{inFull(vote.voteDay)}</Fact>
+      </View>
+      <Fact label={text.advance}>{vote.advanceDays.map(inFull).join('\n') || text.noAdvance}</Fact>
+      <CalendarButton event={eventOf(vote, language)} />
+    </Card>
+  );
+}
+
+function Heading({ vote }: { readonly vote: MunicipalVote }): ReactNode {
+  const language = useLanguage();
+  const text = useText(voteText);
+  const [upcoming, counted] = [vote.voteDay >= currentDay(), hasFigures(vote)];
+  const unstaged = counted && vote.posts.every(({ stage }) => stage === undefined);
+  const remarks = [vote.authority === null && text.copied, unstaged && text.noStage]
+    .filter(Boolean)
+    .join(' ');
+  const notice = !needsVote(vote) ? text.noVoteMessage : !upcoming && !counted ? text.noResults : undefined;
+  return (
+    <>
+      {upcoming && !notice ? (
+        <Days vote={vote} />
+      ) : (
+        <Text variant="small">
+          {dotted(
+            formatDay(vote.voteDay, language, { weekday: true }),
+            notice ? '' : advanceDaysOf(vote, language),
+          )}
+        </Text>
+      )}
+      {notice && <Note icon={Info} message={notice} />}
+      <Stack gap="xs">
+        <Line apart>
+          <SourceLink sourceId={vote.authority ?? undefined} url={vote.sourceUrl} />
+          <Text variant="small" tone="muted">
+            {text.asOf(formatDateTime(vote.updatedAt, language, { short: true }))}
+          </Text>
+        </Line>
+        {remarks !== '' && (
+          <Text variant="small" tone="muted">
+            {remarks}
+          </Text>
+        )}
+      </Stack>
+    </>
+  );
+}
+
+export function MunicipalVoteScreen({ route }: ScreenProps<'MunicipalVote'>): ReactNode {
+  const language = useLanguage();
+  const [text, { title, kind, openTab }] = [useText(voteText), useText(municipalText)];
+  const votes = useDocument(municipalVotesResource);
+  const vote = votes.data?.find(({ id }) => id === route.params.id);
+  const ballots = useMemo(() => (vote ? ballotsOf(vote) : []), [vote]);
+  if (vote === undefined) {
+    return (
+      <Screen title={title}>
+        {votes.data ? (
+          <EmptyState icon={Info} message={text.missing} action={{ label: openTab, to: ['Municipal'] }} />
+        ) : (
+          <Pending of={votes} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      title={vote.municipality}
+      eyebrow={dotted(placeNames[language][vote.province], kind[vote.kind])}
+      header={<Heading vote={vote} />}
+      items={ballots}
+      keyOf={(_, place) => String(place)}
+      renderItem={(ballot) => <BallotCard ballot={ballot} province={vote.province} />}
+      initialNumToRender={8}
+      separator="space"
+      empty={<EmptyState message={text.noPosts} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fact: { flexShrink: 1 },
+});

@@ -1,5 +1,48 @@
+import { formatDay } from '@election-tracker/core/text/dates';
 import type { ReactNode } from 'react';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { TextLink } from '../../ui/link';
+import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { LoadingState } from '../../ui/states';
+import { dotted } from '../results/describe';
+import { DatedRow } from './dated-row';
+import { ridingNames, voteName } from './describe';
+import { scheduledText } from './text';
+import { countdown } from './today';
+import { useSchedule } from './use-schedule';
+
+const SHOWN = 3;
+/** More names than this would crowd the card. */
+const MOST_RIDINGS_NAMED = 3;
 
 export function UpcomingCard(): ReactNode {
-  return null;
+  const language = useLanguage();
+  const text = useText(scheduledText);
+  const { data, state } = useSchedule();
+  if (data === undefined && state !== 'loading') return null;
+  return (
+    <Section title={text.upcoming} action={<TextLink label={text.seeAll} to={['Scheduled']} />}>
+      <Card rows>
+        {data === undefined && <LoadingState />}
+        {data?.upcoming.length === 0 && <Row title={text.noneUpcoming} to={['Scheduled']} />}
+        {data?.upcoming.slice(0, SHOWN).map((vote) => (
+          <DatedRow
+            key={vote.id}
+            day={vote.date}
+            title={voteName(vote, language)}
+            details={[
+              dotted(
+                formatDay(vote.date, language),
+                vote.announced ? countdown(vote.date, language) : text.byLaw,
+              ),
+              (vote.announced?.ridings.length ?? 0) <= MOST_RIDINGS_NAMED ? ridingNames(vote, language) : '',
+            ]}
+            to={['Scheduled']}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
 }

@@ -1,0 +1,60 @@
+import type { Language, Province } from '@election-tracker/core/model/basics';
+import type { MunicipalPost, MunicipalVote } from '@election-tracker/core/model/municipal';
+import { isStanding, knownOffice, needsVote } from '@election-tracker/core/municipal/posts';
+import { formatDay } from '@election-tracker/core/text/dates';
+import { dotted } from '../results/describe';
+import type { CalendarEvent } from '../scheduled/calendar-event';
+import { scheduledText } from '../scheduled/text';
+import { municipalText, voteText } from './text';
+
+export function officeName(office: string | null, language: Language): string {
+  const [text, known] = [voteText[language], knownOffice(office)];
+  return known ? text.offices[known] : (office ?? text.noOffice);
+}
+
+/** The borough, ward and seat. A ward that is only a number, or Quebec's "du Golf", needs its noun. */
+export function placeOfPost(
+  { body, ward, seat }: MunicipalPost,
+  province: Province,
+  language: Language,
+): string {
+  const text = voteText[language];
+  const needsNoun = ward !== undefined && /^(?:\d|(?:du|de|des) |d['’])/.test(ward);
+  return dotted(
+    body ?? '',
+    needsNoun ? text[province === 'QC' ? 'district' : 'ward'](ward) : (ward ?? ''),
+    seat ? text.seat(seat) : '',
+  );
+}
+
+/** "Mayor · 3 candidates", "7 posts · No vote is held". */
+export function summaryOf(vote: MunicipalVote, language: Language): string {
+  const text = municipalText[language];
+  const [only] = vote.posts;
+  const posts =
+    vote.posts.length > 1
+      ? text.posts(vote.posts.length)
+      : only?.office
+        ? officeName(only.office, language)
+        : '';
+  const standing = vote.candidates.filter(isStanding).length;
+  return dotted(
+    posts,
+    needsVote(vote) ? (standing > 0 ? scheduledText[language].candidates(standing) : '') : text.noVote,
+  );
+}
+
+export const advanceDaysOf = ({ advanceDays }: MunicipalVote, language: Language): string =>
+  advanceDays.length === 0
+    ? ''
+    : municipalText[language].advanceFrom(
+        advanceDays.map((day) => formatDay(day, language, { short: true, year: false })).join(', '),
+      );
+
+export const eventOf = (vote: MunicipalVote, language: Language): CalendarEvent => ({
+  id: vote.id,
+  title: voteText[language].event(vote.kind, vote.municipality),
+  day: vote.voteDay,
+  details: [advanceDaysOf(vote, language)],
+  url: vote.sourceUrl,
+});

@@ -1,0 +1,22 @@
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+import { type CalendarEvent, notesOf } from './calendar-event';
+
+const FIRST_IOS_WITHOUT_PERMISSION = 17;
+
+/** Opens the system's own form for a new event. No calendar is ever read. */
+export async function addToCalendar(event: CalendarEvent): Promise<'opened' | 'downloaded'> {
+  if (Platform.OS === 'ios' && Number.parseInt(String(Platform.Version), 10) < FIRST_IOS_WITHOUT_PERMISSION)
+    await requestCalendarPermissionsAsync();
+  // Noon on the phone's own clock falls on the right day whichever way the system rounds an all-day event.
+  const noon = new Date(`${event.day}T12:00:00`);
+  await createEventInCalendarAsync({
+    title: event.title,
+    notes: notesOf(event),
+    url: event.url,
+    allDay: true,
+    startDate: noon,
+    endDate: noon,
+  });
+  return 'opened';
+}

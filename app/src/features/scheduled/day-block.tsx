@@ -1,0 +1,39 @@
+import { formatDay } from '@election-tracker/core/text/dates';
+import { NBSP } from '@election-tracker/core/text/numbers';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../../design/layout';
+import { makeStyles } from '../../design/theme';
+import { radius, space } from '../../design/tokens';
+import { useLanguage } from '../../preferences/language';
+import { Text } from '../../ui/text';
+
+/** A leaf of a calendar. It is decoration: the day must be in text beside it. Large text leaves it no room. */
+export function DayBlock({ day }: { readonly day: string }): ReactNode {
+  const styles = useStyles();
+  const language = useLanguage();
+  const words = formatDay(day, language, { short: true, year: false }).split(NBSP);
+  if (useLayout().cramped) return null;
+  return (
+    <View aria-hidden style={styles.block}>
+      <Text variant="label" tone="muted" fixedSize>
+        {words[language === 'fr' ? 1 : 0]?.replace('.', '')}
+      </Text>
+      <Text variant="title" figures fixedSize style={styles.day}>
+        {Number(day.slice(8))}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  block: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colours.fill,
+  },
+  day: { marginTop: -space.xxs },
+}));

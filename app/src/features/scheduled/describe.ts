@@ -1,0 +1,38 @@
+import type { Language } from '@election-tracker/core/model/basics';
+import type { NextGeneral, ScheduledRiding } from '@election-tracker/core/model/scheduled';
+import type { Source } from '@election-tracker/core/model/source';
+import type { DatedVote } from '@election-tracker/core/scheduled/upcoming';
+import { countText } from '@election-tracker/core/text/count';
+import { formatDay, monthNames } from '@election-tracker/core/text/dates';
+import { either } from '@election-tracker/core/text/text';
+import { yearOf } from '@election-tracker/core/time/day';
+import type { CalendarEvent } from './calendar-event';
+import { scheduledText } from './text';
+
+export const voteName = (vote: DatedVote, language: Language): string =>
+  countText[language].election({ ...vote, ridingCount: vote.announced?.ridings.length ?? 0 });
+
+export const ridingName = ({ nameEn, nameFr, code }: ScheduledRiding, language: Language): string =>
+  either(language, nameEn, nameFr) || scheduledText[language].riding(code);
+
+export const ridingNames = (vote: DatedVote, language: Language): string =>
+  (vote.announced?.ridings ?? []).map((riding) => ridingName(riding, language)).join(', ');
+
+export const voterPageOf = (source: Source | undefined, language: Language): string | undefined =>
+  either(language, source?.voterUrlEn, source?.voterUrlFr) || source?.url;
+
+/** A limit is known to the month alone, and is never written as a day. */
+export function whenOf({ date, basis }: NextGeneral, language: Language): string {
+  const text = scheduledText[language];
+  if (date === null) return text.noDate;
+  if (basis !== 'limit') return formatDay(date, language, { weekday: true });
+  return text.dueBy(`${monthNames(language)[Number(date.slice(5, 7)) - 1]} ${yearOf(date)}`);
+}
+
+export const eventOf = (vote: DatedVote, source: Source | undefined, language: Language): CalendarEvent => ({
+  id: vote.id,
+  title: voteName(vote, language),
+  day: vote.date,
+  details: [ridingNames(vote, language), vote.announced ? '' : scheduledText[language].calendarByLaw],
+  url: voterPageOf(source, language) ?? vote.announced?.sourceUrl,
+});

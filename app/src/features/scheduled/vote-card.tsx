@@ -1,0 +1,77 @@
+import type { DatedVote } from '@election-tracker/core/scheduled/upcoming';
+import { formatDay } from '@election-tracker/core/text/dates';
+import { nameOf } from '@election-tracker/core/text/text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSource } from '../../data/hooks';
+import { space } from '../../design/tokens';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Line } from '../../ui/line';
+import { SourceLink, TextLink } from '../../ui/link';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { dotted } from '../results/describe';
+import { CalendarButton } from './calendar-button';
+import { DayBlock } from './day-block';
+import { eventOf, voteName, voterPageOf } from './describe';
+import { RidingNominees } from './riding-nominees';
+import { scheduledText } from './text';
+import { countdown } from './today';
+
+/** A vote to come, or a past one of which the server holds no result. */
+export function VoteCard({
+  vote,
+  past = false,
+}: {
+  readonly vote: DatedVote;
+  readonly past?: boolean;
+}): ReactNode {
+  const language = useLanguage();
+  const text = useText(scheduledText);
+  const source = useSource(vote.authority);
+  const { announced } = vote;
+  const voterPage = voterPageOf(source, language);
+  const resultsPage = announced?.sourceUrl ?? source?.resultsUrl ?? source?.url;
+  return (
+    <Card rows>
+      <View style={styles.head}>
+        <DayBlock day={vote.date} />
+        <View style={styles.words}>
+          <Text variant="title" heading={3}>
+            {voteName(vote, language)}
+          </Text>
+          <Text variant="small" tone="muted">
+            {dotted(formatDay(vote.date, language, { weekday: true }), countdown(vote.date, language))}
+          </Text>
+        </View>
+      </View>
+      {announced?.ridings.map((riding) => (
+        <RidingNominees key={riding.id} riding={riding} folded={past} />
+      ))}
+      {!past && announced?.kind === 'general' && announced.contestCount > 0 && (
+        <Row title={text.byRiding} to={['Election', { id: vote.id }]} />
+      )}
+      {past ? (
+        <View style={styles.foot}>
+          <Text variant="small">{announced ? text.noResultMessage : text.lapsedMessage}</Text>
+          <SourceLink name={source && text.resultsAt(nameOf(source, language))} url={resultsPage} />
+        </View>
+      ) : (
+        <View style={styles.foot}>
+          <CalendarButton event={eventOf(vote, source, language)} />
+          <Line apart>
+            {voterPage && <TextLink label={text.voterPage} url={voterPage} />}
+            <SourceLink sourceId={vote.authority} url={announced?.sourceUrl} />
+          </Line>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.lg },
+  words: { flex: 1 },
+  foot: { gap: space.md, paddingVertical: space.lg },
+});
