@@ -1,0 +1,88 @@
+import type { Contest } from '@election-tracker/core/model/contest';
+import { describe, expect, test } from 'vitest';
+import { readRecords } from '../../testing/harness.ts';
+import { workbookOf } from '../../testing/workbook.ts';
+import { writeAlbertaLive } from '../testing/json-writers.ts';
+import { openSample } from '../testing/open-sample.ts';
+import { type SampleRiding, sampleOf, VOTES } from '../testing/sample.ts';
+import { albertaSheets, writeAlbertaStatement } from '../testing/workbook-writers.ts';
+import { liveResults } from './live.ts';
+import { statementOfVote } from './statement.ts';
+
+const sample = sampleOf('AB', VOTES);
+
+describe('the Statement of Vote', () => {
+  test('has no names, which come from the number of each sheet', async () => {
+    const contests = await readRecords<Contest>(statementOfVote, await writeAlbertaStatement(sample));
+    expect(contests.map(({ nameEn }) => nameEn)).toEqual([
+      'Calgary-Acadia',
+      'Calgary-Beddington',
+      'Calgary-Bow',
+    ]);
+  });
+
+  test('is refused, with its sheet and row, when the polls do not add up to a total', async () => {
+    const sheets = albertaSheets(sample);
+    const bytes = await workbookOf({ ...sheets, '02': sheets['02']?.toSpliced(1, 1) ?? [] });
+    await expect(readRecords(statementOfVote, bytes)).rejects.toMatchObject({
+      line: 4,
+      message: 'in sheet "02", the votes of Jean-Noël Dornombre add up to 510, but the file says 1020',
+    });
+  });
+});
+
+describe('the live results', () => {
+  const first = sample.ridings[0] as SampleRiding;
+  const independents = writeAlbertaLive(sample, {
+    ...first,
+    candidates: first.candidates.map((one) => (one.partyNumber > 0 ? { ...one, party: 'IND' } : one)),
+  });
+  const read = (content: string): Promise<Contest[]> =>
+    readRecords(liveResults, content, undefined, 'ab-by-2026-09-14');
+
+  test('pool independents, who are told apart by their polls', async () => {
+    expect(await read(independents)).toMatchObject([
+      {
+        ridingCode: '23',
+        nameEn: 'Calgary-Shaw',
+        candidates: [{ votes: 12_345 }, { votes: 9870 }, { votes: 15 }],
+      },
+    ]);
+  });
+
+  test('are refused when the polls cannot tell independents apart', async () => {
+    const file = JSON.parse(independents);
+    file.candidateResults.votes.pollVotes.votingDay.pop();
+    await expect(read(JSON.stringify(file))).rejects.toThrow('add up to 4942, but the file says 9885');
+  });
+
+  test('are refused when nothing names the division', async () => {
+    await expect(readRecords(liveResults, independents)).rejects.toThrow('wards=NUMBER');
+  });
+
+  test("are asked for again, with the page's version, when ours is stale", async () => {
+    const asked: string[] = [];
+    await using harness = await openSample(sample, {
+      election: {
+        addresses: [
+          { format: liveResults.id, url: 'https://example.org/data/77?version=3.0.0', when: 'live' },
+        ],
+      },
+      site({ url }) {
+        if (url.pathname === '/77') return { body: "<script>start({ version: '3.1.0' })</script>" };
+        if (url.pathname !== '/data/77') return undefined;
+        asked.push(url.search);
+        if (url.searchParams.get('version') !== '3.1.0') return { body: '{"forceFullRefresh":true}' };
+        return { body: writeAlbertaLive(sample, sample.ridings[Number(url.searchParams.get('wards')) - 1]) };
+      },
+    });
+    expect((await harness.poll('sample/elections-alberta-live')).faults).toEqual([]);
+    expect(asked).toEqual([
+      '?version=3.0.0&wards=1',
+      ...[1, 2, 3].map((ward) => `?version=3.1.0&wards=${ward}`),
+    ]);
+    expect((await harness.contests()).map(({ candidates }) => candidates[0]?.votes)).toEqual([
+      12_345, 4400, 803,
+    ]);
+  });
+});

@@ -1,0 +1,64 @@
+import { contestsResource } from '@election-tracker/core/api/results';
+import type { Contest } from '@election-tracker/core/model/contest';
+import type { ElectionEntry } from '../../catalogue/entries.ts';
+import { features } from '../../features.ts';
+import type { Site } from '../../rehearsal/stand-in.ts';
+import { type Harness, openHarness, TestClock } from '../../testing/harness.ts';
+import { resultsTable } from '../results-table/format.ts';
+import { csvOf, type Sample } from './sample.ts';
+
+export interface SampleOptions {
+  /** Amends the catalogue's entry. */
+  readonly election?: Partial<ElectionEntry>;
+  readonly site?: Site;
+  readonly settings?: object;
+}
+
+export interface SampleHarness extends Harness {
+  contests(): Promise<Contest[]>;
+}
+
+/**
+ * A server with the real authorities and parties, whose catalogue holds the sample's election, five minutes after its stamp.
+ * An earlier vote has named the ridings, as some formats need.
+ */
+export async function openSample(
+  sample: Sample,
+  { election, site, settings }: SampleOptions = {},
+): Promise<SampleHarness> {
+  const { electionId: id, place: jurisdiction, date, ridings } = sample;
+  const entry = {
+    jurisdiction,
+    kind: 'general',
+    mapId: 'sample-map',
+    sourceUrl: 'https://example.org/',
+  } as const;
+  const catalogue = {
+    sources: features.flatMap((feature) => feature.catalogue?.sources ?? []),
+    parties: features.flatMap((feature) => feature.catalogue?.parties ?? []),
+    maps: [{ id: entry.mapId, jurisdiction, ridingCount: ridings.length, current: true }],
+    elections: [
+      { ...entry, id, date, ...election },
+      { ...entry, id: 'earlier', date: '2022-11-14' },
+    ],
+  };
+  const harness = await openHarness({
+    clock: new TestClock(new Date(sample.stampMs + 300_000).toISOString()),
+    parts: [{ catalogue, ...(site && { site }), ...(settings && { settings }) }],
+  });
+  const names = ridings.map(({ code, name }) => [
+    code,
+    name,
+    'Wren Tolvebois',
+    'IND',
+    '',
+    'notStarted',
+    entry.sourceUrl,
+  ]);
+  await harness.import(
+    resultsTable,
+    csvOf([['code', 'riding', 'candidate', 'party', 'votes', 'stage', 'source'], ...names]),
+    'earlier',
+  );
+  return { ...harness, contests: () => harness.get(contestsResource, id) };
+}
