@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../design/layout';
-import { space } from '../design/tokens';
+import { space, typography } from '../design/tokens';
 import { Text } from './text';
 
 interface Props {
@@ -45,6 +45,7 @@ export function Columns({
 const styles = StyleSheet.create({
   section: { gap: space.sm, paddingTop: space.xs },
   head: {
+    minHeight: typography.small.line,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
