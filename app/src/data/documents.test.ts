@@ -135,6 +135,16 @@ describe('the saved copy', () => {
     expect((await openPhone(server, { disk })).votes()).toEqual(OPENING);
   });
 
+  test('does not hold up the app when the disk never answers', async () => {
+    const opening = openPhone(server, {
+      disk: Object.assign(new FakeDisk(), { read: () => new Promise<never>(() => undefined) }),
+    });
+    await vi.advanceTimersByTimeAsync(4000);
+    const phone = await opening;
+    await vi.advanceTimersByTimeAsync(4000);
+    expect(phone.votes()).toEqual(OPENING);
+  });
+
   test('is not needed: a disk that refuses everything changes nothing on screen', async () => {
     const phone = await openPhone(server, { disk: Object.assign(new FakeDisk(), { isBroken: true }) });
     server.store = 'second';
