@@ -1,0 +1,47 @@
+import { validVotes } from '@election-tracker/core/count/lead';
+import { joined, reportOf, type Subject } from '@election-tracker/core/share/report';
+import { shareFigure } from '@election-tracker/core/text/numbers';
+import { nameOf } from '@election-tracker/core/text/text';
+import { unparse } from 'papaparse';
+import { shareText } from './text';
+
+type Column = keyof typeof shareText.en.columns;
+
+/** Without it, Excel reads the file as Windows-1252 and garbles every accent. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** After a comma or a semicolon too: a spreadsheet set to the other language starts a new cell there. */
+const FORMULA_START = /(^|[,;])(?=[\s"]*[=+\-@＝＋－＠])/g;
+
+const inert = (cell: string): string => cell.replace(/\p{Cc}+/gu, ' ').replace(FORMULA_START, "$1'");
+
+/** One row for each candidate. Each row stands alone, so sorting or pasting cannot part a figure from its source. */
+export function csvOf(subject: Subject): string {
+  const { contest, source, parties, language } = subject;
+  const { columns, delimiter, decimalSign } = shareText[language];
+  const report = reportOf(subject);
+  const total = validVotes(contest.candidates);
+  const rows = report.rows.map(({ candidate, party }): Record<Column, string | number | null> => {
+    const listed = parties.find(({ id }) => id === candidate.partyId);
+    return {
+      mark: report.mark,
+      election: report.election,
+      ridingCode: contest.ridingCode,
+      riding: report.riding,
+      candidate: candidate.name,
+      party: listed ? nameOf(listed, language) : party,
+      votes: candidate.votes,
+      share: shareFigure(candidate.votes, total)?.replace('.', decimalSign) ?? null,
+      stage: joined([report.stage, report.outcome]),
+      pollsReported: contest.pollsReported,
+      pollsTotal: contest.pollsTotal,
+      asOf: contest.updatedAt,
+      source: nameOf(source, language),
+      sourceUrl: contest.sourceUrl,
+      notes: joined([report.ownTerm, report.entered, report.notice], ' '),
+    };
+  });
+  const keys = (Object.keys(columns) as Column[]).filter((key) => key !== 'mark' || report.mark);
+  const cellOf = (value: string | number | null) => (typeof value === 'string' ? inert(value) : value);
+  const table = [columns, ...rows].map((row) => keys.map((key) => cellOf(row[key])));
+  return `${BYTE_ORDER_MARK}${unparse(table, { delimiter })}\r\n`;
+}

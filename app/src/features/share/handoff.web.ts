@@ -1,0 +1,54 @@
+import type * as Phone from './handoff';
+
+/** Image pixels to a point: 1,200 across. */
+const SCALE = 3;
+const REVOKE_AFTER_MS = 60_000;
+
+/** A phone's browser has a sheet that takes files. On a computer, a download is what people expect. */
+export const hasShareSheet: boolean =
+  matchMedia('(pointer: coarse)').matches &&
+  navigator.canShare?.({ files: [new File([], 'card.png', { type: 'image/png' })] }) === true;
+
+const loadPainter = async () => (await import('html2canvas-pro')).default;
+
+export const prepareImage: typeof Phone.prepareImage = () => void loadPainter().catch(() => undefined);
+
+async function paint(card: HTMLElement): Promise<Blob> {
+  const [html2canvas] = await Promise.all([loadPainter(), document.fonts.ready]);
+  const canvas = await html2canvas(card, {
+    scale: SCALE,
+    logging: false,
+    ignoreElements: (element) =>
+      !(element.contains(card) || card.contains(element) || element.closest('head')),
+    onclone(copy, copiedCard) {
+      // The copy of the page is measured afresh: it needs our typefaces, and the card out of its scaled, clipped frame.
+      for (const face of document.fonts) copy.fonts.add(face);
+      copy.body.replaceChildren(copiedCard);
+    },
+  });
+  return new Promise((resolve, reject) =>
+    canvas.toBlob((image) => (image ? resolve(image) : reject(new Error('the card could not be drawn')))),
+  );
+}
+
+function download(content: Blob, name: string): Phone.Handoff {
+  const href = URL.createObjectURL(content);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), REVOKE_AFTER_MS);
+  return 'downloaded';
+}
+
+export const handOffImage: typeof Phone.handOffImage = async (card, name, text) => {
+  const image = await paint(card as unknown as HTMLElement);
+  if (!hasShareSheet) return download(image, name);
+  try {
+    await navigator.share({ files: [new File([image], name, { type: image.type })], text });
+  } catch (error) {
+    // Closing the sheet is no failure. A browser also refuses it when drawing took too long after the tap.
+    if (!(error instanceof DOMException && error.name === 'AbortError')) return download(image, name);
+  }
+  return 'shared';
+};
+
+export const handOffCsv: typeof Phone.handOffCsv = async (csv, name) =>
+  download(new Blob([csv], { type: 'text/csv;charset=utf-8' }), name);

@@ -1,0 +1,164 @@
+import { load } from 'cheerio';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { updateFeedState } from '../../ingest/feed-state.ts';
+import { authority } from '../../sources/elections-canada/feature.ts';
+import { type Harness, openHarness } from '../../testing/harness.ts';
+import { LARKSHAW, NIGHT, NIGHT_CATALOGUE, openNight, PAGES_FEED } from '../../testing/night.ts';
+
+async function open({ api }: Harness, path: string) {
+  const response = await api.inject(path);
+  const $ = load(response.body);
+  const plain = (text: string): string => text.replace(/\s+/g, ' ').trim();
+  const rows = $('tbody tr')
+    .toArray()
+    .map((row) => row.children.map((cell) => plain($(cell).text())).join(' | '));
+  return { response, $, rows, text: plain($('body').text()) };
+}
+
+describe('a contest page', () => {
+  test('gives the figures, stage, time and source in both languages, with no script', async () => {
+    await using night = await openNight();
+    night.authority.page([1200, 800, 3], 4);
+    await night.minute();
+    const en = await open(night, '/text/en/night-10001');
+    expect(en.rows[0]).toBe('Adèle Bramebois Liberal | 1,200 | 59.9%');
+    expect(en.rows).toHaveLength(3);
+    expect(en.text).toContain('Still counting · 4 of 10 polls · Margin: 400 votes');
+    expect(en.text).toContain('As of October 18, 2027 at 9:30 p.m. (UTC−2:30)');
+    expect(en.text).toContain(authority.noticeEn);
+    expect(en.$('a:contains("Source: Elections Canada")').attr('href')).toMatch(/^https:\/\/night\.invalid/);
+    expect(en.$('script, meta[name=robots]')).toHaveLength(0);
+    expect(en.response.headers['content-security-policy']).toMatch(/^default-src 'none';(?!.*script-src)/);
+
+    const fr = await open(night, en.$('a[hreflang=fr-CA]').attr('href'));
+    expect([fr.$('html').attr('lang'), fr.$('h1').text()]).toEqual(['fr-CA', 'Fernholme—Anse-aux-Loutres']);
+    expect(fr.rows[0]).toBe('Adèle Bramebois Libéral | 1 200 | 59,9 %');
+  });
+
+  test('answers 304 until the count changes, then shows the change', async () => {
+    await using night = await openNight();
+    night.authority.page([40, 30, 1], 1);
+    await night.minute();
+    const url = '/text/en/night-10001';
+    const headers = { 'if-none-match': (await night.api.inject(url)).headers.etag };
+    expect((await night.api.inject({ url, headers })).statusCode).toBe(304);
+    night.authority.page([40, 77, 1], 2);
+    await night.minute();
+    expect((await night.api.inject({ url, headers })).statusCode).toBe(200);
+    expect((await open(night, url)).rows[0]).toContain('Jasper Kestorwick Cons');
+  });
+
+  test('warns when the source fails, and when ingestion has stopped', async () => {
+    await using night = await openNight();
+    const warns = async () => (await open(night, '/text/en/night-10001')).text.includes('may be behind');
+    await night.minute();
+    expect(await warns()).toBe(false);
+    night.authority.mischief = () => ({ status: 503 });
+    await night.minute();
+    expect(await warns()).toBe(true);
+    night.authority.mischief = undefined;
+    await night.minute();
+    expect(await warns()).toBe(false);
+    const now = vi.spyOn(Date, 'now').mockReturnValue(night.clock.now() + 10 * 60_000);
+    onTestFinished(() => now.mockRestore());
+    expect(await warns()).toBe(true);
+  });
+});
+
+test('an election page counts ridings by who has the most votes, keeps ties apart, and links each contest', async () => {
+  await using night = await openNight();
+  night.authority.page([600, 300, 100], 10);
+  night.authority.page([50, 50], 1, undefined, LARKSHAW);
+  night.clock.advance(3 * 3_600_000);
+  await night.minute();
+  const index = await open(night, '/text/en/');
+  const { rows, $ } = await open(night, index.$('main a').attr('href'));
+  expect(rows).toEqual([
+    'Still counting | 1',
+    'Count complete | 1',
+    'Liberal | 1 | 650 | 59.1%',
+    expect.stringMatching(/^Cons\S+ \| 0 \| 350 \| 31\.8%$/),
+    expect.stringMatching(/^Ind\S+ \| 0 \| — \| —$/),
+    'Tied | 1 | — | —',
+    'Fernholme—Otter Cove | Liberal | Count complete',
+    'Larkshaw | Tied | Still counting',
+  ]);
+  expect($('tbody a').last().attr('href')).toBe('/text/en/night-59001');
+});
+
+test('an election with no figures says so and links its source; outside text stays text', async () => {
+  const nameEn = '<script>alert(1)</script>"&';
+  const sourceUrl = 'https://night.invalid/"><b>';
+  const part = {
+    ...NIGHT_CATALOGUE,
+    sources: [{ ...authority, nameEn }],
+    elections: [{ ...NIGHT, sourceUrl }],
+  };
+  await using harness = await openHarness({ catalogue: [part] });
+  const { $, text } = await open(harness, '/text/en/night');
+  expect(text).toContain('No figures are available here');
+  expect([$('main a').text(), $('main a').attr('href')]).toEqual([`Source: ${nameEn}`, sourceUrl]);
+  expect($('script, b, table')).toHaveLength(0);
+});
+
+test('a rehearsal is marked on the page and in its title, and is kept from search engines', async () => {
+  await using night = await openNight({ mode: 'rehearsal' });
+  for (const id of ['', 'night', 'night-10001', 'status', 'nowhere']) {
+    const { $ } = await open(night, `/text/en/${id}`);
+    expect($('title').text()).toMatch(/^Rehearsal: invented figures/);
+    expect([$('.mark').text(), $('meta[name=robots]').attr('content')]).toEqual([
+      'Rehearsal: invented figures',
+      'noindex',
+    ]);
+  }
+});
+
+test.each(['night-99999', 'nowhere', 'night/10001', '__proto__', '%3Cb%3E', 'x'.repeat(3000)])(
+  'an unknown id is a 404 page that is never cached (%#)',
+  async (id) => {
+    await using night = await openNight();
+    const { response, $ } = await open(night, `/text/fr/${id}`);
+    expect([response.statusCode, response.headers['cache-control'], $('h1').text()]).toEqual([
+      404,
+      'no-store',
+      'Non disponible',
+    ]);
+  },
+);
+
+describe('the status page', () => {
+  const facts = async (harness: Harness) => {
+    const { $ } = await open(harness, (await harness.api.inject('/status')).headers.location);
+    return $('dd')
+      .toArray()
+      .map((fact) => $(fact).text().replace(/\s/g, ' '));
+  };
+
+  test("gives each source's last check, last change and last fault", async () => {
+    await using night = await openNight();
+    night.authority.page([40, 30, 1], 1);
+    await night.minute();
+    await night.minute();
+    night.authority.mischief = () => ({ status: 503 });
+    await night.minute();
+    expect(await facts(night)).toEqual([
+      'Not giving usable answers',
+      'October 18, 2027 at 8:02 p.m. (UTC−4)',
+      'October 18, 2027 at 8:01 p.m. (UTC−4)',
+      'October 18, 2027 at 8:03 p.m. (UTC−4) The source answered HTTP 503.',
+    ]);
+  });
+
+  test("never shows a fault's own message, which can name files", async () => {
+    await using night = await openNight();
+    const fault = "ENOSPC: no space left on device, write '/srv/tracker/store.sqlite'";
+    await updateFeedState(night.tracker.store.db, PAGES_FEED, {
+      fault,
+      fault_at: '2027-10-19T00:05:00.000Z',
+    });
+    expect((await facts(night))[3]).toMatch(
+      /^October 18, 2027 at 8:05 p\.m\. \(UTC−4\) The answer could not be used/,
+    );
+    expect((await night.api.inject('/text/en/status')).body).not.toMatch(/srv|ENOSPC|127\.0\.0\.1/);
+  });
+});
