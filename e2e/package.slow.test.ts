@@ -1,0 +1,103 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, globSync } from 'node:fs';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { hasBrowser, openApp } from './support/browser.ts';
+
+const ROOT = join(import.meta.dirname, '..');
+/** What npm and vitest set for this run, and a person's shell would not have. */
+const INHERITED = /^(?:NODE_ENV|INIT_CWD|VITEST.*|npm_config_(?:ignore_scripts|local_prefix))$/i;
+const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !INHERITED.test(name)));
+
+async function run(cwd: string, command: string, ...args: string[]): Promise<string> {
+  return (await promisify(execFile)(command, args, { cwd, env, maxBuffer: 2 ** 26 })).stdout.trim();
+}
+
+let scratch: string;
+/** A repository of the working tree, with no packages, no build and no saved files beside it. */
+let repository: string;
+
+beforeAll(async () => {
+  scratch = await mkdtemp(join(tmpdir(), 'election-tracker-package-'));
+  repository = join(scratch, 'repository');
+  const files = await run(ROOT, 'git', 'ls-files', '-z', '--cached', '--others', '--exclude-standard');
+  for (const file of files.split('\0').filter((name) => name && existsSync(join(ROOT, name))))
+    await cp(join(ROOT, file), join(repository, file));
+  await run(repository, 'git', 'init');
+  await run(repository, 'git', 'add', '.');
+  await run(
+    repository,
+    'git',
+    '-c',
+    'user.name=Test',
+    '-c',
+    'user.email=test@example.org',
+    'commit',
+    '-qm',
+    'Test',
+  );
+});
+afterAll(() => rm(scratch, { recursive: true, force: true }));
+
+async function install(spec: string): Promise<string> {
+  const home = await mkdtemp(join(scratch, 'operator-'));
+  await writeFile(join(home, 'package.json'), '{}');
+  await run(home, 'npm', 'install', '--no-audit', '--no-fund', spec);
+  return home;
+}
+
+async function listen(home: string, ...args: string[]): Promise<string> {
+  const child = spawn(join(home, 'node_modules/.bin/election-tracker'), [...args, '--port', '0'], {
+    cwd: home,
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  onTestFinished(async () => {
+    child.kill();
+    expect(await exited).toEqual([0, null]);
+  });
+  for await (const line of createInterface(child.stdout)) {
+    const url = /Ready: (\S+)/.exec(line)?.[1];
+    if (url) return url;
+  }
+  throw new Error('the command ended before it was ready');
+}
+
+async function expectWorking(home: string): Promise<void> {
+  const installed = globSync('**/node_modules/*', { cwd: home });
+  expect(installed.filter((path) => /expo|react|metro|babel/.test(path))).toEqual([]);
+  expect(globSync('node_modules/election-tracker/**/*.{ts,tsx}', { cwd: home })).toEqual([]);
+
+  const url = await listen(home, 'start', '--rehearsal');
+  const get = (path: string) => fetch(url + path);
+  const [contest] = (await (await get('/v1/contests?election=rehearsal-previous')).json()).data;
+  expect(await (await get(`/text/fr/${contest.id}`)).text()).toContain('Résultats validés');
+  for (const path of ['/service-worker.js', '/v1/openapi.json', '/v1/petitions', '/v1/standings'])
+    expect((await get(path)).status, path).toBe(200);
+  if (hasBrowser) {
+    const { page } = await openApp(`${url}/r/${contest.id}`);
+    await page.getByRole('heading', { name: contest.nameEn }).waitFor();
+  }
+
+  const production = await listen(home, 'serve', '--offline');
+  expect(await (await fetch(production)).text()).toContain('<script src="/_expo/');
+}
+
+test('the tarball that `npm pack` makes in a fresh clone runs the server and the web app', async () => {
+  await run(scratch, 'git', 'clone', '-q', repository, 'clone');
+  const clone = join(scratch, 'clone');
+  const tarball = await run(clone, 'npm', 'pack', '--silent', '--pack-destination', scratch);
+  await rm(clone, { recursive: true });
+  await expectWorking(await install(join(scratch, tarball)));
+});
+
+test('an install from a git URL runs the server and the web app', { timeout: 1_800_000 }, async () => {
+  await expectWorking(await install(`git+${pathToFileURL(repository)}`));
+});

@@ -1,0 +1,40 @@
+// What the launchers of a checkout and of the package share. Plain JavaScript, because it must run on Node 20.
+import { spawn, spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const root = join(dirname(fileURLToPath(import.meta.url)), '..');
+const shell = process.platform === 'win32';
+
+/** Progress goes to stderr, so that a command's own output can be piped. */
+export function prepare(message, command, args, advice) {
+  console.error(message);
+  if (spawnSync(command, args, { cwd: root, shell, stdio: ['ignore', 2, 2] }).status !== 0) {
+    console.error(advice);
+    process.exit(1);
+  }
+}
+
+/** The folder of a new enough Node, which is installed when this one is too old. */
+export function nodeFolder() {
+  const [major, minor] = process.versions.node.split('.').map(Number);
+  if (major > 22 || (major === 22 && minor >= 18)) return dirname(process.execPath);
+  const prefix = join(root, '.node');
+  if (!existsSync(join(prefix, 'bin', 'node'))) {
+    prepare(
+      `Node ${process.versions.node} is too old: installing Node 24 in .node/ …`,
+      'micromamba',
+      ['create', '-yq', '-p', prefix, '-c', 'conda-forge', 'nodejs=24'],
+      'Install Node 22.18 or later (or micromamba, which fetches it), then run this again.',
+    );
+  }
+  return join(prefix, 'bin');
+}
+
+/** Runs a command in this one's place: it gets the signals, and its exit code is ours. */
+export function relay(command, args) {
+  const child = spawn(command, args, { shell, stdio: 'inherit' });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
+  child.on('exit', (code) => process.exit(code ?? 1));
+}

@@ -1,0 +1,37 @@
+import { readFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import { build, type Plugin } from 'rolldown';
+
+const FILE_ADDRESS = /new URL\(\s*'(\.[^']+)',\s*import\.meta\.url,?\s*\)/g;
+
+/** Carries along what our code names as `new URL('./file', import.meta.url)`: a worker's script, or a data file. */
+const namedFiles: Plugin = {
+  name: 'named-files',
+  transform: {
+    filter: { id: { exclude: /node_modules/ }, code: 'import.meta.url' },
+    handler(code, id) {
+      return code.replace(FILE_ADDRESS, (_, name: string) => {
+        const path = join(dirname(id), name);
+        const reference = name.endsWith('.ts')
+          ? this.emitFile({ type: 'chunk', id: path })
+          : this.emitFile({ type: 'asset', name: basename(path), source: readFileSync(path) });
+        return `new URL(import.meta.ROLLUP_FILE_URL_${reference})`;
+      });
+    },
+  },
+};
+
+/** Writes `cli.js` and all that it loads, as plain JavaScript. Returns the files that went into it. */
+export async function bundleServer(entry: string, folder: string, external: string[]): Promise<string[]> {
+  const { output } = await build({
+    input: { cli: entry },
+    platform: 'node',
+    external,
+    plugins: [namedFiles],
+    transform: { define: { __dirname: 'import.meta.dirname', __filename: 'import.meta.filename' } },
+    // An import that cannot be bundled would otherwise fail only on an operator's machine.
+    onLog: (_level, log, handle) => log.code === 'UNRESOLVED_IMPORT' && handle('error', log),
+    output: { dir: folder, format: 'esm', keepNames: true },
+  });
+  return output.flatMap((file) => (file.type === 'chunk' ? file.moduleIds : []));
+}

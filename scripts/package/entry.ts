@@ -1,0 +1,7 @@
+// The command line of the packed server. It runs from dist/server, with the built web app in dist/web.
+import { join } from 'node:path';
+import { runCli } from '@election-tracker/server/cli/program';
+
+const webDir = join(import.meta.dirname, '..', 'web');
+
+await runCli({ prepareWeb: async () => webDir, builtWeb: () => webDir });
