@@ -1,11 +1,22 @@
-import { runCli } from '@election-tracker/server/cli/program';
-import { buildWeb, builtWeb } from '../scripts/build-web.ts';
-import { SAVED_FOLDER } from './folder.ts';
-import { importSaved } from './import-saved.ts';
-import { replay } from './replay/replay.ts';
+import { enableCompileCache } from 'node:module';
+import { join } from 'node:path';
+
+// Halves the start of every command after the first. It applies only to what is imported afterwards.
+enableCompileCache(join(import.meta.dirname, '../node_modules/.cache/node'));
+
+const [{ runCli }, { buildWeb, builtWeb }, { SAVED_FOLDER }, { importSaved }] = await Promise.all([
+  import('@election-tracker/server/cli/program'),
+  import('../scripts/build-web.ts'),
+  import('./folder.ts'),
+  import('./import-saved.ts'),
+]);
 
 await runCli({
   prepareWeb: buildWeb,
   builtWeb,
-  saved: { folder: SAVED_FOLDER, importAll: importSaved, replay },
+  saved: {
+    folder: SAVED_FOLDER,
+    importAll: importSaved,
+    replay: async (folder, speed) => (await import('./replay/replay.ts')).replay(folder, speed),
+  },
 });

@@ -85,9 +85,13 @@ export function inventDistricts(
 export function inventWorld(clock: Clock, seed = 'rehearsal', scale = 1): World {
   const random = (purpose: string): Random => new Random(`${seed} ${purpose}`);
   const [names, taken] = [random('districts'), new Set<string>()];
+  let spilt = 0;
   const districts = Object.entries(PROVINCE_PREFIXES).flatMap(([prefix, province]) => {
+    // A riding number has three digits for its province, so what does not fit goes to the next one.
+    const wanted = Math.ceil(SEATS[province] * scale) + spilt;
+    spilt = Math.max(0, wanted - 999);
     const codes = Array.from(
-      { length: Math.ceil(SEATS[province] * scale) },
+      { length: wanted - spilt },
       (_, index) => prefix + String(index + 1).padStart(3, '0'),
     );
     return inventDistricts(names, province, codes, taken);

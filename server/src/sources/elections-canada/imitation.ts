@@ -78,6 +78,9 @@ export function writePage(
   ].join('\n');
 }
 
+/** Every line of the download has 14 fields. */
+const PADDING = '\t'.repeat(13);
+
 export function writeDownload(
   servedMs: number,
   ridings: readonly (readonly [Ballot, readonly RowSet[]])[],
@@ -108,10 +111,10 @@ export function writeDownload(
     ),
   );
   return [
-    `These results were downloaded and refreshed on ${monthNames('en')[month - 1]} ${day}, ${year} at ${time} ET.`,
+    `These results were downloaded and refreshed on ${monthNames('en')[month - 1]} ${day}, ${year} at ${time} ET.${PADDING}`,
     'Electoral district number\tElectoral district name\tNom de la circonscription\tType of results*\tType de résultats**\tSurname\tMiddle name(s)\tGiven name\tPolitical affiliation\tAppartenance politique\tVotes obtained\t% Votes obtained\tRejected ballots***\tTotal number of ballots cast',
     ...rows,
-    '*Notes',
+    `*Notes${PADDING}`,
     '',
   ].join('\r\n');
 }
