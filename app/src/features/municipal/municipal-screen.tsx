@@ -134,9 +134,11 @@ export function MunicipalScreen({ route, navigation }: ScreenProps<'Municipal'>)
             selected={province}
             onSelect={(place) => navigation.setParams({ province: place })}
           />
-          <Note message={text.coverage}>
-            <ReportButton municipality={items.length === 0 ? query : ''} province={province} />
-          </Note>
+          {(query === '' || items.length === 0) && (
+            <Note message={text.coverage}>
+              <ReportButton municipality={query} province={province} />
+            </Note>
+          )}
           <SkippedNote count={votes.skipped} />
         </>
       }
