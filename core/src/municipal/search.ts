@@ -17,19 +17,23 @@ interface Keys {
   all?: string;
 }
 
+/** People look for L’Assomption with its article and without, so a name with an apostrophe is keyed both ways. */
+const keyOf = (name: string): string =>
+  fold(/['’]/.test(name) ? `${name} ${name.replace(/['’]/g, ' ')}` : name);
+
 const keys = new WeakMap<MunicipalVote, Keys>();
 
 function keysOf(vote: MunicipalVote): Keys {
-  const known = keys.get(vote) ?? { place: fold(`${vote.municipality} ${vote.code ?? ''}`) };
+  const known = keys.get(vote) ?? { place: keyOf(`${vote.municipality} ${vote.code ?? ''}`) };
   keys.set(vote, known);
   return known;
 }
 
 function namesMatching(vote: MunicipalVote, matches: (folded: string) => boolean): string[] {
   const held = keysOf(vote);
-  held.all ??= fold(vote.candidates.map(({ name }) => name).join(' '));
+  held.all ??= keyOf(vote.candidates.map(({ name }) => name).join(' '));
   if (!matches(held.all)) return [];
-  return [...new Set(vote.candidates.map(({ name }) => name).filter((name) => matches(fold(name))))];
+  return [...new Set(vote.candidates.map(({ name }) => name).filter((name) => matches(keyOf(name))))];
 }
 
 /** The votes whose municipality, or one of whose candidates, has every word of the query. Their order is kept. */

@@ -4,10 +4,12 @@ import type { Vote } from '../catalogue/catalogue.ts';
 import type { Address } from '../catalogue/entries.ts';
 import { prepare } from '../ingest/delivery.ts';
 import type { Feed, FeedRun } from '../ingest/feed.ts';
+import type { Answer } from '../ingest/fetcher.ts';
 import { identify } from '../results/identify.ts';
 import type { Results } from '../results/reading.ts';
 import type { ResultsFormat } from '../results/results-format.ts';
 import { paceOfAddress } from '../results/schedule.ts';
+import { Page } from '../sources/elections-canada/page.ts';
 import { resultsPage } from '../sources/elections-canada/sweep.ts';
 import { requireFormat, type Tracker } from '../tracker.ts';
 
@@ -31,12 +33,18 @@ function unknownVote(
   return `a vote in ${contests.length === 1 ? 'one riding' : 'several ridings'}`;
 }
 
+/** Elections Canada's landing page has no figures, and only names its vote. */
+async function readLive(run: FeedRun, format: ResultsFormat, answer: Answer): Promise<readonly Results[]> {
+  if (format === resultsPage) return [{ role: 'live', date: new Page(answer.bytes).date, contests: [] }];
+  const { parsed = [], error } = await prepare(run.tracker, format, answer);
+  if (error !== undefined) throw error;
+  return parsed;
+}
+
 async function watch(run: FeedRun, vote: Vote, format: ResultsFormat, url: string): Promise<void> {
   const answer = await run.fetch(url, { maxBytes: format.maxBytes, allow: NOTHING_THERE });
   if (answer.status !== 200) return;
-  const { parsed = [], error } = await prepare(run.tracker, format, answer);
-  if (error !== undefined) return run.fault(url, error);
-  for (const results of parsed) {
+  for (const results of await readLive(run, format, answer)) {
     const found = unknownVote(run.tracker, vote, results);
     if (found) run.note(`${url} shows ${found} that the catalogue lacks: add it to the configuration file.`);
   }

@@ -1,0 +1,89 @@
+import { municipalVotesResource } from '@election-tracker/core/api/municipal';
+import type { MunicipalVote } from '@election-tracker/core/model/municipal';
+import { expect, test } from 'vitest';
+import { inventMunicipalities, writeMinistryFile } from '../../municipal/imitation.ts';
+import { Random } from '../../rehearsal/random.ts';
+import { openHarness, readRecords } from '../../testing/harness.ts';
+import { lastGeneralYear, ministryFileOf } from './feed.ts';
+import { ministryResults } from './results.ts';
+
+const OLD_HEADER =
+  'mun_c,mun_n,arr_n,dist_n,poste_c,type_poste_d,nom,prenom,sortant,parti_n,nb_votes_candidat,statut_candidat_d';
+const NEW_HEADER =
+  "Code de la municipalité,Nom de la municipalité,Nom de l'arrondissement,Nom du district électoral,Identifiant du poste,Type de poste,Nom,Prénom,Sortant,Nom du parti ou de l'équipe,Nombre de votes reçus par la candidat,Statut du candidat";
+const ROWS = [
+  '1023,Val-Ombre,,,"0,00",Maire,ESKAVE,Inès,Sortant (autre poste),Équipe Eskave,124,Élu',
+  '1023,Val-Ombre,,,"0,00",Maire,Dorn,Théo,Sortant (même poste),,120,Non élu',
+  '1023,Val-Ombre,,,"0,00",Maire,Pell,Uma,Nouveau,,0,Désistement',
+  '1023,Val-Ombre,,,"0,00",Maire,Pell,Uma,Nouveau,,,Désistement',
+  '1023,Val-Ombre,Le Havre,du Quai,"10,10",Conseiller de ville,Orl,Noé,Nouveau,,0,Élu sans opposition',
+  '1023,Val-Ombre,Le Havre,du Quai,"10,11",Conseiller de ville,Ald,Yara,Nouveau,,50,Égalité',
+  '1023,Val-Ombre,Le Havre,du Quai,"10,11",Conseiller de ville,Wex,Lior,Nouveau,,50,Égalité',
+  '1023,Val-Ombre,Le Havre,du Quai,"10,11",Conseiller de ville,Garr,Rhea,Nouveau,,,Déces',
+  '1028,Val-Ombre,,,2,Conseiller,,,,,,Poste vacant',
+];
+const fileOf = (header: string, rows = ROWS): string => `\ufeff${[header, ...rows].join('\r\n')}\r\n`;
+const read = (file: string, year: string | undefined = '2025') =>
+  readRecords<MunicipalVote>(ministryResults, file, undefined, year);
+
+test('reads posts by their ids, and tells namesakes apart by their padded codes', async () => {
+  const [town, namesake] = await read(fileOf(OLD_HEADER));
+  expect([town?.id, namesake?.id]).toEqual(['qc-01023-2025-11-02', 'qc-01028-2025-11-02']);
+  expect(town?.posts.map(({ ward, seat, outcome }) => [ward, seat, outcome])).toEqual([
+    [undefined, undefined, undefined],
+    ['du Quai', undefined, 'acclaimed'],
+    ['du Quai', undefined, undefined],
+  ]);
+  expect(
+    town?.candidates.map(({ name, votes, incumbent, status }) => [name, votes, incumbent, status]),
+  ).toEqual([
+    ['Inès ESKAVE', 124, false, undefined],
+    ['Théo Dorn', 120, true, undefined],
+    ['Uma Pell', null, false, 'withdrawn'],
+    ['Noé Orl', null, false, 'acclaimed'],
+    ['Lior Wex', 50, false, undefined],
+    ['Yara Ald', 50, false, undefined],
+    ['Rhea Garr', null, false, 'deceased'],
+  ]);
+  expect(namesake).toMatchObject({ posts: [{ seat: '2', outcome: 'vacant' }], candidates: [] });
+});
+
+test('reads the same under the headers of 2025', async () => {
+  expect(await read(fileOf(NEW_HEADER))).toEqual(await read(fileOf(OLD_HEADER)));
+});
+
+test.each([
+  ['a year with no general election', fileOf(OLD_HEADER), '2024', 'unknownElection'],
+  [
+    'a file with no post ids, whose seats would run together',
+    fileOf(OLD_HEADER.replace('poste_c', 'other')),
+    '2025',
+    'missingColumn',
+  ],
+  ['an unknown status', fileOf(OLD_HEADER).replace('Égalité', 'En attente'), '2025', 'unknownWord'],
+  ['a file cut off in a row', fileOf(OLD_HEADER).slice(0, -20), '2025', 'badRow'],
+])('refuses %s', async (_name, file, year, code) => {
+  await expect(read(file, year)).rejects.toMatchObject({ code });
+});
+
+test('asks for the file of the last general election that is over', () => {
+  const years = ['2027-01-06', '2029-11-04', '2029-11-05'].map((day) =>
+    lastGeneralYear(Date.parse(`${day}T18:00:00Z`)),
+  );
+  expect(years).toEqual([2025, 2025, 2029]);
+});
+
+test('leaves out one municipality that contradicts itself, and refuses a later file that has lost many', async () => {
+  const places = inventMunicipalities(new Random('ministry'), 60);
+  let body = `${writeMinistryFile(places)}99999,Val-Faux,,,0,Maire,Orl,Noé,Nouveau,,9,Élu sans opposition\r\n`;
+  await using server = await openHarness({
+    parts: [{ site: ({ url }) => (url.href === ministryFileOf(2025) ? { body } : undefined) }],
+  });
+  const { outcomes } = await server.poll('quebec-ministry', 'day');
+  expect(outcomes[0]?.note).toMatch(
+    /Left out: "Val-Faux", line \d+: "Noé Orl" is acclaimed, and yet has votes/,
+  );
+  body = writeMinistryFile(places.slice(0, 30));
+  expect((await server.poll('quebec-ministry', 'day')).faults[0]).toContain('is it cut off?');
+  expect(await server.get(municipalVotesResource)).toHaveLength(60);
+});

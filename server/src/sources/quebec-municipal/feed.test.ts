@@ -1,0 +1,162 @@
+import { municipalByElectionsResource, municipalVotesResource } from '@election-tracker/core/api/municipal';
+import { DAY_MS, HOUR_MS } from '@election-tracker/core/time/instant';
+import { expect, test } from 'vitest';
+import { describeStatus } from '../../cli/status.ts';
+import { municipalTable } from '../../municipal/table.ts';
+import { readArchived } from '../../store/archive.ts';
+import { openHarness } from '../../testing/harness.ts';
+import { REQUESTS_PER_RUN } from './feed.ts';
+import { BASE, type Keys } from './source.ts';
+
+const FEED = 'elections-quebec-municipal';
+
+const person = (nomCandidat: string, more: object = {}) => ({
+  prenomCandidat: ' Inès ',
+  nomCandidat: `${nomCandidat} `,
+  statutCandidat: 'CAN',
+  sortant: 'NON',
+  nombreVoteCandidat: '',
+  nomEquipe: 'Équipe du Quai',
+  agentOfficiel: 'Orin Secretave, 418-555-0142',
+  ...more,
+});
+const event = (candidats: object[], more: object = {}, post: object = {}) => [
+  {
+    dateEvenement: '2027-01-24',
+    etendue: 'PAR',
+    statutResultats: '',
+    dateBva: '2027-01-17',
+    postes: [{ nomPoste: 'Maire', candidats, ...post }],
+    ...more,
+  },
+];
+
+async function open(keys: Keys = {}) {
+  const files: Record<string, unknown> = {
+    listeMunicipaliteMRC: [
+      { type: 'MUN', codeGeo: 1023, nom: 'Val-Ombre' },
+      { type: 'MRC', codeGeo: '20', nom: 'MRC des Brumes' },
+    ],
+    'MUN_1023/evenements': [{ id: 7 }, { id: 8 }],
+    'MUN_1023/7': event([person('Ald')], { etendue: 'GEN', dateEvenement: '2025-11-02' }),
+    'MUN_1023/8': event([person('Esk')]),
+    'MRC_20/evenements': [],
+  };
+  const asked: string[] = [];
+  const site = ({ url }: { url: URL }) => {
+    if (!url.href.startsWith(BASE)) return undefined;
+    const name = url.href.slice(BASE.length + 1, -'.json'.length);
+    asked.push(name);
+    return name in files ? { body: JSON.stringify(files[name]) } : { status: 403 };
+  };
+  const server = await openHarness({ parts: [{ site }], settings: { quebecMunicipal: { keys } } });
+  const pollAfter = (durationMs: number) => {
+    asked.length = 0;
+    server.clock.advance(durationMs);
+    return server.poll(FEED, 'hour');
+  };
+  return { ...server, files, asked, pollAfter, votes: () => server.get(municipalVotesResource) };
+}
+
+test('shows only what it can read, names the other keys in status, and keeps none of their values', async () => {
+  await using server = await open();
+  expect((await server.pollAfter(0)).faults).toEqual([]);
+  const votes = await server.votes();
+  expect(votes).toMatchObject([
+    { id: 'qc-01023-2027-01-24', municipality: 'Val-Ombre', kind: 'by', office: [], advanceDay: null },
+  ]);
+  expect(votes[0]?.candidates).toEqual([
+    { name: 'Inès Esk', office: null, post: 0, votes: null, incumbent: false },
+  ]);
+  expect((await describeStatus(server.tracker)).join('\n')).toContain(
+    'Keys that were not read: "dateBva", "postes.candidats.agentOfficiel", "postes.candidats.nomEquipe", "postes.nomPoste".',
+  );
+  const { db } = server.tracker.store;
+  const archived = await Promise.all(
+    (await db.selectFrom('archive').select('sha256').execute()).map(({ sha256 }) => readArchived(db, sha256)),
+  );
+  const kept = archived.join() + JSON.stringify(await db.selectFrom('revisions').select('body').execute());
+  expect(kept).toContain('Esk');
+  expect(kept).not.toMatch(/Secretave|555/);
+});
+
+test('reads the office, the party and the advance day under the configured keys', async () => {
+  await using server = await open({ office: 'nomPoste', party: 'nomEquipe', advanceDay: 'dateBva' });
+  await server.pollAfter(0);
+  expect(await server.votes()).toMatchObject([
+    { office: ['Maire'], advanceDay: '2027-01-17', candidates: [{ party: 'Équipe du Quai' }] },
+  ]);
+});
+
+test('follows a by-election every hour as candidates are entered, and sweeps the places once a day', async () => {
+  await using server = await open();
+  await server.pollAfter(0);
+  server.files['MUN_1023/8'] = event([
+    person('Esk', { statutCandidat: 'ESO' }),
+    person('Dorn', { statutCandidat: 'DES', sortant: 'AUT' }),
+  ]);
+  await server.pollAfter(HOUR_MS);
+  expect(server.asked).toEqual(['MUN_1023/8']);
+  expect(await server.votes()).toMatchObject([
+    {
+      posts: [{ outcome: 'acclaimed' }],
+      candidates: [{ status: 'acclaimed' }, { status: 'withdrawn', incumbent: null }],
+    },
+  ]);
+  expect(await server.get(municipalByElectionsResource)).toEqual([]);
+
+  Object.assign(server.files, { 'MRC_20/evenements': [{ id: 9 }], 'MRC_20/9': event([]) });
+  await server.pollAfter(DAY_MS);
+  expect(server.asked).not.toContain('MUN_1023/7');
+  expect((await server.votes())[0]).toMatchObject({
+    municipality: 'MRC des Brumes',
+    office: ['Préfet'],
+    candidates: [],
+  });
+});
+
+test('moves a vote that is put off, reads its count, and keeps it when a file does not add up', async () => {
+  await using server = await open();
+  await server.pollAfter(0);
+  const counted = (valid: string) =>
+    event(
+      [
+        person('Esk', { nombreVoteCandidat: '1 204', statutCandidat: 'ESC' }),
+        person('Dorn', { nombreVoteCandidat: '96' }),
+      ],
+      { dateEvenement: '2027-01-31', statutResultats: 'FINAUX' },
+      { nombreVoteValides: valid },
+    );
+  server.files['MUN_1023/8'] = counted('1 300');
+  await server.pollAfter(26 * DAY_MS);
+  const votes = await server.votes();
+  expect(votes).toMatchObject([
+    { voteDay: '2027-01-31', posts: [{ stage: 'complete' }], candidates: [{ votes: 1204 }, { votes: 96 }] },
+  ]);
+  expect(votes[0]?.candidates[0]).not.toHaveProperty('status');
+  server.files['MUN_1023/8'] = counted('1 400');
+  expect((await server.pollAfter(HOUR_MS)).faults[0]).toContain('add up to 1300, not 1400');
+  expect(await server.votes()).toEqual(votes);
+});
+
+test("is published in place of an operator's copy of the same vote", async () => {
+  await using server = await open();
+  await server.import(
+    municipalTable,
+    'province,municipality,voteDay,office,sourceUrl\nQC,Val Ombre,2027-01-24,Maire,https://town.invalid/',
+  );
+  await server.pollAfter(0);
+  expect(await server.votes()).toMatchObject([{ authority: FEED }]);
+});
+
+test('gives up the sweep, and says so, when no place answers at the expected address', async () => {
+  await using server = await open();
+  server.files.listeMunicipaliteMRC = Array.from({ length: 100 }, (_, codeGeo) => ({
+    type: 'VIL',
+    codeGeo,
+    nom: 'Val-Ombre',
+  }));
+  expect((await server.pollAfter(0)).faults[0]).toContain(`none of the ${REQUESTS_PER_RUN} places asked`);
+  await server.pollAfter(HOUR_MS);
+  expect(server.asked).toEqual([]);
+});
