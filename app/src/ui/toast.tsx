@@ -1,11 +1,10 @@
 import { atom, getDefaultStore, useAtom } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
 interface ToastAction {
   readonly label: string;
@@ -52,8 +51,9 @@ export function ToastHost({ overSheet = false }: { readonly overSheet?: boolean 
             {toast.message}
           </Text>
           {toast.action && (
-            <Touchable
-              style={styles.action}
+            <Pressable
+              role="button"
+              style={({ pressed }) => [styles.action, pressed && styles.pressed]}
               onPress={() => {
                 setToast(null);
                 toast.action?.onPress();
@@ -62,7 +62,7 @@ export function ToastHost({ overSheet = false }: { readonly overSheet?: boolean 
               <Text variant="smallStrong" tone="onInk">
                 {toast.action.label}
               </Text>
-            </Touchable>
+            </Pressable>
           )}
         </View>
       )}
@@ -86,5 +86,6 @@ const useStyles = makeStyles((colours) => ({
     backgroundColor: colours.ink,
   },
   message: { flexShrink: 1, maxWidth: 480, paddingHorizontal: space.lg, paddingVertical: space.md },
+  pressed: { opacity: 0.55 },
   action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.lg },
 }));
