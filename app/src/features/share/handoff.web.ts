@@ -1,8 +1,8 @@
+import { download } from '../../ui/download';
 import type * as Phone from './handoff';
 
 /** Image pixels to a point: 1,200 across. */
 const SCALE = 3;
-const REVOKE_AFTER_MS = 60_000;
 
 /** A phone's browser has a sheet that takes files. On a computer, a download is what people expect. */
 export const hasShareSheet: boolean =
@@ -31,24 +31,22 @@ async function paint(card: HTMLElement): Promise<Blob> {
   );
 }
 
-function download(content: Blob, name: string): Phone.Handoff {
-  const href = URL.createObjectURL(content);
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), REVOKE_AFTER_MS);
+function save(content: Blob, name: string): Phone.Handoff {
+  download(content, name);
   return 'downloaded';
 }
 
 export const handOffImage: typeof Phone.handOffImage = async (card, name, text) => {
   const image = await paint(card as unknown as HTMLElement);
-  if (!hasShareSheet) return download(image, name);
+  if (!hasShareSheet) return save(image, name);
   try {
     await navigator.share({ files: [new File([image], name, { type: image.type })], text });
   } catch (error) {
     // Closing the sheet is no failure. A browser also refuses it when drawing took too long after the tap.
-    if (!(error instanceof DOMException && error.name === 'AbortError')) return download(image, name);
+    if (!(error instanceof DOMException && error.name === 'AbortError')) return save(image, name);
   }
   return 'shared';
 };
 
 export const handOffCsv: typeof Phone.handOffCsv = async (csv, name) =>
-  download(new Blob([csv], { type: 'text/csv;charset=utf-8' }), name);
+  save(new Blob([csv], { type: 'text/csv;charset=utf-8' }), name);

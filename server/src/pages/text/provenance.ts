@@ -15,7 +15,7 @@ export const outsideLink = ({ mode }: Pick<Tracker, 'mode'>, url: string, label:
 
 export function ingestionStopped({ shelf }: Tracker): boolean {
   const status = shelf.document(statusResource)?.data;
-  return status !== undefined && hasStopped(status, Date.now());
+  return shelf.degraded || (status !== undefined && hasStopped(status, Date.now()));
 }
 
 const healthOf = ({ shelf }: Tracker, { source }: ElectionSubject) =>

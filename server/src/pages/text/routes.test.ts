@@ -149,6 +149,14 @@ describe('the status page', () => {
     ]);
   });
 
+  test('still answers when the database is down, and says that figures may be behind', async () => {
+    await using night = await openNight();
+    night.tracker.shelf.setDegraded(true);
+    expect(await facts(night)).toEqual(['Not known', expect.any(String), expect.any(String), 'Not known']);
+    for (const id of ['status', 'night-10001'])
+      expect((await open(night, `/text/en/${id}`)).text).toContain('may be behind');
+  });
+
   test("never shows a fault's own message, which can name files", async () => {
     await using night = await openNight();
     const fault = "ENOSPC: no space left on device, write '/srv/tracker/store.sqlite'";

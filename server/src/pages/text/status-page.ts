@@ -27,7 +27,9 @@ export async function statusPage(tracker: Tracker, language: Language): Promise<
   const healths = shelf.document(statusResource)?.data.sources ?? [];
   const stopped = ingestionStopped(tracker);
   // The page matters most when the database is down, and all but the faults is in memory.
-  const reports = await reportFeeds(tracker, new View(store.db), clock.now()).catch(() => undefined);
+  const reports = shelf.degraded
+    ? undefined
+    : await reportFeeds(tracker, new View(store.db), clock.now()).catch(() => undefined);
   const when = (instant: string | null): string => (instant ? quotedTime(instant, language) : text.never);
 
   const sections = healths.map(({ id, state, checkedAt, changedAt }) => {
