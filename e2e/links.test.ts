@@ -1,0 +1,116 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { contestsResource, electionsResource } from '@election-tracker/core/api/results';
+import { TestClock } from '@election-tracker/server/testing/harness';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { WEB_DIR } from '../scripts/build-web.ts';
+import { accessibilityFaults, hasBrowser, openApp } from './support/browser.ts';
+import { startRehearsal, type TestServer } from './support/server.ts';
+
+describe.skipIf(!hasBrowser)('links', () => {
+  let server: TestServer;
+  beforeAll(async () => {
+    server = await startRehearsal({ clock: new TestClock('2027-01-06T21:30:00-05:00') });
+  });
+  afterAll(() => server.close());
+  const contestsOf = (id: string) => server.tracker.shelf.document(contestsResource, id)?.data ?? [];
+
+  test('the web app can be installed, and opens a contest with the server gone', async () => {
+    const [contest] = contestsOf('rehearsal-previous');
+    const link = `${server.url}/r/${contest.id}`;
+    const { page } = await openApp(link, { language: 'fr', context: { serviceWorkers: 'allow' } });
+    const heading = page.getByRole('heading', { name: contest.nameFr });
+    await heading.waitFor();
+    await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+
+    const session = await page.context().newCDPSession(page);
+    const manifest = await session.send('Page.getAppManifest');
+    expect([manifest.errors, JSON.parse(manifest.data).name]).toEqual([[], 'Suivi électoral']);
+    const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
+    // A test's profile is a private one, which Chromium never installs from.
+    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+    expect((await page.goto(`${server.url}/text/fr/`))?.fromServiceWorker()).toBe(false);
+    await session.send('Network.clearBrowserCache');
+    await server.stop();
+    onTestFinished(() => server.resume());
+    await page.goto(`${link}?lang=fr`);
+    await heading.waitFor();
+    await page.getByText(contest.candidates[0].name).first().waitFor();
+    await page
+      .getByText(/Derniers résultats enregistrés/)
+      .filter({ visible: true })
+      .waitFor();
+  });
+
+  test('every screen runs under the content security policy, which stops an injected script', async () => {
+    const violations: string[] = [];
+    const { page, faults } = await openApp(server.url, {
+      async prepare(fresh) {
+        await fresh.exposeFunction('violated', (directive: string) => violations.push(directive));
+        await fresh.addInitScript(
+          "addEventListener('securitypolicyviolation', (e) => violated(e.effectiveDirective))",
+        );
+      },
+    });
+    const screens: string[] = JSON.parse(readFileSync(join(WEB_DIR, 'screens.json'), 'utf8'));
+    await page.getByRole('heading', { level: 1 }).waitFor();
+    for (const path of screens.filter((screen) => /^\/\w+$/.test(screen))) {
+      const before = await page.title();
+      await page.evaluate((to) => {
+        history.pushState(null, '', to);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, path);
+      await expect.poll(() => page.title(), { message: path }).not.toBe(before);
+    }
+    expect([...violations, ...faults]).toEqual([]);
+
+    await page.addScriptTag({ content: 'document.title = "ran"' }).catch(() => undefined);
+    await expect.poll(() => violations).toEqual(['script-src-elem']);
+    expect(await page.title()).not.toBe('ran');
+    faults.length = 0;
+  });
+
+  test('with scripts off, a shared link leads to its figures', async () => {
+    const [contest] = contestsOf('rehearsal-previous');
+    const { page } = await openApp(`${server.url}/r/${contest.id}`, {
+      context: { javaScriptEnabled: false },
+    });
+    await page.getByRole('link', { name: 'Résultats en texte seulement' }).click();
+    expect(await page.getByRole('heading').textContent()).toBe(contest.nameFr);
+    expect(await page.getByRole('row').count()).toBe(contest.candidates.length + 1);
+  });
+
+  test.each([
+    { language: 'en', dark: false, largeText: false },
+    { language: 'fr', dark: true, largeText: true },
+  ] as const)('text pages pass axe and fit 320 px: %o', async (options) => {
+    const { page } = await openApp(`${server.url}/text/`, { ...options, width: 320 });
+    for (const id of ['', 'status', 'nowhere', 'rehearsal-tonight', contestsOf('rehearsal-tonight')[0].id]) {
+      await page.goto(`${server.url}/text/${options.language}/${id}`);
+      expect(await page.evaluate(() => document.documentElement.scrollWidth), id).toBe(320);
+      // The tables of the other provinces are built alike, and would take axe several seconds.
+      await page.evaluate(() => {
+        for (const table of [...document.querySelectorAll('.table')].slice(3)) table.remove();
+      });
+      expect(await accessibilityFaults(page), id).toEqual([]);
+    }
+  });
+
+  test('the text page of every election, and of its longest ballot, is under 10 KB as sent', async () => {
+    const elections = server.tracker.shelf.document(electionsResource)?.data ?? [];
+    const ids = elections.flatMap(({ id }) => [
+      id,
+      ...contestsOf(id)
+        .toSorted((a, b) => b.candidates.length - a.candidates.length)
+        .slice(0, 1)
+        .map((contest) => contest.id),
+    ]);
+    expect(ids.length).toBeGreaterThan(5);
+    for (const id of ids) {
+      const response = await fetch(`${server.url}/text/fr/${id}`, { headers: { 'accept-encoding': 'gzip' } });
+      expect([response.status, response.headers.get('content-encoding')]).toEqual([200, 'gzip']);
+      expect(Number(response.headers.get('content-length')), id).toBeLessThan(10_000);
+    }
+  });
+});
