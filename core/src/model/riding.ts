@@ -15,6 +15,23 @@ export const Riding = type({
 });
 export type Riding = typeof Riding.infer;
 
+/** The first two digits of a federal riding number. */
+export const PROVINCE_PREFIXES: Readonly<Record<string, Province>> = {
+  10: 'NL',
+  11: 'PE',
+  12: 'NS',
+  13: 'NB',
+  24: 'QC',
+  35: 'ON',
+  46: 'MB',
+  47: 'SK',
+  48: 'AB',
+  59: 'BC',
+  60: 'YT',
+  61: 'NT',
+  62: 'NU',
+};
+
 export const ridingIdOf = (mapId: string, code: string): string => `${mapId}-${code}`;
 export const contestIdOf = (electionId: string, code: string): string => `${electionId}-${code}`;
 

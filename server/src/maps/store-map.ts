@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
+import { PROVINCE_PREFIXES } from '@election-tracker/core/model/riding';
 import type { Catalogue } from '../catalogue/catalogue.ts';
 import type { MapEntry } from '../catalogue/entries.ts';
 import { InputError, quote } from '../input/problem.ts';
 import { learnRiding, ridingsOf } from '../results/ridings.ts';
-import { PROVINCE_PREFIXES } from '../sources/elections-canada/riding.ts';
 import type { Origin } from '../store/archive.ts';
 import type { Change } from '../store/change.ts';
 import type { BuiltMap } from './build/build-map.ts';

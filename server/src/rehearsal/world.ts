@@ -1,6 +1,6 @@
 import type { Province } from '@election-tracker/core/model/basics';
+import { PROVINCE_PREFIXES } from '@election-tracker/core/model/riding';
 import type { PartyEntry, SourceEntry } from '../catalogue/entries.ts';
-import { PROVINCE_PREFIXES } from '../sources/elections-canada/riding.ts';
 import type { Clock } from '../time/clock.ts';
 import { inventPlace } from './names.ts';
 import { Random } from './random.ts';

@@ -68,7 +68,17 @@ export function placeReadings(
     if (vote.ridingCodes ? !vote.ridingCodes.includes(ridingCode) : !known && index.byCode.size >= mapSize) {
       throw foreign(`riding ${ridingCode} does not vote in it`, line);
     }
-    if (known && !named && !isNameOf(known, reading.nameEn)) strangers.set(ridingCode, reading);
+    if (known && !named && !isNameOf(known, reading.nameEn)) {
+      // In a typed table, the right name under another riding's code is a slip, and no change of name.
+      const [owner] = results.role === 'entered' ? index.named(reading.nameEn) : [];
+      if (owner)
+        throw new InputError(
+          'unknownRiding',
+          `${quote(reading.nameEn)} is riding ${owner.code} on map ${vote.mapId}, not ${ridingCode}`,
+          line,
+        );
+      strangers.set(ridingCode, reading);
+    }
     const trusted =
       known &&
       (named || reading.nameEn === '' || (reading.nameFr === undefined && !strangers.has(ridingCode)));

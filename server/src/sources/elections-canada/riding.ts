@@ -1,22 +1,6 @@
 import type { Province } from '@election-tracker/core/model/basics';
+import { PROVINCE_PREFIXES } from '@election-tracker/core/model/riding';
 import { InputError, quote } from '../../input/problem.ts';
-
-/** The first two digits of a federal riding number. */
-export const PROVINCE_PREFIXES: Readonly<Record<string, Province>> = {
-  10: 'NL',
-  11: 'PE',
-  12: 'NS',
-  13: 'NB',
-  24: 'QC',
-  35: 'ON',
-  46: 'MB',
-  47: 'SK',
-  48: 'AB',
-  59: 'BC',
-  60: 'YT',
-  61: 'NT',
-  62: 'NU',
-};
 
 export function provinceOf(ridingCode: string, line?: number): Province {
   const province = /^\d{5}$/.test(ridingCode) ? PROVINCE_PREFIXES[ridingCode.slice(0, 2)] : undefined;
