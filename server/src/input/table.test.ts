@@ -75,6 +75,7 @@ describe('a table that cannot be trusted', () => {
     ['Title\nname,vots\nAl,1', 2, 'no column for votes'],
     ['name,votes,voix\nAl,1,2', 1, 'two columns for votes'],
     ['name,votes\n\nAl,12,345', 3, '"345" lies beyond the last column'],
+    ['name,votes\nAl\u001b[0m,1', 2, 'holds a control character'],
     ['name,votes\nAl,', 2, 'votes is blank'],
     ['name;votes\nAl;1.234', 2, 'not a whole number'],
     ['name,votes,voteDay\nAl,1,04/10/2027', 2, 'may be 2027-04-10 or 2027-10-04'],

@@ -34,7 +34,14 @@ export class TableRow<Column extends string> {
   /** Undefined when the cell is blank. */
   optional<Value>(column: Column, read: CellReader<Value>): Value | undefined {
     const cell = this.#cells[this.#positions.get(column) ?? -1];
-    return cell ? read(cell, column, this.line) : undefined;
+    if (!cell) return undefined;
+    if (/\p{Cc}/u.test(cell))
+      throw new InputError(
+        'badCell',
+        `${column} is ${quote(cell)}, which holds a control character`,
+        this.line,
+      );
+    return read(cell, column, this.line);
   }
 
   required<Value>(column: Column, read: CellReader<Value>): Value {
