@@ -87,6 +87,13 @@ describe.skipIf(!SAVED_FOLDER)('the saved provincial files', () => {
     expect(parties.find(({ partyId }) => partyId === 'qc-con')?.votes).toBe(885_337);
   });
 
+  test('keep near-twins apart', async () => {
+    const { candidates } = await server.get(contestResource, 'qc2026-789');
+    expect(candidates.map(({ name }) => name)).toEqual(
+      expect.arrayContaining(['Dominique Dumas', 'Dominic Dumas']),
+    );
+  });
+
   test("keep Quebec's two maps apart, though most names recur", async () => {
     const namesakes = (await server.get(ridingsResource)).filter(({ nameEn }) => nameEn === 'Camille-Laurin');
     expect(namesakes.map(({ id, current }) => [id, current])).toEqual([
