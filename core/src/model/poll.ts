@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { Count, Day, HttpsUrl, Jurisdiction } from './basics.ts';
+import { Count, Day, HttpsUrl, Instant, Jurisdiction } from './basics.ts';
 
 /** A number kept as text, since `25.0` and `25` claim different precision. */
 export const Figure = type(/^\d{1,3}(?:\.\d{1,2})?$/).as<string>();
@@ -27,6 +27,7 @@ export const Poll = type({
   reportUrl: HttpsUrl.or('null').describe("the sponsor's report"),
   statistical: type('boolean | null').describe('false when not based on recognized statistical methods'),
   sourceUrl: HttpsUrl.describe("the pollster's release, or the compiler's page when its link is in doubt"),
+  'readAt?': Instant.describe('when this server first read it'),
   compiledUrl: HttpsUrl.or('null').describe(
     'the Wikipedia page that the figures come from, under CC BY-SA 4.0; null when typed from the release',
   ),

@@ -48,7 +48,7 @@ export function SignaturesByProvince({
           />
         ))}
         <Text variant="small" tone="muted">
-          {counted === total ? text.breakdownAsOf(time) : text.breakdownBehind(time)}
+          {counted === total ? text.asOf(time) : text.breakdownBehind(time)}
         </Text>
       </Card>
     </Section>

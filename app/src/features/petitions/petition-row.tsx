@@ -1,7 +1,6 @@
 import type { Petition } from '@election-tracker/core/model/petition';
 import { formatDay } from '@election-tracker/core/text/dates';
 import { formatCount } from '@election-tracker/core/text/numbers';
-import { either } from '@election-tracker/core/text/text';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../design/layout';
@@ -9,7 +8,7 @@ import { space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { dotted } from '../results/describe';
+import { categoryOf, keywordsOf } from './describe';
 import { petitionsText } from './text';
 
 export const PetitionRow = memo(function PetitionRow({
@@ -22,33 +21,35 @@ export const PetitionRow = memo(function PetitionRow({
   const { cramped } = useLayout();
   const { id, sponsor, signatures, closesAt } = petition;
   return (
-    <Touchable to={['Petition', { id }]} style={[styles.row, !cramped && styles.line]}>
-      <View style={[styles.words, !cramped && styles.grow]}>
-        <Text variant="small" tone="muted">
-          {dotted(id, either(language, petition.categoryEn, petition.categoryFr))}
-        </Text>
-        <Text variant="strong" numberOfLines={cramped ? undefined : 3}>
-          {either(language, petition.titleEn, petition.titleFr)}
-        </Text>
-        <Text variant="small" tone="muted">
-          {text.byAndUntil(sponsor, formatDay(closesAt, language, { short: true, year: false }))}
-        </Text>
+    <Touchable to={['Petition', { id }]} style={styles.row}>
+      <View style={!cramped && styles.line}>
+        <View style={[styles.words, !cramped && styles.grow]}>
+          <Text variant="small" tone="muted">
+            {`${id} · ${categoryOf(petition, language)}`}
+          </Text>
+          <Text variant="strong" numberOfLines={cramped ? undefined : 3}>
+            {keywordsOf(petition, language)}
+          </Text>
+        </View>
+        <View style={cramped ? styles.countInLine : styles.count}>
+          <Text variant="title" figures>
+            {formatCount(signatures, language)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {text.signatures(signatures)}
+          </Text>
+        </View>
       </View>
-      <View style={cramped ? styles.countInLine : styles.count}>
-        <Text variant="title" figures>
-          {formatCount(signatures, language)}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {text.signatures(signatures)}
-        </Text>
-      </View>
+      <Text variant="small" tone="muted">
+        {text.byAndUntil(sponsor, formatDay(closesAt, language, { short: true, year: false }))}
+      </Text>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 14, columnGap: space.md },
-  line: { flexDirection: 'row' },
+  row: { paddingVertical: 14, gap: space.xxs },
+  line: { flexDirection: 'row', gap: space.md },
   words: { gap: space.xxs },
   grow: { flex: 1 },
   count: { alignItems: 'flex-end' },

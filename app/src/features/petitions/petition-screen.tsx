@@ -2,10 +2,11 @@ import type { Document } from '@election-tracker/core/api/document';
 import type { Petition } from '@election-tracker/core/model/petition';
 import { formatDateTime, formatDay } from '@election-tracker/core/text/dates';
 import { formatCount } from '@election-tracker/core/text/numbers';
-import { either } from '@election-tracker/core/text/text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../design/layout';
+import { space } from '../../design/tokens';
 import type { ScreenProps } from '../../navigation/go';
 import { useLanguage, useText } from '../../preferences/language';
 import { Card } from '../../ui/card';
@@ -19,6 +20,7 @@ import { Text } from '../../ui/text';
 import { dotted } from '../results/describe';
 import { SourceNotice } from '../results/source-notice';
 import { SignaturesByProvince } from './breakdown';
+import { categoryOf, keywordsOf } from './describe';
 import { pageLink } from './house-link';
 import { PetitionWording } from './petition-wording';
 import { PostButton } from './post-button';
@@ -39,15 +41,18 @@ function CountCard({ petition, document }: Props): ReactNode {
   return (
     <Card>
       <Stack gap="xxs">
-        <Text variant="display" figures>
-          {formatCount(signatures, language)}
-        </Text>
+        <View accessible style={styles.count}>
+          <Text variant="display" figures>
+            {formatCount(signatures, language)}
+          </Text>
+          <Text>{text.validated(signatures)}</Text>
+        </View>
         <Text variant="small" tone="muted">
-          {text.validated(signatures, phoneMoment(Date.parse(countedAt), language))}
+          {text.asOf(phoneMoment(Date.parse(countedAt), language))}
         </Text>
         <SourceLink sourceId={document.sources[0]} url={pageLink(petition, language)} />
       </Stack>
-      <Text variant="small">{text.closes(formatDateTime(closesAt, language))}</Text>
+      <Text variant="small">{text.closes(formatDateTime(closesAt, language, { short: true }))}</Text>
       <Stack>
         <SignButton petition={petition} />
         <PostButton petition={petition} mode={document.mode} />
@@ -81,14 +86,13 @@ function Detail({ petition, document }: Props): ReactNode {
   const { id, breakdown, signatures } = petition;
   const count = <CountCard petition={petition} document={document} />;
   return (
-    <Screen
-      title={either(language, petition.titleEn, petition.titleFr)}
-      eyebrow={dotted(id, either(language, petition.categoryEn, petition.categoryFr))}
-      width="wide"
-    >
+    <Screen title={useText(petitionText).numbered(id)} eyebrow={categoryOf(petition, language)} width="wide">
       <Columns
         first={
           <>
+            <Text variant="title" heading={2}>
+              {keywordsOf(petition, language)}
+            </Text>
             {!wide && count}
             <PetitionWording petition={petition} />
             <Sponsor petition={petition} />
@@ -127,3 +131,7 @@ export function PetitionScreen({ route }: ScreenProps<'Petition'>): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+});

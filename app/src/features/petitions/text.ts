@@ -56,8 +56,8 @@ export const petitionsText = defineText(
 export const petitionText = defineText(
   {
     title: 'Petition',
-    validated: (count: number, time: string) =>
-      `validated ${count === 1 ? 'signature' : 'signatures'} as of ${time}`,
+    numbered: (id: string) => `Petition ${id}`,
+    validated: (count: number): string => (count === 1 ? 'validated signature' : 'validated signatures'),
     closes: (time: string) => `Closes ${time}, Ottawa time`,
     sign: 'Sign on the House site',
     share: 'Share',
@@ -70,7 +70,7 @@ export const petitionText = defineText(
     notSupport: 'An MP authorizes a petition’s publication, which does not mean that they support it.',
     opened: (day: string) => `Open for signature since ${day}`,
     byProvince: 'Signatures by province',
-    breakdownAsOf: (time: string) => `As of ${time}`,
+    asOf: (time: string) => `As of ${time}`,
     breakdownBehind: (time: string) => `As of ${time}, so these do not add up to the latest total.`,
     otherCountries: 'Other countries',
     notOpen: 'This petition is not open',
@@ -90,8 +90,8 @@ export const petitionText = defineText(
   },
   {
     title: 'Pétition',
-    validated: (count, time) =>
-      `${count < 2 ? 'signature validée' : 'signatures validées'} · relevé${NBSP}: ${time}`,
+    numbered: (id) => `Pétition ${id}`,
+    validated: (count) => (count < 2 ? 'signature validée' : 'signatures validées'),
     closes: (time) => `Ferme le ${time}, heure d’Ottawa`,
     sign: 'Signer sur le site de la Chambre',
     share: 'Partager',
@@ -104,7 +104,7 @@ export const petitionText = defineText(
     notSupport: 'Autoriser la publication d’une pétition ne signifie pas l’appuyer.',
     opened: (day) => `Ouverte pour signature depuis le ${day}`,
     byProvince: 'Signatures par province',
-    breakdownAsOf: (time) => `Relevé${NBSP}: ${time}`,
+    asOf: (time) => `Relevé${NBSP}: ${time}`,
     breakdownBehind: (time) => `Relevé${NBSP}: ${time}. La somme diffère donc du dernier total.`,
     otherCountries: 'Autres pays',
     notOpen: 'Cette pétition n’est pas ouverte',

@@ -1,19 +1,22 @@
 import { pollsResource } from '@election-tracker/core/api/polls';
 import { JURISDICTIONS, type Jurisdiction } from '@election-tracker/core/model/basics';
 import type { Poll } from '@election-tracker/core/model/poll';
+import { formatDay } from '@election-tracker/core/text/dates';
 import { placeNames } from '@election-tracker/core/text/places';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePartyOf } from '../../data/hooks';
 import { useDocument } from '../../data/use-document';
 import { space } from '../../design/tokens';
-import { useText } from '../../preferences/language';
+import { useLanguage, useText } from '../../preferences/language';
 import { Button } from '../../ui/button';
 import { Chip, ChipRow } from '../../ui/chip';
 import { Stack } from '../../ui/line';
+import { Note } from '../../ui/note';
 import { ListScreen } from '../../ui/screen';
 import { EmptyState, Pending, SkippedNote } from '../../ui/states';
 import { Text } from '../../ui/text';
@@ -36,6 +39,7 @@ function itemsOf(polls: readonly Poll[], opened: readonly string[]): Item[] {
 }
 
 export function PollsScreen(): ReactNode {
+  const language = useLanguage();
   const text = useText(pollsText);
   const names = { ...useText(placeNames), federal: text.federal };
   const polls = useDocument(pollsResource);
@@ -46,6 +50,7 @@ export function PollsScreen(): ReactNode {
     polls.data?.some(({ jurisdiction }) => jurisdiction === place),
   );
   const place = places.find((candidate) => candidate === chosen) ?? places[0];
+  const savedAt = polls.document?.mode === 'saved' && polls.data?.[0]?.readAt;
 
   function renderItem({ poll, earlier }: Item): ReactNode {
     const card = <PollCard poll={poll} partyOf={partyOf} />;
@@ -87,6 +92,7 @@ export function PollsScreen(): ReactNode {
           <Text variant="small" tone="muted">
             {text.intro}
           </Text>
+          {savedAt ? <Note icon={Info} message={text.savedOn(formatDay(savedAt, language))} /> : null}
           <SkippedNote count={polls.skipped} />
           {places.length > 1 && (
             <ChipRow>

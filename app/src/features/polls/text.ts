@@ -4,8 +4,8 @@ import { defineText } from '@election-tracker/core/text/text';
 export const pollsText = defineText(
   {
     title: 'Polls',
-    intro:
-      'Each poll stands alone, as it was published. Polls are never combined here, and they do not predict a result.',
+    intro: 'Each poll stands alone, as published. None is combined with another, and none predicts a result.',
+    savedOn: (day: string) => `These polls were saved on ${day}. Later ones are missing.`,
     federal: 'Federal',
     showEarlier: (count: number) => `Show ${countEn(count, 'earlier poll')}`,
     hideEarlier: 'Hide earlier polls',
@@ -39,7 +39,8 @@ export const pollsText = defineText(
   {
     title: 'Sondages',
     intro:
-      'Chaque sondage est présenté seul, tel qu’il a été publié. Les sondages ne sont jamais combinés ici, et ils ne prédisent pas un résultat.',
+      'Chaque sondage est présenté seul, tel que publié. Aucun n’est combiné à un autre, et aucun ne prédit un résultat.',
+    savedOn: (day) => `Ces sondages ont été enregistrés le ${day}. Les suivants n’y figurent pas.`,
     federal: 'Fédéral',
     showEarlier: (count) => `Afficher ${countFr(count, 'sondage antérieur', 'sondages antérieurs')}`,
     hideEarlier: 'Masquer les sondages antérieurs',

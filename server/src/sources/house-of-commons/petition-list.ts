@@ -19,7 +19,7 @@ import {
   textsTopic,
 } from './records.ts';
 
-const Reply = type({ success: 'true', html: 'string' });
+const Reply = type({ success: 'boolean', html: 'string' });
 type Column = 'petition' | 'keywords' | 'status' | 'member of parliament' | 'signatures';
 
 export interface ListPage {
@@ -70,7 +70,8 @@ function entriesOf($: CheerioAPI): ListPage['entries'] {
 }
 
 export function readListPage(reply: unknown): ListPage {
-  const $ = load(validate(Reply, reply, 'the reply').html);
+  const { success, html } = validate(Reply, reply, 'the reply');
+  const $ = load(success ? html : '');
   const total = /^([\d, ]+) results? found/i.exec(tidy($('.refiners-results-count').first().text()))?.[1];
   if (total === undefined)
     throw new InputError(

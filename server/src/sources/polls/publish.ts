@@ -5,18 +5,22 @@ import { WIKIPEDIA_SOURCE } from '@election-tracker/core/polls/wikipedia';
 import type { Catalogue } from '../../catalogue/catalogue.ts';
 import { draft, type Publisher } from '../../publish/publisher.ts';
 import type { View } from '../../store/view.ts';
+import { instantIn } from '../../time/zones.ts';
 import { showFromMs } from './law.ts';
 import { compiledTopic, POLLS, typedTopic } from './records.ts';
+
+const readAt = (poll: Poll, atMs: number): Poll => ({ ...poll, readAt: instantIn('federal', atMs) });
 
 /** The operator's polls, each with the first moment at which the law lets it be shown. */
 export async function typedPolls(
   view: View,
   catalogue: Catalogue,
 ): Promise<{ poll: Poll; fromMs: number }[]> {
-  return [...(await view.heads(typedTopic)).values()].map(({ body, marks }) => ({
-    poll: body,
-    fromMs: showFromMs(body, marks?.importedAtMs ?? Number.POSITIVE_INFINITY, catalogue),
-  }));
+  return [...(await view.heads(typedTopic)).values()].flatMap(({ body, marks }) =>
+    marks
+      ? { poll: readAt(body, marks.importedAtMs), fromMs: showFromMs(body, marks.importedAtMs, catalogue) }
+      : [],
+  );
 }
 
 /** A pollster can close two polls on one day, and their samples then tell them apart. */
@@ -32,8 +36,11 @@ export const publishPolls: Publisher = async ({ tracker: { catalogue }, change, 
     fromMs <= change.nowMs ? poll : [],
   );
   // A settled row has been public for 24 hours, which meets both rules of the law.
-  const compiled = (await change.all(compiledTopic)).flatMap(({ poll, settled }) =>
-    settled && !typed.some((other) => isSamePoll(other, poll)) ? poll : [],
+  const compiled = [...(await change.heads(compiledTopic)).values()].flatMap(
+    ({ body: { poll, settled }, marks }) =>
+      settled && marks && !typed.some((other) => isSamePoll(other, poll))
+        ? readAt(poll, marks.firstSeenMs)
+        : [],
   );
   const polls = [...typed, ...compiled].sort(byPollsterThenRelease);
   return [

@@ -1,0 +1,27 @@
+import { maps } from '@election-tracker/server/catalogue/maps';
+import { electionsCanada } from '@election-tracker/server/sources/elections-canada/feature';
+import { houseOfCommons } from '@election-tracker/server/sources/house-of-commons/feature';
+import {
+  houseSite,
+  type InventedPetition,
+  type InventedSeat,
+} from '@election-tracker/server/sources/house-of-commons/imitation';
+import { systemClock } from '@election-tracker/server/time/clock';
+import { startScenario, type TestServer } from './server.ts';
+
+/** A live-mode server whose House is a stand-in. Unlike a rehearsal's, its links can be opened. */
+export function startHouse(
+  petitions: () => readonly InventedPetition[],
+  seats: readonly InventedSeat[] = [],
+): Promise<TestServer> {
+  const catalogue = {
+    maps,
+    parties: electionsCanada.catalogue?.parties ?? [],
+    sources: houseOfCommons.catalogue?.sources ?? [],
+  };
+  return startScenario({
+    mode: 'live',
+    clock: systemClock,
+    parts: [{ catalogue, site: houseSite({ petitions, seats: () => seats }) }],
+  });
+}
