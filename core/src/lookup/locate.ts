@@ -1,0 +1,110 @@
+import type { Locator } from '../geometry/locator.ts';
+import type { Jurisdiction, Province } from '../model/basics.ts';
+import { type Riding, ridingIdOf } from '../model/riding.ts';
+import type { Credit, PostalEvidence, Spot } from './answer.ts';
+import { servesProvince } from './postal-code.ts';
+
+/** Boundaries run down the middle of streets, and neither they nor points are drawn to the metre. */
+export const BOUNDARY_METRES = 10;
+
+export interface Atlas {
+  readonly ridings: readonly Riding[];
+  /** The current map of a jurisdiction. Undefined when its boundaries cannot be had. */
+  open(jurisdiction: Jurisdiction): Promise<{ mapId: string; locator: Locator } | undefined>;
+}
+
+/** The ridings of one map that a place is in, or may be in. */
+export interface Finding {
+  readonly jurisdiction: Jurisdiction;
+  /** The likeliest first. */
+  readonly ridings: readonly Riding[];
+  /** The place may even lie in a riding that is not listed. */
+  readonly approximate: boolean;
+  /** Who listed the ridings or gave the points. Null for the user's own position. */
+  readonly credit: Credit | null;
+}
+
+export interface Located {
+  readonly findings: readonly Finding[];
+  /** The maps that gave no answer: for want of boundaries, or of a point to test. */
+  readonly gaps: readonly { readonly jurisdiction: Jurisdiction; readonly lacks: 'map' | 'point' }[];
+}
+
+interface Hits {
+  readonly ridings: Riding[];
+  /** Some spot lies within one of them, and not merely beside it. */
+  readonly inside: boolean;
+}
+
+type Tester = (spots: readonly Spot[]) => Hits;
+
+async function testerOf(atlas: Atlas, jurisdiction: Jurisdiction): Promise<Tester | undefined> {
+  const map = await atlas.open(jurisdiction);
+  if (map === undefined) return undefined;
+  const byId = new Map(atlas.ridings.map((riding) => [riding.id, riding]));
+  const ridingOf = (code: string): Riding | undefined => byId.get(ridingIdOf(map.mapId, code));
+  // With a riding missing from the list, its neighbour would pass for the only answer.
+  if (!map.locator.districts.every(({ code }) => ridingOf(code)?.current)) return undefined;
+  return (spots) => {
+    const held = new Map<string, number>();
+    for (const spot of spots) {
+      for (const { code, inside } of map.locator.near(spot, spot.metres + BOUNDARY_METRES))
+        held.set(code, (held.get(code) ?? 0) + Number(inside));
+    }
+    const ranked = [...held].sort((a, b) => b[1] - a[1]);
+    return { ridings: ranked.flatMap(([code]) => ridingOf(code) ?? []), inside: (ranked[0]?.[1] ?? 0) > 0 };
+  };
+}
+
+interface Evidence {
+  readonly listed: readonly Finding[];
+  readonly spots: readonly Spot[];
+  readonly approximate: boolean;
+  readonly credit: Credit | null;
+}
+
+async function locate({ listed, spots, approximate, credit }: Evidence, atlas: Atlas): Promise<Located> {
+  const findings: Finding[] = [];
+  const gaps: Located['gaps'][number][] = [];
+  async function search(jurisdiction: Jurisdiction): Promise<void> {
+    const table = listed.find((finding) => finding.jurisdiction === jurisdiction);
+    const tableStands = table && (!table.approximate || approximate || spots.length === 0);
+    const test = tableStands || spots.length === 0 ? undefined : await testerOf(atlas, jurisdiction);
+    const { ridings = [], inside = false } = test?.(spots) ?? {};
+    if (ridings.length > 0)
+      findings.push({ jurisdiction, ridings, credit, approximate: approximate || !inside });
+    else if (table) findings.push(table);
+    else gaps.push({ jurisdiction, lacks: spots.length > 0 && !test ? 'map' : 'point' });
+  }
+  await search('federal');
+  const provinces = new Set<Province>(
+    [...findings, ...listed].flatMap(({ ridings }) => ridings.map(({ province }) => province)),
+  );
+  for (const province of provinces) await search(province);
+  return { findings, gaps };
+}
+
+/** The federal and provincial ridings of an address or a position, with each neighbour that it is too close to call. */
+export function locateSpots(spots: readonly Spot[], credit: Credit | null, atlas: Atlas): Promise<Located> {
+  return locate({ listed: [], spots, credit, approximate: false }, atlas);
+}
+
+export async function locatePostal({ code, listed, placed }: PostalEvidence, atlas: Atlas): Promise<Located> {
+  const tables = listed.flatMap(({ ridingIds, approximate, credit }): Finding[] => {
+    const ridings = ridingIds.flatMap(
+      (id) => atlas.ridings.find((riding) => riding.id === id && riding.current) ?? [],
+    );
+    const [first] = ridings;
+    return first && ridings.length === ridingIds.length
+      ? [{ jurisdiction: first.jurisdiction, ridings, approximate, credit }]
+      : [];
+  });
+  const { spots = [], approximate = false, credit = null } = placed ?? {};
+  // A compiled point is sometimes in the wrong riding, or even the wrong province.
+  const test = approximate ? await testerOf(atlas, 'federal') : undefined;
+  const federal = tables.find(({ jurisdiction }) => jurisdiction === 'federal')?.ridings;
+  const plausible = (riding: Riding): boolean =>
+    federal?.includes(riding) ?? servesProvince(code, riding.province);
+  const kept = test ? spots.filter((spot) => test([{ ...spot, metres: 0 }]).ridings.some(plausible)) : spots;
+  return locate({ listed: tables, spots: kept, approximate, credit }, atlas);
+}

@@ -1,0 +1,30 @@
+import type { Spot } from '@election-tracker/core/lookup/answer';
+import { metresBetween } from '../distance.ts';
+
+const GRID = 12;
+export const MAX_SPOTS = GRID * GRID;
+
+/**
+ * At most `MAX_SPOTS` spots that cover all the given ones. Past that many, one stands for each cell of a grid and
+ * grows to reach the rest of it: a riding may then be offered needlessly, but none is missed.
+ */
+export function thin(spots: readonly Spot[]): Spot[] {
+  const distinct = [...new Map(spots.map((spot) => [`${spot.lat} ${spot.lon}`, spot])).values()];
+  if (distinct.length <= MAX_SPOTS) return distinct;
+  const bandOf = (axis: 'lat' | 'lon'): ((spot: Spot) => number) => {
+    const least = distinct.reduce((value, spot) => Math.min(value, spot[axis]), Infinity);
+    const span = distinct.reduce((value, spot) => Math.max(value, spot[axis] - least), 1e-9);
+    return (spot) => Math.min(Math.floor(((spot[axis] - least) / span) * GRID), GRID - 1);
+  };
+  const [row, column] = [bandOf('lat'), bandOf('lon')];
+  return [...Map.groupBy(distinct, (spot) => row(spot) * GRID + column(spot)).values()].map((cell) => {
+    const mean = (axis: 'lat' | 'lon'): number =>
+      cell.reduce((sum, spot) => sum + spot[axis], 0) / cell.length;
+    const middle = { lat: mean('lat'), lon: mean('lon') };
+    const centre = cell.reduce((best, spot) =>
+      metresBetween(middle, spot) < metresBetween(middle, best) ? spot : best,
+    );
+    const metres = cell.reduce((most, spot) => Math.max(most, metresBetween(centre, spot) + spot.metres), 0);
+    return { ...centre, metres };
+  });
+}

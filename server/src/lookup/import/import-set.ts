@@ -1,0 +1,169 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { mkdir, rename, rm, stat } from 'node:fs/promises';
+import { basename } from 'node:path';
+import type { Credit } from '@election-tracker/core/lookup/answer';
+import { formatCount } from '@election-tracker/core/text/numbers';
+import { describeProblem, InputError } from '../../input/problem.ts';
+import { requireLookupFormat } from '../formats/formats.ts';
+import { type About, type Counts, fileOf, folderOf, LAYOUT_VERSION } from '../index/layout.ts';
+import { LookupIndex } from '../index/lookup-index.ts';
+import { build } from './build.ts';
+import { doubtAbout } from './check-ridings.ts';
+import type { LookupFormat, NamedRiding, ReadOptions } from './format.ts';
+import { openParts, type Part } from './parts.ts';
+import { Staging } from './staging.ts';
+
+/** Plain data, so that it can be handed to a worker thread. */
+export interface ImportJob extends ReadOptions {
+  readonly dataDir: string;
+  readonly format: string;
+  readonly path: string;
+  /** The data set that it replaces. */
+  readonly name: string;
+  readonly credit: Credit;
+  readonly nowMs: number;
+  readonly allowFewer?: boolean | undefined;
+}
+
+export interface Imported {
+  readonly changed: boolean;
+  readonly counts: Counts;
+  readonly notes: readonly string[];
+}
+
+/** `share` is of the file that has been read, from 0 to 1. */
+export type OnProgress = (doing: string, share?: number) => void;
+
+const ENTRIES_PER_CHECKPOINT = 100_000;
+/** A register does not lose a fifth of its rows from one issue to the next, but a cut-off file does. */
+const LEAST_KEPT = 0.8;
+
+async function fingerprintOf({ path, format, credit, mapId, ridings }: ImportJob): Promise<string> {
+  const info = await stat(path).catch(() => undefined);
+  if (!info?.isFile()) throw new InputError('noFile', 'there is no such file');
+  if (info.size === 0) throw new InputError('empty', 'the file is empty');
+  const mapKnown = ridings.some(({ electionSetId }) => electionSetId === mapId);
+  const hash = createHash('sha256').update(JSON.stringify([LAYOUT_VERSION, format, credit, mapId, mapKnown]));
+  for await (const chunk of createReadStream(path)) hash.update(chunk);
+  return hash.digest('hex');
+}
+
+export function heldAbout({ dataDir, name }: Pick<ImportJob, 'dataDir' | 'name'>): About | undefined {
+  using index = new LookupIndex(dataDir);
+  return index.files().find((file) => file.name === name)?.set?.about;
+}
+
+async function stagePart(
+  staging: Staging,
+  format: LookupFormat,
+  part: Part,
+  job: ImportJob,
+  onCheckpoint: () => void,
+): Promise<void> {
+  const before = staging.progressOf(part.name);
+  let [entries, skipped] = [0, 0];
+  for await (const entry of format.read(part, job)) {
+    entries += 1;
+    if (entry.kind === 'skipped') skipped += 1;
+    if (entries <= before.entries) continue;
+    staging.add(entry);
+    if (entries % ENTRIES_PER_CHECKPOINT !== 0) continue;
+    staging.checkpoint(part.name, { entries, skipped, whole: 0 });
+    onCheckpoint();
+  }
+  staging.checkpoint(part.name, { entries, skipped, whole: 1 });
+}
+
+/** Returns how many rows were left out. */
+async function stage(
+  staging: Staging,
+  format: LookupFormat,
+  job: ImportJob,
+  onProgress: OnProgress,
+): Promise<number> {
+  let read = 0;
+  using parts = await openParts(job.path, format.members, (bytes) => {
+    read += bytes;
+  });
+  if (parts.list.length === 0) throw new InputError('noMember', `the archive holds no file of ${format.id}`);
+  const total = parts.list.reduce((sum, { size }) => sum + size, 0);
+  let done = 0;
+  for (const part of parts.list) {
+    read = done;
+    done += part.size;
+    const { whole, entries } = staging.progressOf(part.name);
+    if (whole) continue;
+    const report = (): void =>
+      onProgress(`${entries > 0 ? 'Resuming' : 'Reading'} ${part.name}`, Math.min(read / total, 1));
+    report();
+    await stagePart(staging, format, part, job, report).catch((error: unknown) => {
+      const inArchive = error instanceof InputError && part.name !== basename(job.path);
+      throw inArchive ? new InputError(error.code, describeProblem(part.name, error)) : error;
+    });
+  }
+  return parts.list.reduce((sum, { name }) => sum + staging.progressOf(name).skipped, 0);
+}
+
+function checkCounts(counts: Counts, held: Counts | undefined): void {
+  const total = (of: Counts): number => of.addresses + of.postalCodes + of.areas + of.towns;
+  if (total(counts) === 0) throw new InputError('noRows', 'the file holds nothing that can be placed');
+  if (held === undefined || total(counts) >= total(held) * LEAST_KEPT) return;
+  throw new InputError(
+    'rowsLost',
+    `it holds ${formatCount(total(counts), 'en')} entries and the set in use ${formatCount(total(held), 'en')}: if it is not cut off, add --allow-fewer`,
+  );
+}
+
+/**
+ * Builds a data set beside the one in use, and swaps it in once it is whole. An import that is interrupted
+ * resumes when it is run again on the same file.
+ */
+export async function importSet(job: ImportJob, onProgress: OnProgress = () => undefined): Promise<Imported> {
+  const format = requireLookupFormat(job.format);
+  const fingerprint = await fingerprintOf(job);
+  const held = heldAbout(job);
+  if (held?.fingerprint === fingerprint) return { changed: false, counts: held.counts, notes: [] };
+
+  await mkdir(folderOf(job.dataDir), { recursive: true });
+  const file = fileOf(job.dataDir, job.name);
+  const [stagingFile, builtFile] = [`${file}.staging`, `${file}.building`];
+  const staging = new Staging(stagingFile, fingerprint);
+  let resumable = false;
+  try {
+    await rm(builtFile, { force: true });
+    const skipped = await stage(staging, format, job, onProgress);
+    const named = staging.db.prepare('SELECT id, name FROM newRidings').all() as NamedRiding[];
+    const doubt = doubtAbout(named, job);
+    if (doubt !== undefined && !format.complete) throw new InputError('anotherMap', doubt);
+    const counts = build(staging.db, {
+      file: builtFile,
+      ridingIds: doubt === undefined ? named.map(({ id }) => id) : [],
+      say: onProgress,
+      about: {
+        fingerprint,
+        format: format.id,
+        credit: job.credit,
+        complete: format.complete === true,
+        importedAt: new Date(job.nowMs).toISOString(),
+      },
+    });
+    checkCounts(counts, job.allowFewer ? undefined : held?.counts);
+    await rename(builtFile, file);
+    const notes = [
+      ...(skipped > 0
+        ? [`Rows left out, for want of a number, a name or a place: ${formatCount(skipped, 'en')}.`]
+        : []),
+      ...(doubt === undefined ? [] : [`Its points are used and its riding codes are not, because ${doubt}.`]),
+    ];
+    return { changed: true, counts, notes };
+  } catch (error) {
+    // A full disk can be mended and the import resumed. A refused file would only be refused again.
+    resumable = !(error instanceof InputError);
+    throw error;
+  } finally {
+    staging[Symbol.dispose]();
+    await rm(builtFile, { force: true });
+    if (!resumable) await rm(stagingFile, { force: true });
+  }
+}

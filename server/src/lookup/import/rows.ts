@@ -1,0 +1,109 @@
+import Papa from 'papaparse';
+import { MEGABYTE } from '../../ingest/format.ts';
+import { InputError } from '../../input/problem.ts';
+import { type ColumnSpec, readTable, TableRow } from '../../input/table.ts';
+import { refuseWebPage } from '../../input/text.ts';
+import type { Part } from './parts.ts';
+
+const MAX_ROW_CHARACTERS = 16_384;
+/** Up to this size, a table is read whole, and so may be a workbook or have a title. */
+const SMALL_TABLE_BYTES = 8 * MEGABYTE;
+
+async function* textOf(part: Part, encoding: string): AsyncIterable<string> {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  const decode = (chunk?: Buffer): string => {
+    try {
+      return decoder.decode(chunk, { stream: chunk !== undefined });
+    } catch {
+      throw new InputError('badEncoding', 'the file is not UTF-8 text, or is cut off inside a character');
+    }
+  };
+  let first = true;
+  for await (const chunk of part.chunks()) {
+    const text = decode(chunk);
+    if (first) refuseWebPage(text);
+    first = false;
+    yield text;
+  }
+  yield `${decode()}\n`;
+}
+
+export interface Cells {
+  readonly line: number;
+  readonly cells: string[];
+}
+
+/**
+ * The rows that are not empty. A cell that holds a line break makes the later line numbers too low.
+ * Papa Parse splits the register several times faster than csv-parse.
+ */
+export async function* streamCells(part: Part, delimiter: string, encoding = 'utf-8'): AsyncIterable<Cells> {
+  // Files with tabs quote nothing, and may hold a lone quotation mark.
+  const parser = new Papa.Parser({ delimiter, newline: '\n', ...(delimiter === '\t' && { fastMode: true }) });
+  let [line, unfinished] = [0, ''];
+  for await (const chunk of textOf(part, encoding)) {
+    const text = unfinished + chunk;
+    const { data, meta }: Papa.ParseResult<string[]> = parser.parse(text, 0, true);
+    // Fast mode reports no cursor for the row that it holds back.
+    unfinished = text.slice(
+      text.includes('"') && delimiter !== '\t' ? meta.cursor : text.lastIndexOf('\n') + 1,
+    );
+    for (const cells of data) {
+      line += 1;
+      cells.push(cells.pop()?.replace(/\r$/, '') ?? '');
+      if (cells.some(Boolean)) yield { line, cells };
+    }
+    if (unfinished.length > MAX_ROW_CHARACTERS) break;
+  }
+  if (unfinished !== '')
+    throw new InputError('badCsv', 'the row has no end: is a quotation mark not closed?', line + 1);
+}
+
+type Columns<Column extends string> = Readonly<Record<Column, ColumnSpec>>;
+
+/** A comma-separated file of any size, read by the header on its first line. */
+export async function* streamRows<Column extends string>(
+  part: Part,
+  columns: Columns<Column>,
+  delimiter = ',',
+): AsyncIterable<TableRow<Column>> {
+  let header: { width: number; positions: Map<Column, number> } | undefined;
+  for await (const { line, cells } of streamCells(part, delimiter)) {
+    if (header === undefined) {
+      header = { width: cells.length, positions: await positionsOf(cells, columns) };
+    } else if (cells.length === header.width) {
+      yield new TableRow(line, cells, header.positions);
+    } else {
+      const cause = `the row has ${cells.length} cells and the header ${header.width}: is the file cut off?`;
+      throw new InputError('badRow', cause, line);
+    }
+  }
+}
+
+/** Has the table reader match the header, above a row whose cells hold their own positions. */
+async function positionsOf<Column extends string>(
+  titles: readonly string[],
+  columns: Columns<Column>,
+): Promise<Map<Column, number>> {
+  const probe = [titles.map((title) => title.replace(/["\s]/g, ' ')), titles.map((_, at) => at)];
+  const { rows } = await readTable(Buffer.from(probe.map((row) => row.join('\t')).join('\n')), columns);
+  return new Map(
+    (Object.keys(columns) as Column[]).map((column) => [column, rows[0]?.optional(column, Number) ?? -1]),
+  );
+}
+
+/** One of our own tables. A large one must be CSV with its header on the first line. */
+export async function* tableRows<Column extends string>(
+  part: Part,
+  columns: Columns<Column>,
+): AsyncIterable<TableRow<Column>> {
+  const head: Buffer[] = [];
+  let size = 0;
+  for await (const chunk of part.chunks()) {
+    head.push(chunk);
+    size += chunk.length;
+    if (size > SMALL_TABLE_BYTES) break;
+  }
+  if (size <= SMALL_TABLE_BYTES) return yield* (await readTable(Buffer.concat(head), columns)).rows;
+  yield* streamRows(part, columns, /[,;\t]/.exec(String(head[0]))?.[0]);
+}
