@@ -22,6 +22,8 @@ export const AddressMatch = type({
 });
 export type AddressMatch = typeof AddressMatch.infer;
 
+export const labelOf = ({ street, town }: AddressMatch): string => `${street}, ${town}`;
+
 const approximate = type('boolean').describe('true unless it rests on all the addresses of the code');
 
 /** What is known of a postal code, or of the area of its first three characters. */

@@ -4,7 +4,7 @@ export const MAX_QUERY_LENGTH = 200;
 
 export type Query =
   | { readonly kind: 'empty' }
-  | { readonly kind: 'point'; readonly lat: number; readonly lon: number }
+  | { readonly kind: 'point'; readonly spot: { readonly lat: number; readonly lon: number; readonly metres: 0 } }
   /** Six characters, or the first three. */
   | { readonly kind: 'postalCode'; readonly code: string }
   /** `unfinished` while more typing could still make it a code. */
@@ -27,7 +27,7 @@ export function readQuery(typed: string): Query {
   const [, lat, lon] = POINT.exec(text) ?? [];
   // "10 32" is the start of an address on a numbered street.
   if (lat && lon && /\.|,\s*-/.test(text) && Math.abs(Number(lat)) <= 90 && Math.abs(Number(lon)) <= 180)
-    return { kind: 'point', lat: Number(lat), lon: Number(lon) };
+    return { kind: 'point', spot: { lat: Number(lat), lon: Number(lon), metres: 0 } };
   const code = readPostalCode(text) ?? readPostalArea(text);
   if (code) return { kind: 'postalCode', code };
   const compact = compactCode(text);

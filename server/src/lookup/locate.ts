@@ -1,6 +1,6 @@
 import { ridingsResource } from '@election-tracker/core/api/results';
 import type { Locator } from '@election-tracker/core/geometry/locator';
-import type { AddressMatch, LookupAnswer } from '@election-tracker/core/lookup/answer';
+import { labelOf, type LookupAnswer } from '@election-tracker/core/lookup/answer';
 import { type Atlas, type Located, locatePostal, locateSpots } from '@election-tracker/core/lookup/locate';
 import { MAX_QUERY_LENGTH, readQuery } from '@election-tracker/core/lookup/query';
 import type { Jurisdiction } from '@election-tracker/core/model/basics';
@@ -45,8 +45,6 @@ export function atlasOf(tracker: Tracker): Atlas {
   };
 }
 
-const labelOf = ({ street, town }: AddressMatch): string => `${street}, ${town}`;
-
 function printed({ findings, gaps }: Located, settled = true, address?: string): Omit<Location, 'outcome'> {
   const data = findings.flatMap(({ ridings, approximate, credit }) =>
     ridings.map(({ id, code, nameEn, nameFr, jurisdiction }): LocatedRiding => {
@@ -81,7 +79,7 @@ export async function locate(
     throw new InputError('queryTooLong', `a query has at most ${MAX_QUERY_LENGTH} characters`);
   const query = readQuery(text);
   if (query.kind === 'point')
-    return { ...printed(await locateSpots([{ ...query, metres: 0 }], null, atlas)), outcome: 'point' };
+    return { ...printed(await locateSpots([query.spot], null, atlas)), outcome: 'point' };
   const answer = answerQuery(text, sets, catalogue);
   const nothing: Location = { data: [], gaps: [], outcome: answer.kind };
   if (answer.kind === 'postalCode')

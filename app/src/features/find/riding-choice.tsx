@@ -1,53 +1,78 @@
 import type { Riding } from '@election-tracker/core/model/riding';
-import { placeNames } from '@election-tracker/core/text/places';
 import { nameOf } from '@election-tracker/core/text/text';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../design/tokens';
+import { size, space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
 import { Button } from '../../ui/button';
-import { Tag } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
 import { FollowStar } from '../follow/follow-star';
 import { useFollows } from '../follow/use-follows';
 import { findText } from './text';
 
+/** Set during onboarding, which has no other screen to open, and goes on once My riding is chosen. */
+export const DoneContext = createContext<(() => void) | undefined>(undefined);
+
 interface Props {
   readonly riding: Riding;
-  readonly detail?: string;
-  readonly onSet?: () => void;
+  readonly detail: string;
+  /** The answer is approximate, so choosing it is a confirmation. */
+  readonly confirm?: boolean;
+  /** It is the one answer. */
+  readonly primary?: boolean;
+  /** Another level still waits to be chosen. */
+  readonly othersWait?: boolean;
 }
 
-/** A riding that was found, with the two things that can be done with it. */
-export function RidingChoice({ riding, detail, onSet }: Props): ReactNode {
+/** A riding that was found, with what can be done with it. */
+export function RidingChoice({ riding, detail, confirm, primary, othersWait }: Props): ReactNode {
   const text = useText(findText);
+  const onDone = useContext(DoneContext);
   const { isMine, setMyRiding } = useFollows();
   const name = nameOf(riding, useLanguage());
-  const place = useText(placeNames)[riding.province];
-  const level = riding.jurisdiction === 'federal' ? text.federal : text.provincial;
+  const action = confirm ? text.confirmMine : text.setMine;
   function set(): void {
     setMyRiding(riding);
     showToast(text.nowMine(name));
-    onSet?.();
+    if (!othersWait) onDone?.();
   }
+  const words = (
+    <>
+      <Text variant="title">{name}</Text>
+      <View style={styles.line}>
+        <Text variant="small" tone="muted" style={styles.shrinks}>
+          {detail}
+        </Text>
+        {!onDone && <Icon icon={ChevronRight} tone="muted" small />}
+      </View>
+    </>
+  );
   return (
     <View style={styles.choice}>
       <View style={styles.head}>
-        <View style={styles.words}>
-          <Text variant="title">{name}</Text>
-          <Text variant="small" tone="muted">
-            {[level(place), detail].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
+        {onDone ? (
+          <View style={styles.words}>{words}</View>
+        ) : (
+          <Touchable to={['Riding', { id: riding.id }]} style={styles.words}>
+            {words}
+          </Touchable>
+        )}
         <FollowStar riding={riding} />
       </View>
       {isMine(riding.id) ? (
-        <Tag label={text.mine} leading={<Icon icon={Check} small />} />
+        <View style={styles.mine}>
+          <Icon icon={Check} />
+          <Text variant="strong" style={styles.shrinks}>
+            {text.mine}
+          </Text>
+        </View>
       ) : (
-        <Button kind="secondary" label={text.setMine} aria-label={text.setMineNamed(name)} onPress={set} />
+        <Button kind={primary ? 'primary' : 'secondary'} label={action} aria-label={text.actionOn(action, name)} onPress={set} />
       )}
     </View>
   );
@@ -55,6 +80,10 @@ export function RidingChoice({ riding, detail, onSet }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   choice: { gap: space.md, paddingVertical: space.lg },
-  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  words: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, marginRight: -space.sm },
+  words: { flex: 1, minHeight: size.touch },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+  shrinks: { flexShrink: 1 },
+  // As tall as the button that it replaces, so that nothing moves under the finger.
+  mine: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 48 },
 });

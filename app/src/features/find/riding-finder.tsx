@@ -1,45 +1,98 @@
-import { nameSearch } from '@election-tracker/core/lookup/names';
-import { type ReactNode, useMemo, useState } from 'react';
-import { useRidings } from '../../data/hooks';
-import { useLanguage, useText } from '../../preferences/language';
-import { Card } from '../../ui/card';
+import { type AddressMatch, labelOf } from '@election-tracker/core/lookup/answer';
+import { MAX_QUERY_LENGTH, readQuery } from '@election-tracker/core/lookup/query';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Keyboard, Linking, Platform } from 'react-native';
+import { useText } from '../../preferences/language';
+import { Button } from '../../ui/button';
+import { TextLink } from '../../ui/link';
 import { Note } from '../../ui/note';
 import { SearchField } from '../../ui/search-field';
-import { Loaded } from '../../ui/states';
-import { RidingChoice } from './riding-choice';
+import { IdleHelp } from './idle-help';
+import { AuthorityLink, Links } from './links';
+import { AddressResult, PositionResult } from './place-results';
+import { findPosition, type Position } from './position';
+import { QueryResults } from './query-results';
+import { DoneContext } from './riding-choice';
 import { findText } from './text';
+import { useResult } from './use-result';
 
-const MOST_NAMES = 8;
+/** After this long without a key, what is typed is taken as finished. */
+const SETTLE_MS = 1500;
 
+interface Search {
+  readonly typed: string;
+  readonly settled?: boolean;
+  readonly chosen?: AddressMatch;
+  readonly locate?: () => Promise<Position>;
+}
+
+function PositionView({ position }: { readonly position: Position }): ReactNode {
+  const text = useText(findText);
+  if (typeof position === 'object') return <PositionResult spot={position} title={text.yourLocation} />;
+  return (
+    <Note live icon={LocateOff} message={text[position]}>
+      {position === 'denied' && Platform.OS !== 'web' && (
+        <TextLink label={text.openSettings} onPress={() => void Linking.openSettings()} />
+      )}
+    </Note>
+  );
+}
+
+/** One field for a postal code, an address or a name, and a button for the device's position. */
 export function RidingFinder({ onDone }: { readonly onDone?: () => void }): ReactNode {
   const text = useText(findText);
-  const [query, setQuery] = useState('');
-  const ridings = useRidings();
-  const search = useMemo(() => nameSearch(ridings.data ?? []), [ridings.data]);
-  const matches = search(query, useLanguage());
+  const [{ typed, settled = false, chosen, locate }, setSearch] = useState<Search>({ typed: '' });
+  const query = useMemo(() => readQuery(typed), [typed]);
+  const position = useResult(locate);
+  const settle = (): void => setSearch((search) => ({ ...search, settled: true }));
+  useEffect(() => {
+    if (typed === '') return;
+    const timer = setTimeout(() => setSearch((search) => ({ ...search, settled: true })), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const malformed = query.kind === 'malformed' && (settled || !query.unfinished);
+  function replace(search: Search): void {
+    Keyboard.dismiss();
+    setSearch(search);
+  }
+  function results(): ReactNode {
+    if (chosen) return <AddressResult match={chosen} />;
+    if (query.kind === 'empty')
+      return position ? <PositionView position={position} /> : <IdleHelp onExample={(example) => replace({ typed: example })} />;
+    if (query.kind === 'point') return <PositionResult spot={query.spot} title={typed} />;
+    if (query.kind === 'malformed') return malformed && <Links><AuthorityLink /></Links>;
+    return (
+      <QueryResults
+        typed={typed}
+        query={query}
+        settled={settled}
+        onChoose={(match) => replace({ typed: labelOf(match), chosen: match })}
+      />
+    );
+  }
   return (
-    <>
-      <SearchField label={text.field} value={query} onChangeText={setQuery} />
-      {query.trim() !== '' && (
-        <Loaded of={ridings}>
-          {() =>
-            matches.length === 0 ? (
-              <Note live message={text.noName} />
-            ) : (
-              <Card rows>
-                {matches.slice(0, MOST_NAMES).map(({ riding, formerName }) => (
-                  <RidingChoice
-                    key={riding.id}
-                    riding={riding}
-                    detail={formerName ? text.formerly(formerName) : undefined}
-                    onSet={onDone}
-                  />
-                ))}
-              </Card>
-            )
-          }
-        </Loaded>
+    <DoneContext value={onDone}>
+      <SearchField
+        label={text.field}
+        value={typed}
+        maxLength={MAX_QUERY_LENGTH}
+        error={malformed ? text.malformed : undefined}
+        onChangeText={(next) => setSearch({ typed: next })}
+        onSubmitEditing={settle}
+      />
+      {(query.kind === 'empty' || malformed) && (
+        <Button
+          kind="secondary"
+          icon={LocateFixed}
+          label={text.useLocation}
+          busy={locate !== undefined && position === undefined}
+          onPress={() => replace({ typed: '', locate: () => findPosition() })}
+        />
       )}
-    </>
+      {results()}
+    </DoneContext>
   );
 }

@@ -1,0 +1,79 @@
+import type { AddressMatch } from '@election-tracker/core/lookup/answer';
+import { formatPostalCode } from '@election-tracker/core/lookup/postal-code';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useText } from '../../preferences/language';
+import { Note } from '../../ui/note';
+import { EmptyState, LoadingState } from '../../ui/states';
+import { uiText } from '../../ui/ui-text';
+import { AddressChoices } from './address-choices';
+import type { Asked } from './ask';
+import { AuthorityLink, Links } from './links';
+import { AddressResult, AreaRidings, PostalResult } from './place-results';
+import { findText } from './text';
+
+function NoAnswer({ message, postalCode }: { readonly message: string; readonly postalCode?: string }): ReactNode {
+  return (
+    <>
+      <Note live icon={Info} message={message} />
+      <Links>
+        <AuthorityLink postalCode={postalCode} />
+      </Links>
+    </>
+  );
+}
+
+interface Props {
+  readonly answer: Asked;
+  /** The user has stopped typing, so a failure is worth telling. */
+  readonly settled: boolean;
+  onChoose(match: AddressMatch): void;
+  onRetry(): void;
+}
+
+export function AnswerView({ answer, settled, onChoose, onRetry }: Props): ReactNode {
+  const text = useText(findText);
+  const { retry } = useText(uiText);
+  switch (answer.kind) {
+    case 'address': {
+      const { matches, certain, more } = answer;
+      if (certain && matches[0]) return <AddressResult match={matches[0]} />;
+      return <AddressChoices title={text.whichAddress} matches={matches} footer={more ? text.moreAddresses : undefined} onChoose={onChoose} />;
+    }
+    case 'addressNotFound': {
+      const { suggestions, postal } = answer;
+      return (
+        <>
+          {suggestions.length > 0 && <AddressChoices title={text.didYouMean} matches={suggestions} onChoose={onChoose} />}
+          {postal && <Note live icon={Info} message={text.byCodeInstead} />}
+          {postal && <PostalResult postal={postal} />}
+          {!postal && settled && <NoAnswer message={text.notFound} />}
+          {!postal && !settled && suggestions.length === 0 && <LoadingState rows={1} />}
+        </>
+      );
+    }
+    case 'postalCode':
+      return <PostalResult postal={answer.postal} />;
+    case 'areaOnly': {
+      const { code, area, areaName } = answer;
+      return (
+        <>
+          <NoAnswer message={text.areaOnly(areaName ? `${area.code} (${areaName})` : area.code)} postalCode={code} />
+          <AreaRidings area={area} />
+        </>
+      );
+    }
+    case 'unknownCode':
+      return <NoAnswer message={text.unknownCode(formatPostalCode(answer.code))} postalCode={answer.code} />;
+    case 'malformedCode':
+      return <NoAnswer message={text.malformed} />;
+    case 'town':
+      return <NoAnswer message={text.town(answer.towns.join('; '))} />;
+    case 'nothing':
+      return <NoAnswer message={text.noName} />;
+    case 'tooMany':
+    case 'unreachable':
+      return <EmptyState icon={CloudOff} message={text[answer.kind]} action={{ label: retry, onPress: onRetry }} />;
+  }
+}

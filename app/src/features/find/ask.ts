@@ -1,0 +1,14 @@
+import { LookupAnswer } from '@election-tracker/core/lookup/answer';
+import { type } from 'arktype';
+import { request } from '../../data/request';
+
+export type Asked = LookupAnswer | { readonly kind: 'tooMany' } | { readonly kind: 'unreachable' };
+
+const Reply = type({ data: LookupAnswer });
+
+/** The query travels in the body, where no proxy logs it, and the answer is kept nowhere. */
+export async function ask(query: string): Promise<Asked> {
+  const { ok, status, body } = await request('POST', 'lookup', { query });
+  if (ok && Reply.allows(body)) return body.data;
+  return { kind: status === 429 ? 'tooMany' : 'unreachable' };
+}

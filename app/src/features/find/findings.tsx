@@ -1,0 +1,87 @@
+import type { Finding, Located } from '@election-tracker/core/lookup/locate';
+import { placeNames } from '@election-tracker/core/text/places';
+import Info from 'lucide-react-native/icons/info';
+import Split from 'lucide-react-native/icons/split';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../design/tokens';
+import { useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Tag } from '../../ui/chip';
+import { Note } from '../../ui/note';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useFollows } from '../follow/use-follows';
+import { levelOf } from './level';
+import { AuthorityLink, CreditLine, Links } from './links';
+import { RidingChoice } from './riding-choice';
+import { findText } from './text';
+
+interface Props {
+  readonly title: string;
+  readonly detail?: string;
+  readonly located: Located;
+  /** Set when the answer is for a postal code, and not for one spot. */
+  readonly postalCode?: string;
+}
+
+/** The ridings of one place, level by level, each with how sure we are and who to check with. */
+export function Findings({ title, detail, located: { findings, gaps }, postalCode }: Props): ReactNode {
+  const text = useText(findText);
+  const places = useText(placeNames);
+  const { isMine } = useFollows();
+  const isFederal = ({ jurisdiction }: Finding): boolean => jurisdiction === 'federal';
+  const chosen = (federal: boolean): boolean =>
+    !findings.some((finding) => isFederal(finding) === federal) ||
+    findings.some((finding) => isFederal(finding) === federal && finding.ridings.some(({ id }) => isMine(id)));
+  const nowhere = postalCode ? text.codeNotPlaced : text.noRiding;
+  return (
+    <>
+      <View role="status" style={styles.place}>
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {findings.map((finding) => {
+        const { jurisdiction, ridings, approximate, credit } = finding;
+        return (
+          <Section key={jurisdiction} title={text[levelOf(jurisdiction)]} action={approximate && <Tag label={text.approximate} />}>
+            {ridings.length > 1 && <Note icon={Split} message={postalCode ? text.splitCode : text.nearBoundary} />}
+            {approximate && ridings.length === 1 && (
+              <Note icon={Info} message={postalCode ? text.approximateCode : text.approximatePoint} />
+            )}
+            <Card rows>
+              {ridings.map((riding) => (
+                <RidingChoice
+                  key={riding.id}
+                  riding={riding}
+                  detail={places[riding.province]}
+                  confirm={approximate}
+                  primary={isFederal(finding) && ridings.length === 1}
+                  othersWait={!chosen(!isFederal(finding))}
+                />
+              ))}
+            </Card>
+            <Links>
+              {credit && <CreditLine credit={credit} />}
+              <AuthorityLink jurisdiction={jurisdiction} postalCode={postalCode} />
+            </Links>
+          </Section>
+        );
+      })}
+      {gaps.map(({ jurisdiction, lacks }) => (
+        <Section key={jurisdiction} title={text[levelOf(jurisdiction)]}>
+          <Note icon={Info} message={lacks === 'map' ? text.noMap : findings.length > 0 ? text.noPoint : nowhere} />
+          <Links>
+            <AuthorityLink jurisdiction={jurisdiction} postalCode={postalCode} />
+          </Links>
+        </Section>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ place: { paddingTop: space.xs } });

@@ -1,0 +1,30 @@
+import { REHEARSAL_EXAMPLES } from '@election-tracker/core/lookup/examples';
+import type { ReactNode } from 'react';
+import { useMode } from '../../data/hooks';
+import { useText } from '../../preferences/language';
+import { Chip, ChipRow } from '../../ui/chip';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { findText } from './text';
+
+/** What shows before anything is asked. A rehearsal knows no real address, so it offers its own. */
+export function IdleHelp({ onExample }: { readonly onExample: (query: string) => void }): ReactNode {
+  const text = useText(findText);
+  const invented = useMode() === 'rehearsal';
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {text.privacy}
+      </Text>
+      {invented && (
+        <Section title={text.examples}>
+          <ChipRow>
+            {Object.values(REHEARSAL_EXAMPLES).map((query) => (
+              <Chip key={query} label={query} onPress={() => onExample(query)} />
+            ))}
+          </ChipRow>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { AddressMatch, PostalEvidence, Spot } from '@election-tracker/core/lookup/answer';
+import { type Located, locatePostal, locateSpots } from '@election-tracker/core/lookup/locate';
+import { formatPostalCode } from '@election-tracker/core/lookup/postal-code';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { type ReactNode, useMemo } from 'react';
+import { useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Note } from '../../ui/note';
+import { Section } from '../../ui/section';
+import { LoadingState } from '../../ui/states';
+import { Findings } from './findings';
+import { levelOf } from './level';
+import { RidingChoice } from './riding-choice';
+import { findText } from './text';
+import { type DeviceAtlas, useAtlas } from './use-atlas';
+import { useResult } from './use-result';
+
+/** Past this many ridings of one map, a position is no help in choosing. */
+const MOST_FOR_A_POSITION = 4;
+
+function useLocated<Place>(place: Place, locate: (place: Place, atlas: DeviceAtlas) => Promise<Located>): Located | undefined {
+  const atlas = useAtlas();
+  return useResult(useMemo(() => atlas && (() => locate(place, atlas)), [place, locate, atlas]));
+}
+
+const locateAddress = ({ spots, credit }: AddressMatch, atlas: DeviceAtlas): Promise<Located> => locateSpots(spots, credit, atlas);
+
+function locatePosition(spot: Spot, atlas: DeviceAtlas): Promise<Located> {
+  atlas.openAll();
+  return locateSpots([spot], null, atlas);
+}
+
+export function AddressResult({ match }: { readonly match: AddressMatch }): ReactNode {
+  const located = useLocated(match, locateAddress);
+  return located ? <Findings title={match.street} detail={match.town} located={located} /> : <LoadingState rows={2} />;
+}
+
+export function PostalResult({ postal }: { readonly postal: PostalEvidence }): ReactNode {
+  const located = useLocated(postal, locatePostal);
+  if (!located) return <LoadingState rows={2} />;
+  return <Findings title={formatPostalCode(postal.code)} located={located} postalCode={postal.code} />;
+}
+
+export function PositionResult({ spot, title }: { readonly spot: Spot; readonly title: string }): ReactNode {
+  const text = useText(findText);
+  const located = useLocated(spot, locatePosition);
+  if (!located) return <LoadingState rows={2} />;
+  if (located.findings.some(({ ridings }) => ridings.length > MOST_FOR_A_POSITION))
+    return <Note live icon={LocateOff} message={text.imprecise} />;
+  return <Findings title={title} located={located} />;
+}
+
+/** Possibilities, and never an answer. */
+export function AreaRidings({ area }: { readonly area: PostalEvidence }): ReactNode {
+  const text = useText(findText);
+  const ridings = useLocated(area, locatePostal)?.findings.flatMap((finding) => finding.ridings) ?? [];
+  if (ridings.length === 0) return null;
+  return (
+    <Section title={text.areaRidings}>
+      <Card rows>
+        {ridings.map((riding) => (
+          <RidingChoice key={riding.id} riding={riding} detail={text[levelOf(riding.jurisdiction)]} confirm />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Spot } from '@election-tracker/core/lookup/answer';
+import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+
+export type Position = Spot | 'denied' | 'noFix';
+
+const FIX_TIMEOUT_MS = 20_000;
+/** A device is within the accuracy that it reports about two times in three. */
+const ACCURACIES = 2;
+const UNKNOWN_ACCURACY_METRES = 1000;
+
+export async function findPosition(): Promise<Position> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';
+    // On the web, the default is a position of any age.
+    const options = { accuracy: Accuracy.High, maximumAge: 0 };
+    const { coords } = await Promise.race([
+      getCurrentPositionAsync(options),
+      new Promise<never>((_, reject) => {
+        timer = setTimeout(reject, FIX_TIMEOUT_MS);
+      }),
+    ]);
+    const metres = (coords.accuracy ?? UNKNOWN_ACCURACY_METRES) * ACCURACIES;
+    return { lat: coords.latitude, lon: coords.longitude, metres };
+  } catch {
+    return 'noFix';
+  } finally {
+    clearTimeout(timer);
+  }
+}

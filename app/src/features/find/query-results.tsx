@@ -1,0 +1,54 @@
+import type { AddressMatch } from '@election-tracker/core/lookup/answer';
+import { nameSearch } from '@election-tracker/core/lookup/names';
+import type { Query } from '@election-tracker/core/lookup/query';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useRidings } from '../../data/hooks';
+import { useLanguage } from '../../preferences/language';
+import { LoadingState, Pending } from '../../ui/states';
+import { AnswerView } from './answer-view';
+import { type Asked, ask } from './ask';
+import { NameResults } from './name-results';
+import { useResult } from './use-result';
+
+const TYPING_PAUSE_MS = 300;
+
+interface Props {
+  readonly typed: string;
+  readonly query: Query;
+  readonly settled: boolean;
+  onChoose(match: AddressMatch): void;
+}
+
+/** Addresses to choose from say what they are, so they can stay up while the next letters are looked up. */
+const isAList = (answer: Asked | undefined): boolean =>
+  (answer?.kind === 'address' && !answer.certain) || (answer?.kind === 'addressNotFound' && answer.postal === null);
+
+/** A riding's name is searched on the device. Anything else goes to the server. */
+export function QueryResults({ typed, query, settled, onChoose }: Props): ReactNode {
+  const ridings = useRidings();
+  const language = useLanguage();
+  const search = useMemo(() => nameSearch(ridings.data ?? []), [ridings.data]);
+  const isName = query.kind === 'words';
+  const names = isName ? search(typed, language) : [];
+  const whole = query.kind === 'postalCode' && query.code.length === 6;
+  const wanted = isName ? settled && names.length === 0 && ridings.data !== undefined : settled || whole || query.kind === 'address';
+
+  const [attempt, setAttempt] = useState({});
+  const task = useMemo(() => (wanted && attempt ? () => ask(typed) : undefined), [wanted, typed, attempt]);
+  const answer = useResult(task, query.kind === 'address' ? TYPING_PAUSE_MS : 0);
+  const [last, setLast] = useState(answer);
+  if (answer !== undefined && answer !== last) setLast(answer);
+
+  if (names.length > 0) return <NameResults matches={names} />;
+  if (isName && ridings.data === undefined) return <Pending of={ridings} />;
+  const shown = answer ?? (query.kind === 'address' && isAList(last) ? last : undefined);
+  if (shown === undefined) return wanted ? <LoadingState rows={2} /> : null;
+  return (
+    <AnswerView
+      answer={isName && shown.kind === 'unreachable' ? { kind: 'nothing' } : shown}
+      settled={settled && answer !== undefined}
+      onChoose={onChoose}
+      onRetry={() => setAttempt({})}
+    />
+  );
+}

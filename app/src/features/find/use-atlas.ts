@@ -1,0 +1,46 @@
+import { Locator } from '@election-tracker/core/geometry/locator';
+import type { Atlas } from '@election-tracker/core/lookup/locate';
+import type { MapInfo } from '@election-tracker/core/map/model';
+import { useMemo } from 'react';
+import { useRidings } from '../../data/hooks';
+import { loadBoundaries, useMaps } from '../map/use-shapes';
+
+const locators = new Map<string, Promise<Locator | undefined>>();
+
+function locatorOf(map: MapInfo): Promise<Locator | undefined> {
+  const locator =
+    locators.get(map.file) ??
+    loadBoundaries(map).then((boundaries) => {
+      if (boundaries === undefined) locators.delete(map.file);
+      return boundaries && new Locator(boundaries);
+    });
+  locators.set(map.file, locator);
+  return locator;
+}
+
+export interface DeviceAtlas extends Atlas {
+  /** Fetches every map, so that the requests say nothing of where the device is. */
+  openAll(): void;
+}
+
+/** Undefined while the list of ridings is on its way. */
+export function useAtlas(): DeviceAtlas | undefined {
+  const { data: ridings, state } = useRidings();
+  const maps = useMaps();
+  const loading = state === 'loading';
+  return useMemo(() => {
+    if (loading) return undefined;
+    const usable = maps?.filter(({ answersLookups }) => answersLookups) ?? [];
+    return {
+      ridings: ridings ?? [],
+      async open(jurisdiction) {
+        const map = usable.find((candidate) => candidate.jurisdiction === jurisdiction);
+        const locator = map && (await locatorOf(map));
+        return locator && { mapId: map.id, locator };
+      },
+      openAll() {
+        for (const map of usable) void locatorOf(map);
+      },
+    };
+  }, [loading, ridings, maps]);
+}
