@@ -7,7 +7,7 @@ import { servesProvince } from './postal-code.ts';
 /** Boundaries run down the middle of streets, and neither they nor points are drawn to the metre. */
 export const BOUNDARY_METRES = 10;
 
-export interface Atlas {
+export interface Geography {
   readonly ridings: readonly Riding[];
   /** The current map of a jurisdiction. Undefined when its boundaries cannot be had. */
   open(jurisdiction: Jurisdiction): Promise<{ mapId: string; locator: Locator } | undefined>;
@@ -38,10 +38,10 @@ interface Hits {
 
 type Tester = (spots: readonly Spot[]) => Hits;
 
-async function testerOf(atlas: Atlas, jurisdiction: Jurisdiction): Promise<Tester | undefined> {
-  const map = await atlas.open(jurisdiction);
+async function testerOf(geography: Geography, jurisdiction: Jurisdiction): Promise<Tester | undefined> {
+  const map = await geography.open(jurisdiction);
   if (map === undefined) return undefined;
-  const byId = new Map(atlas.ridings.map((riding) => [riding.id, riding]));
+  const byId = new Map(geography.ridings.map((riding) => [riding.id, riding]));
   const ridingOf = (code: string): Riding | undefined => byId.get(ridingIdOf(map.mapId, code));
   // With a riding missing from the list, its neighbour would pass for the only answer.
   if (!map.locator.districts.every(({ code }) => ridingOf(code)?.current)) return undefined;
@@ -63,13 +63,16 @@ interface Evidence {
   readonly credit: Credit | null;
 }
 
-async function locate({ listed, spots, approximate, credit }: Evidence, atlas: Atlas): Promise<Located> {
+async function locate(
+  { listed, spots, approximate, credit }: Evidence,
+  geography: Geography,
+): Promise<Located> {
   const findings: Finding[] = [];
   const gaps: Located['gaps'][number][] = [];
   async function search(jurisdiction: Jurisdiction): Promise<void> {
     const table = listed.find((finding) => finding.jurisdiction === jurisdiction);
     const tableStands = table && (!table.approximate || approximate || spots.length === 0);
-    const test = tableStands || spots.length === 0 ? undefined : await testerOf(atlas, jurisdiction);
+    const test = tableStands || spots.length === 0 ? undefined : await testerOf(geography, jurisdiction);
     const { ridings = [], inside = false } = test?.(spots) ?? {};
     if (ridings.length > 0)
       findings.push({ jurisdiction, ridings, credit, approximate: approximate || !inside });
@@ -85,14 +88,21 @@ async function locate({ listed, spots, approximate, credit }: Evidence, atlas: A
 }
 
 /** The federal and provincial ridings of an address or a position, with each neighbour that it is too close to call. */
-export function locateSpots(spots: readonly Spot[], credit: Credit | null, atlas: Atlas): Promise<Located> {
-  return locate({ listed: [], spots, credit, approximate: false }, atlas);
+export function locateSpots(
+  spots: readonly Spot[],
+  credit: Credit | null,
+  geography: Geography,
+): Promise<Located> {
+  return locate({ listed: [], spots, credit, approximate: false }, geography);
 }
 
-export async function locatePostal({ code, listed, placed }: PostalEvidence, atlas: Atlas): Promise<Located> {
+export async function locatePostal(
+  { code, listed, placed }: PostalEvidence,
+  geography: Geography,
+): Promise<Located> {
   const tables = listed.flatMap(({ ridingIds, approximate, credit }): Finding[] => {
     const ridings = ridingIds.flatMap(
-      (id) => atlas.ridings.find((riding) => riding.id === id && riding.current) ?? [],
+      (id) => geography.ridings.find((riding) => riding.id === id && riding.current) ?? [],
     );
     const [first] = ridings;
     return first && ridings.length === ridingIds.length
@@ -101,10 +111,10 @@ export async function locatePostal({ code, listed, placed }: PostalEvidence, atl
   });
   const { spots = [], approximate = false, credit = null } = placed ?? {};
   // A compiled point is sometimes in the wrong riding, or even the wrong province.
-  const test = approximate ? await testerOf(atlas, 'federal') : undefined;
+  const test = approximate ? await testerOf(geography, 'federal') : undefined;
   const federal = tables.find(({ jurisdiction }) => jurisdiction === 'federal')?.ridings;
   const plausible = (riding: Riding): boolean =>
     federal?.includes(riding) ?? servesProvince(code, riding.province);
   const kept = test ? spots.filter((spot) => test([{ ...spot, metres: 0 }]).ridings.some(plausible)) : spots;
-  return locate({ listed: tables, spots: kept, approximate, credit }, atlas);
+  return locate({ listed: tables, spots: kept, approximate, credit }, geography);
 }

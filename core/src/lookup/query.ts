@@ -4,7 +4,10 @@ export const MAX_QUERY_LENGTH = 200;
 
 export type Query =
   | { readonly kind: 'empty' }
-  | { readonly kind: 'point'; readonly spot: { readonly lat: number; readonly lon: number; readonly metres: 0 } }
+  | {
+      readonly kind: 'point';
+      readonly spot: { readonly lat: number; readonly lon: number; readonly metres: 0 };
+    }
   /** Six characters, or the first three. */
   | { readonly kind: 'postalCode'; readonly code: string }
   /** `unfinished` while more typing could still make it a code. */

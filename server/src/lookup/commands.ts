@@ -11,7 +11,7 @@ import type { LookupFormat } from './import/format.ts';
 import { importSet, type OnProgress } from './import/import-set.ts';
 import { jobFor } from './import/job.ts';
 import { LookupIndex } from './index/lookup-index.ts';
-import { atlasOf, locate } from './locate.ts';
+import { geographyOf, locate } from './locate.ts';
 import { describeCounts } from './report.ts';
 
 interface ImportOptions {
@@ -82,7 +82,7 @@ export function commands(program: Command, open: (command: Command) => Promise<T
       const tracker = await open(command);
       using index = new LookupIndex(tracker.dataDir);
       console.log(
-        JSON.stringify(await locate(words.join(' '), index.sets(), atlasOf(tracker), tracker.catalogue)),
+        JSON.stringify(await locate(words.join(' '), index.sets(), geographyOf(tracker), tracker.catalogue)),
       );
     });
 

@@ -1,7 +1,12 @@
 import { ridingsResource } from '@election-tracker/core/api/results';
 import type { Locator } from '@election-tracker/core/geometry/locator';
-import { labelOf, type LookupAnswer } from '@election-tracker/core/lookup/answer';
-import { type Atlas, type Located, locatePostal, locateSpots } from '@election-tracker/core/lookup/locate';
+import { type LookupAnswer, labelOf } from '@election-tracker/core/lookup/answer';
+import {
+  type Geography,
+  type Located,
+  locatePostal,
+  locateSpots,
+} from '@election-tracker/core/lookup/locate';
 import { MAX_QUERY_LENGTH, readQuery } from '@election-tracker/core/lookup/query';
 import type { Jurisdiction } from '@election-tracker/core/model/basics';
 import { InputError } from '../input/problem.ts';
@@ -31,7 +36,7 @@ export interface Location {
   readonly suggestions?: string[];
 }
 
-export function atlasOf(tracker: Tracker): Atlas {
+export function geographyOf(tracker: Tracker): Geography {
   const locators = new Map<string, Locator | undefined>();
   return {
     ridings: tracker.shelf.document(ridingsResource)?.data ?? [],
@@ -72,26 +77,28 @@ function printed({ findings, gaps }: Located, settled = true, address?: string):
 export async function locate(
   text: string,
   sets: readonly DataSet[],
-  atlas: Atlas,
+  geography: Geography,
   catalogue: Tracker['catalogue'],
 ): Promise<Location> {
   if (text.length > MAX_QUERY_LENGTH)
     throw new InputError('queryTooLong', `a query has at most ${MAX_QUERY_LENGTH} characters`);
   const query = readQuery(text);
   if (query.kind === 'point')
-    return { ...printed(await locateSpots([query.spot], null, atlas)), outcome: 'point' };
+    return { ...printed(await locateSpots([query.spot], null, geography)), outcome: 'point' };
   const answer = answerQuery(text, sets, catalogue);
   const nothing: Location = { data: [], gaps: [], outcome: answer.kind };
   if (answer.kind === 'postalCode')
-    return { ...nothing, ...printed(await locatePostal(answer.postal, atlas)) };
+    return { ...nothing, ...printed(await locatePostal(answer.postal, geography)) };
   if (answer.kind === 'addressNotFound') {
-    const byCode = answer.postal && printed(await locatePostal(answer.postal, atlas));
+    const byCode = answer.postal && printed(await locatePostal(answer.postal, geography));
     return { ...nothing, ...byCode, suggestions: answer.suggestions.map(labelOf) };
   }
   if (answer.kind !== 'address') return nothing;
   const each = [];
   for (const match of answer.matches)
-    each.push(printed(await locateSpots(match.spots, match.credit, atlas), answer.certain, labelOf(match)));
+    each.push(
+      printed(await locateSpots(match.spots, match.credit, geography), answer.certain, labelOf(match)),
+    );
   const gaps = new Map(each.flatMap((one) => one.gaps).map((gap) => [gap.jurisdiction, gap]));
   return { ...nothing, data: each.flatMap(({ data }) => data), gaps: [...gaps.values()] };
 }

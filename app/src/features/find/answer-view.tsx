@@ -13,7 +13,13 @@ import { AuthorityLink, Links } from './links';
 import { AddressResult, AreaRidings, PostalResult } from './place-results';
 import { findText } from './text';
 
-function NoAnswer({ message, postalCode }: { readonly message: string; readonly postalCode?: string }): ReactNode {
+function NoAnswer({
+  message,
+  postalCode,
+}: {
+  readonly message: string;
+  readonly postalCode?: string;
+}): ReactNode {
   return (
     <>
       <Note live icon={Info} message={message} />
@@ -39,13 +45,22 @@ export function AnswerView({ answer, settled, onChoose, onRetry }: Props): React
     case 'address': {
       const { matches, certain, more } = answer;
       if (certain && matches[0]) return <AddressResult match={matches[0]} />;
-      return <AddressChoices title={text.whichAddress} matches={matches} footer={more ? text.moreAddresses : undefined} onChoose={onChoose} />;
+      return (
+        <AddressChoices
+          title={text.whichAddress}
+          matches={matches}
+          footer={more ? text.moreAddresses : undefined}
+          onChoose={onChoose}
+        />
+      );
     }
     case 'addressNotFound': {
       const { suggestions, postal } = answer;
       return (
         <>
-          {suggestions.length > 0 && <AddressChoices title={text.didYouMean} matches={suggestions} onChoose={onChoose} />}
+          {suggestions.length > 0 && (
+            <AddressChoices title={text.didYouMean} matches={suggestions} onChoose={onChoose} />
+          )}
           {postal && <Note live icon={Info} message={text.byCodeInstead} />}
           {postal && <PostalResult postal={postal} />}
           {!postal && settled && <NoAnswer message={text.notFound} />}
@@ -59,7 +74,10 @@ export function AnswerView({ answer, settled, onChoose, onRetry }: Props): React
       const { code, area, areaName } = answer;
       return (
         <>
-          <NoAnswer message={text.areaOnly(areaName ? `${area.code} (${areaName})` : area.code)} postalCode={code} />
+          <NoAnswer
+            message={text.areaOnly(areaName ? `${area.code} (${areaName})` : area.code)}
+            postalCode={code}
+          />
           <AreaRidings area={area} />
         </>
       );
@@ -74,6 +92,8 @@ export function AnswerView({ answer, settled, onChoose, onRetry }: Props): React
       return <NoAnswer message={text.noName} />;
     case 'tooMany':
     case 'unreachable':
-      return <EmptyState icon={CloudOff} message={text[answer.kind]} action={{ label: retry, onPress: onRetry }} />;
+      return (
+        <EmptyState icon={CloudOff} message={text[answer.kind]} action={{ label: retry, onPress: onRetry }} />
+      );
   }
 }

@@ -33,7 +33,9 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
   const isFederal = ({ jurisdiction }: Finding): boolean => jurisdiction === 'federal';
   const chosen = (federal: boolean): boolean =>
     !findings.some((finding) => isFederal(finding) === federal) ||
-    findings.some((finding) => isFederal(finding) === federal && finding.ridings.some(({ id }) => isMine(id)));
+    findings.some(
+      (finding) => isFederal(finding) === federal && finding.ridings.some(({ id }) => isMine(id)),
+    );
   const nowhere = postalCode ? text.codeNotPlaced : text.noRiding;
   return (
     <>
@@ -48,8 +50,14 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
       {findings.map((finding) => {
         const { jurisdiction, ridings, approximate, credit } = finding;
         return (
-          <Section key={jurisdiction} title={text[levelOf(jurisdiction)]} action={approximate && <Tag label={text.approximate} />}>
-            {ridings.length > 1 && <Note icon={Split} message={postalCode ? text.splitCode : text.nearBoundary} />}
+          <Section
+            key={jurisdiction}
+            title={text[levelOf(jurisdiction)]}
+            action={approximate && <Tag label={text.approximate} />}
+          >
+            {ridings.length > 1 && (
+              <Note icon={Split} message={postalCode ? text.splitCode : text.nearBoundary} />
+            )}
             {approximate && ridings.length === 1 && (
               <Note icon={Info} message={postalCode ? text.approximateCode : text.approximatePoint} />
             )}
@@ -74,7 +82,10 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
       })}
       {gaps.map(({ jurisdiction, lacks }) => (
         <Section key={jurisdiction} title={text[levelOf(jurisdiction)]}>
-          <Note icon={Info} message={lacks === 'map' ? text.noMap : findings.length > 0 ? text.noPoint : nowhere} />
+          <Note
+            icon={Info}
+            message={lacks === 'map' ? text.noMap : findings.length > 0 ? text.noPoint : nowhere}
+          />
           <Links>
             <AuthorityLink jurisdiction={jurisdiction} postalCode={postalCode} />
           </Links>

@@ -26,7 +26,13 @@ export function NameResults({ matches }: { readonly matches: readonly NameMatch[
           <RidingChoice
             key={riding.id}
             riding={riding}
-            detail={[text[levelOf(riding.jurisdiction)], places[riding.province], formerName && text.formerly(formerName)].filter(Boolean).join(' · ')}
+            detail={[
+              text[levelOf(riding.jurisdiction)],
+              places[riding.province],
+              formerName && text.formerly(formerName),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           />
         ))}
       </Card>

@@ -12,27 +12,35 @@ import { Findings } from './findings';
 import { levelOf } from './level';
 import { RidingChoice } from './riding-choice';
 import { findText } from './text';
-import { type DeviceAtlas, useAtlas } from './use-atlas';
+import { type DeviceGeography, useGeography } from './use-geography';
 import { useResult } from './use-result';
 
 /** Past this many ridings of one map, a position is no help in choosing. */
 const MOST_FOR_A_POSITION = 4;
 
-function useLocated<Place>(place: Place, locate: (place: Place, atlas: DeviceAtlas) => Promise<Located>): Located | undefined {
-  const atlas = useAtlas();
-  return useResult(useMemo(() => atlas && (() => locate(place, atlas)), [place, locate, atlas]));
+function useLocated<Place>(
+  place: Place,
+  locate: (place: Place, geography: DeviceGeography) => Promise<Located>,
+): Located | undefined {
+  const geography = useGeography();
+  return useResult(useMemo(() => geography && (() => locate(place, geography)), [place, locate, geography]));
 }
 
-const locateAddress = ({ spots, credit }: AddressMatch, atlas: DeviceAtlas): Promise<Located> => locateSpots(spots, credit, atlas);
+const locateAddress = ({ spots, credit }: AddressMatch, geography: DeviceGeography): Promise<Located> =>
+  locateSpots(spots, credit, geography);
 
-function locatePosition(spot: Spot, atlas: DeviceAtlas): Promise<Located> {
-  atlas.openAll();
-  return locateSpots([spot], null, atlas);
+function locatePosition(spot: Spot, geography: DeviceGeography): Promise<Located> {
+  geography.openAll();
+  return locateSpots([spot], null, geography);
 }
 
 export function AddressResult({ match }: { readonly match: AddressMatch }): ReactNode {
   const located = useLocated(match, locateAddress);
-  return located ? <Findings title={match.street} detail={match.town} located={located} /> : <LoadingState rows={2} />;
+  return located ? (
+    <Findings title={match.street} detail={match.town} located={located} />
+  ) : (
+    <LoadingState rows={2} />
+  );
 }
 
 export function PostalResult({ postal }: { readonly postal: PostalEvidence }): ReactNode {

@@ -21,7 +21,8 @@ interface Props {
 
 /** Addresses to choose from say what they are, so they can stay up while the next letters are looked up. */
 const isAList = (answer: Asked | undefined): boolean =>
-  (answer?.kind === 'address' && !answer.certain) || (answer?.kind === 'addressNotFound' && answer.postal === null);
+  (answer?.kind === 'address' && !answer.certain) ||
+  (answer?.kind === 'addressNotFound' && answer.postal === null);
 
 /** A riding's name is searched on the device. Anything else goes to the server. */
 export function QueryResults({ typed, query, settled, onChoose }: Props): ReactNode {
@@ -31,7 +32,9 @@ export function QueryResults({ typed, query, settled, onChoose }: Props): ReactN
   const isName = query.kind === 'words';
   const names = isName ? search(typed, language) : [];
   const whole = query.kind === 'postalCode' && query.code.length === 6;
-  const wanted = isName ? settled && names.length === 0 && ridings.data !== undefined : settled || whole || query.kind === 'address';
+  const wanted = isName
+    ? settled && names.length === 0 && ridings.data !== undefined
+    : settled || whole || query.kind === 'address';
 
   const [attempt, setAttempt] = useState({});
   const task = useMemo(() => (wanted && attempt ? () => ask(typed) : undefined), [wanted, typed, attempt]);

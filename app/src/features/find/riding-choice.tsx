@@ -72,7 +72,12 @@ export function RidingChoice({ riding, detail, confirm, primary, othersWait }: P
           </Text>
         </View>
       ) : (
-        <Button kind={primary ? 'primary' : 'secondary'} label={action} aria-label={text.actionOn(action, name)} onPress={set} />
+        <Button
+          kind={primary ? 'primary' : 'secondary'}
+          label={action}
+          aria-label={text.actionOn(action, name)}
+          onPress={set}
+        />
       )}
     </View>
   );

@@ -61,9 +61,20 @@ export function RidingFinder({ onDone }: { readonly onDone?: () => void }): Reac
   function results(): ReactNode {
     if (chosen) return <AddressResult match={chosen} />;
     if (query.kind === 'empty')
-      return position ? <PositionView position={position} /> : <IdleHelp onExample={(example) => replace({ typed: example })} />;
+      return position ? (
+        <PositionView position={position} />
+      ) : (
+        <IdleHelp onExample={(example) => replace({ typed: example })} />
+      );
     if (query.kind === 'point') return <PositionResult spot={query.spot} title={typed} />;
-    if (query.kind === 'malformed') return malformed && <Links><AuthorityLink /></Links>;
+    if (query.kind === 'malformed')
+      return (
+        malformed && (
+          <Links>
+            <AuthorityLink />
+          </Links>
+        )
+      );
     return (
       <QueryResults
         typed={typed}

@@ -19,7 +19,8 @@ export const findText = defineText(
     nowMine: (name: string) => `${name} is now My riding.`,
 
     byName: 'Ridings by name',
-    namesOnly: 'These match by name only. A town can hold several ridings: an address or a postal code tells which.',
+    namesOnly:
+      'These match by name only. A town can hold several ridings: an address or a postal code tells which.',
     moreNames: (count: string) => `Keep typing to narrow down these ${count} ridings.`,
     noName: 'No riding has that name. For an address, start with its number, or try a postal code.',
     town: (names: string) =>
@@ -30,17 +31,21 @@ export const findText = defineText(
     moreAddresses: 'There are more. Add the town or the postal code.',
     notFound: 'Address not found; try postal code.',
     byCodeInstead: 'Address not found. This answer is for its postal code.',
-    malformed: 'That is not a postal code. One has six characters, letters and digits in turn, as in A1A 1A1.',
+    malformed:
+      'That is not a postal code. One has six characters, letters and digits in turn, as in A1A 1A1.',
     unknownCode: (code: string) => `${code} is not in our table. It may be new, or mistyped.`,
     areaOnly: (area: string) => `Only the area ${area} is known, and an area can span several ridings.`,
     areaRidings: 'Some ridings in this area',
     tooMany: 'Too many searches in a short time. Wait a minute, then try again.',
-    unreachable: 'Addresses and postal codes need a connection to our server. You can still search by riding name.',
+    unreachable:
+      'Addresses and postal codes need a connection to our server. You can still search by riding name.',
 
     yourLocation: 'Your location',
     approximate: 'Approximate',
-    approximateCode: 'We know only roughly where this postal code lies. Check that the riding is yours before you confirm it.',
-    approximatePoint: 'This spot is just outside the boundaries that we hold. Check that the riding is yours before you confirm it.',
+    approximateCode:
+      'We know only roughly where this postal code lies. Check that the riding is yours before you confirm it.',
+    approximatePoint:
+      'This spot is just outside the boundaries that we hold. Check that the riding is yours before you confirm it.',
     splitCode: 'This postal code spans more than one riding. Choose yours, or enter your street address.',
     nearBoundary: 'This spot is too close to a boundary for us to tell. Choose your riding.',
     noRiding: 'This spot is in no Canadian riding.',
@@ -54,8 +59,10 @@ export const findText = defineText(
     denied:
       'Location access is off for this app, so we cannot see where you are. Allow it in your settings, or enter a postal code or an address above.',
     openSettings: 'Open settings',
-    noFix: 'Your device could not find its location. Check that location services are on, or enter a postal code or an address above.',
-    imprecise: 'Your location is too imprecise to tell the riding. Turn on precise location, or enter a postal code or an address above.',
+    noFix:
+      'Your device could not find its location. Check that location services are on, or enter a postal code or an address above.',
+    imprecise:
+      'Your location is too imprecise to tell the riding. Turn on precise location, or enter a postal code or an address above.',
   },
   {
     title: 'Trouver une circonscription',
@@ -78,7 +85,8 @@ export const findText = defineText(
     namesOnly:
       'Seul le nom correspond. Une ville peut compter plusieurs circonscriptions\u00a0: une adresse ou un code postal indique la vôtre.',
     moreNames: (count) => `Continuez à écrire pour choisir parmi ces ${count} circonscriptions.`,
-    noName: 'Aucune circonscription ne porte ce nom. Pour une adresse, commencez par le numéro, ou essayez un code postal.',
+    noName:
+      'Aucune circonscription ne porte ce nom. Pour une adresse, commencez par le numéro, ou essayez un code postal.',
     town: (names) =>
       `Un nom de lieu ne suffit pas à trouver la circonscription (${names}). Ajoutez le numéro et la rue, ou essayez un code postal.`,
 
@@ -87,9 +95,11 @@ export const findText = defineText(
     moreAddresses: 'Il y en a d’autres. Ajoutez la ville ou le code postal.',
     notFound: 'Adresse introuvable; essayez le code postal.',
     byCodeInstead: 'Adresse introuvable. Cette réponse vaut pour son code postal.',
-    malformed: 'Ce n’est pas un code postal. Il faut six caractères, lettres et chiffres en alternance, comme A1A\u00a01A1.',
+    malformed:
+      'Ce n’est pas un code postal. Il faut six caractères, lettres et chiffres en alternance, comme A1A\u00a01A1.',
     unknownCode: (code) => `${code} ne figure pas dans notre table. Il est peut-être nouveau, ou mal saisi.`,
-    areaOnly: (area) => `Seul le secteur ${area} est connu, et un secteur peut chevaucher plusieurs circonscriptions.`,
+    areaOnly: (area) =>
+      `Seul le secteur ${area} est connu, et un secteur peut chevaucher plusieurs circonscriptions.`,
     areaRidings: 'Quelques circonscriptions du secteur',
     tooMany: 'Trop de recherches en peu de temps. Attendez une minute, puis réessayez.',
     unreachable:
@@ -101,12 +111,15 @@ export const findText = defineText(
       'Nous ne situons ce code postal qu’à peu près. Vérifiez que la circonscription est bien la vôtre avant de la confirmer.',
     approximatePoint:
       'Ce point est tout juste hors des limites que nous avons. Vérifiez que la circonscription est bien la vôtre avant de la confirmer.',
-    splitCode: 'Ce code postal chevauche plus d’une circonscription. Choisissez la vôtre, ou entrez votre adresse.',
+    splitCode:
+      'Ce code postal chevauche plus d’une circonscription. Choisissez la vôtre, ou entrez votre adresse.',
     nearBoundary: 'Ce point est trop près d’une limite pour trancher. Choisissez votre circonscription.',
     noRiding: 'Ce point ne se trouve dans aucune circonscription canadienne.',
     codeNotPlaced: 'Nous ne pouvons pas situer ce code postal. Essayez votre adresse.',
-    noMap: 'Nous n’avons pas les limites nécessaires pour répondre. Vous pouvez chercher la circonscription par son nom.',
-    noPoint: 'Cela ne suffit pas pour répondre. Essayez votre adresse ou votre position, ou cherchez par nom.',
+    noMap:
+      'Nous n’avons pas les limites nécessaires pour répondre. Vous pouvez chercher la circonscription par son nom.',
+    noPoint:
+      'Cela ne suffit pas pour répondre. Essayez votre adresse ou votre position, ou cherchez par nom.',
     checkWith: (authority) => `Vérifier à la source\u00a0: ${authority}`,
     electionsCanada: 'Élections Canada',
     source: 'Source\u00a0:',

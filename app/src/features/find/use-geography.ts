@@ -1,5 +1,5 @@
 import { Locator } from '@election-tracker/core/geometry/locator';
-import type { Atlas } from '@election-tracker/core/lookup/locate';
+import type { Geography } from '@election-tracker/core/lookup/locate';
 import type { MapInfo } from '@election-tracker/core/map/model';
 import { useMemo } from 'react';
 import { useRidings } from '../../data/hooks';
@@ -18,13 +18,13 @@ function locatorOf(map: MapInfo): Promise<Locator | undefined> {
   return locator;
 }
 
-export interface DeviceAtlas extends Atlas {
+export interface DeviceGeography extends Geography {
   /** Fetches every map, so that the requests say nothing of where the device is. */
   openAll(): void;
 }
 
 /** Undefined while the list of ridings is on its way. */
-export function useAtlas(): DeviceAtlas | undefined {
+export function useGeography(): DeviceGeography | undefined {
   const { data: ridings, state } = useRidings();
   const maps = useMaps();
   const loading = state === 'loading';

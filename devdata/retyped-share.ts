@@ -1,0 +1,35 @@
+import { LookupIndex } from '@election-tracker/server/lookup/index/lookup-index';
+import { geographyOf, locate } from '@election-tracker/server/lookup/locate';
+import type { Tracker } from '@election-tracker/server/tracker';
+import type { SavedAddress } from './addresses.ts';
+import { FORMS } from './retype.ts';
+
+/** `offered`: the right riding is among several, beside a boundary or between two addresses that both fit. */
+export type Verdict = 'right' | 'offered' | 'notFound' | 'wrong';
+export type Tally = Record<Verdict, string[]>;
+
+/** Retypes each address that has a number and a street, and holds the answer to the federal riding of its published point. */
+export async function retype(tracker: Tracker, addresses: readonly SavedAddress[]): Promise<Tally> {
+  using index = new LookupIndex(tracker.dataDir);
+  const [sets, geography] = [index.sets(), geographyOf(tracker)];
+  const federal = await geography.open('federal');
+  const tally: Tally = { right: [], offered: [], notFound: [], wrong: [] };
+  for (const address of addresses) {
+    const truth = federal?.locator.at({ lat: address.latitude, lon: address.longitude });
+    if (truth === undefined || !/^\d+\S* .*\p{L}{2}/u.test(address.street)) continue;
+    for (const form of Object.values(FORMS)) {
+      const query = form(address);
+      const { data } = await locate(query, sets, geography, tracker.catalogue);
+      const codes = new Set(
+        data.filter(({ jurisdiction }) => jurisdiction === 'federal').map(({ code }) => code),
+      );
+      const verdict =
+        codes.size === 0 ? 'notFound' : !codes.has(truth) ? 'wrong' : codes.size === 1 ? 'right' : 'offered';
+      tally[verdict].push(query);
+    }
+  }
+  return tally;
+}
+
+export const shareOf = (tally: Tally, verdict: Verdict): number =>
+  tally[verdict].length / Object.values(tally).flat().length;
