@@ -58,7 +58,8 @@ function numbered(text: string, doubtful: boolean): Civic[] {
   const [, letter, letters, rest] = SUFFIX.exec(after) ?? [];
   const suffix = (letter ?? letters ?? '').toUpperCase();
   // "12 A Street" and "12 E Hastings" have no suffix, while "12A Main" and "12 A, rue Main" do.
-  const suffixed = rest === undefined ? [] : [{ ...civic, suffix, rest }];
+  const isDirection = /^\s+[nsewo]\b(?!,)/i.test(after);
+  const suffixed = rest === undefined || isDirection ? [] : [{ ...civic, suffix, rest }];
   const attached = /^(?:-?[a-z]\b|\s*(?:1\/2|[a-z]+,))/i.test(after);
   return attached && suffixed.length > 0 ? suffixed : [{ ...civic, suffix: '', rest: after }, ...suffixed];
 }

@@ -1,5 +1,6 @@
 import { readPostalCode } from '@election-tracker/core/lookup/postal-code';
 import { ridingIdOf } from '@election-tracker/core/model/riding';
+import { fold } from '@election-tracker/core/text/fold';
 import { InputError, quote } from '../../input/problem.ts';
 import type { TableRow } from '../../input/table.ts';
 import { PROVINCE_PREFIXES } from '../../sources/elections-canada/riding.ts';
@@ -70,7 +71,9 @@ function streetOf(row: TableRow<AddressColumn>): StreetEntry {
         .flatMap((column) => cellOf(row, column).split('/'))
         .map((town) => inTitleCase(town.trim()))
         .filter(Boolean);
-      return { names, towns, province };
+      // The postal town is in capitals with no accents, so the municipality's spelling of it is the one to show.
+      const shown = towns.findLast((town) => fold(town) === fold(towns[0] ?? ''));
+      return { names, province, towns: shown ? [shown, ...towns.slice(1)] : [] };
     },
   };
 }

@@ -24,6 +24,8 @@ export interface ImportJob extends ReadOptions {
   readonly credit: Credit;
   readonly nowMs: number;
   readonly allowFewer?: boolean | undefined;
+  /** In entries. */
+  readonly checkpointEvery?: number;
 }
 
 export interface Imported {
@@ -68,7 +70,7 @@ async function stagePart(
     if (entry.kind === 'skipped') skipped += 1;
     if (entries <= before.entries) continue;
     staging.add(entry);
-    if (entries % ENTRIES_PER_CHECKPOINT !== 0) continue;
+    if (entries % (job.checkpointEvery ?? ENTRIES_PER_CHECKPOINT) !== 0) continue;
     staging.checkpoint(part.name, { entries, skipped, whole: 0 });
     onCheckpoint();
   }

@@ -1,0 +1,68 @@
+import { readFileSync } from 'node:fs';
+import { LookupIndex } from '@election-tracker/server/lookup/index/lookup-index';
+import { geographyOf, type Location, locate } from '@election-tracker/server/lookup/locate';
+import { type Harness, openHarness } from '@election-tracker/server/testing/harness';
+import Papa from 'papaparse';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { savedAddresses } from '../addresses.ts';
+import { SAVED_FOLDER, savedPath } from '../folder.ts';
+import { importSaved } from '../import-saved.ts';
+import { retype, shareOf } from '../retyped-share.ts';
+
+describe.skipIf(!SAVED_FOLDER)('lookups on the saved files', () => {
+  let harness: Harness;
+  let find: (query: string) => Promise<Location>;
+  let index: LookupIndex;
+  beforeAll(async () => {
+    harness = await openHarness({ mode: 'saved' });
+    const { tracker } = harness;
+    await importSaved(tracker, savedPath(), { only: ['50', '60'], say: () => undefined });
+    index = new LookupIndex(tracker.dataDir);
+    const geography = geographyOf(tracker);
+    find = (query) => locate(query, index.sets(), geography, tracker.catalogue);
+  }, 300_000);
+  afterAll(() => {
+    index[Symbol.dispose]();
+    return harness[Symbol.asyncDispose]();
+  });
+  const federal = async (query: string): Promise<string[]> =>
+    (await find(query)).data.filter(({ jurisdiction }) => jurisdiction === 'federal').map(({ code }) => code);
+
+  test('k1a0a6 is in Ottawa Centre, federally and provincially, by a single point', async () => {
+    expect((await find('k1a0a6')).data).toMatchObject([
+      { ridingId: 'ca-2023-35079', nameEn: 'Ottawa Centre', certainty: 'approximate' },
+      { jurisdiction: 'ON', nameEn: 'Ottawa Centre', certainty: 'approximate' },
+    ]);
+  });
+
+  test('K0A 1K0 is split between two ridings', async () => {
+    expect(await federal('K0A 1K0')).toEqual(['35020', '35088']);
+  });
+
+  test('the name of a city gives no riding', async () => {
+    for (const city of ['Ottawa', 'Kingston, ON', 'Halifax'])
+      expect(await find(city)).toMatchObject({ data: [], outcome: 'town' });
+  });
+
+  test('every listed place is in its riding, and those abroad in none', async () => {
+    const text = readFileSync(savedPath('geography/places.csv'), 'utf8');
+    const places = Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
+    expect(places).toHaveLength(33);
+    for (const { place, lat, lon, fed_num } of places)
+      expect(await federal(`${lat},${lon}`), place).toEqual(fed_num ? [fed_num] : []);
+  });
+
+  test.each(savedAddresses)(
+    'a sample of $name, retyped, finds its ridings and no wrong one',
+    async ({ file, read }) => {
+      const addresses = await read(savedPath(file));
+      const step = Math.floor(addresses.length / 300);
+      const tally = await retype(
+        harness.tracker,
+        addresses.filter((_, at) => at % step === 0),
+      );
+      expect(tally.wrong).toEqual([]);
+      expect(shareOf(tally, 'right') + shareOf(tally, 'offered')).toBeGreaterThan(0.98);
+    },
+  );
+});
