@@ -1,7 +1,7 @@
 import type { LatLon } from '@election-tracker/core/geometry/locator';
 import type { Province } from '@election-tracker/core/model/basics';
+import { PROVINCE_PREFIXES } from '@election-tracker/core/model/riding';
 import { strToU8, zipSync } from 'fflate';
-import { PROVINCE_PREFIXES } from '../../sources/elections-canada/riding.ts';
 
 /** An invented building, to be written as the National Address Register would. */
 export interface Building extends LatLon {

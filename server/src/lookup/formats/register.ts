@@ -1,9 +1,8 @@
 import { readPostalCode } from '@election-tracker/core/lookup/postal-code';
-import { ridingIdOf } from '@election-tracker/core/model/riding';
+import { PROVINCE_PREFIXES, ridingIdOf } from '@election-tracker/core/model/riding';
 import { fold } from '@election-tracker/core/text/fold';
 import { InputError, quote } from '../../input/problem.ts';
 import type { TableRow } from '../../input/table.ts';
-import { PROVINCE_PREFIXES } from '../../sources/elections-canada/riding.ts';
 import { inTitleCase, streetLine } from '../address/label.ts';
 import type { Entry, LookupFormat, StreetEntry } from '../import/format.ts';
 import type { Part } from '../import/parts.ts';
