@@ -1,3 +1,4 @@
+import { Transposition } from '../comparison/transposition.ts';
 import { Boundaries, Drawing, MapInfo } from '../map/model.ts';
 import { defineResource } from './document.ts';
 
@@ -7,8 +8,18 @@ export const drawingResource = defineResource(
   "A map's shapes for drawing; the id is its `file` in /v1/maps",
   Drawing,
 );
+export const overviewResource = defineResource(
+  'maps/{id}/overview',
+  'The same drawing without its finer levels: enough for the whole map and its insets',
+  Drawing,
+);
 export const boundariesResource = defineResource(
   'maps/{id}/boundaries',
   "A current map's shapes for finding the riding of a point; the id is its `file` in /v1/maps",
   Boundaries,
+);
+export const transpositionsResource = defineResource(
+  'transpositions',
+  "Authorities' estimates of an election's votes on a later map",
+  Transposition.array(),
 );

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { HttpsUrl, Jurisdiction } from '../model/basics.ts';
+import { HttpsUrl, Jurisdiction, Mode } from '../model/basics.ts';
 
 const Box = type(['number', 'number', 'number', 'number']).readonly();
 const Named = type({ nameEn: 'string', nameFr: 'string' });
@@ -16,6 +16,9 @@ export const MapInfo = type({
   ),
   answersLookups: type('boolean').describe('true when it is current and its boundaries are published'),
   standIn: type('boolean').describe('true for an approximate drawing that serves for development alone'),
+  clipped: type('boolean').describe(
+    "true when it is cut to Statistics Canada's coastline, which asks for a credit too",
+  ),
   sourceUrl: HttpsUrl,
   creditEn: type('string').describe('the credit that its licence requires'),
   creditFr: 'string',
@@ -47,10 +50,14 @@ export const Drawing = type({
       'the centre and radius of the largest circle within',
     ),
     rings: type('string[]').describe(
-      'for each level, encoded polylines of 2x + b and y, where b is 1 when the edge that starts there is not a coast',
+      'for each level, as far as they go, encoded polylines of 2x + b and y, where b is 1 when the edge that starts there is not a coast',
     ),
   }).array(),
   insets: Named.and({ box: Box }).array(),
 });
 export type Drawing = typeof Drawing.infer;
 export type DrawnDistrict = Drawing['districts'][number];
+
+/** The federal map that a phone build carries, with the mode of the store that it was written from. */
+export const BundledMap = type({ mode: Mode, info: MapInfo, drawing: Drawing, boundaries: Boundaries });
+export type BundledMap = typeof BundledMap.infer;

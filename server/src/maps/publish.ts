@@ -23,7 +23,7 @@ export const publishMaps: Publisher = async ({ tracker, change, touched }) => {
   const maps = tracker.catalogue.maps.flatMap(({ id, jurisdiction, current }): MapInfo[] => {
     const stored = held.get(id)?.body;
     if (stored === undefined || !isAllowed(tracker, id, stored.licence)) return [];
-    const { version, sourceUrl, creditEn, creditFr, licence, hasBoundaries } = stored;
+    const { version, sourceUrl, creditEn, creditFr, licence, hasBoundaries, coast } = stored;
     return [
       {
         id,
@@ -33,6 +33,7 @@ export const publishMaps: Publisher = async ({ tracker, change, touched }) => {
         file: `${id}.${version}.${store.id.slice(0, 8)}`,
         answersLookups: current && hasBoundaries,
         standIn: licence === 'standIn',
+        clipped: coast === 'clipped',
         sourceUrl,
         creditEn,
         creditFr,

@@ -5,8 +5,8 @@ import type { Declaration } from './declaration.ts';
 export interface StoredMap extends Pick<MapInfo, 'version' | 'sourceUrl' | 'creditEn' | 'creditFr'> {
   readonly licence: Declaration['licence'];
   readonly hasBoundaries: boolean;
-  /** Whether it waits to be clipped to a coastline that was not there when it was built. */
-  readonly rough: boolean;
+  /** `rough` when it was built before the coastline was there, and `own` when its file needs no clipping. */
+  readonly coast: 'clipped' | 'rough' | 'own';
 }
 
 /** Keyed by map id. */

@@ -40,7 +40,7 @@ export const rehearse: Rehearse = (world) => ({
           fetchedAtMs: change.nowMs,
           bytes: Buffer.from(JSON.stringify(districts)),
         };
-        await storeMap({ ...built, declaration, rough: false }, { change, catalogue, origin });
+        await storeMap({ ...built, declaration, coast: 'own' }, { change, catalogue, origin });
       }
     }),
 });

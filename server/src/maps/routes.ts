@@ -1,38 +1,63 @@
-import { boundariesResource, drawingResource, mapsResource } from '@election-tracker/core/api/maps';
-import type { MapInfo } from '@election-tracker/core/map/model';
+import type { Resource } from '@election-tracker/core/api/document';
+import {
+  boundariesResource,
+  drawingResource,
+  mapsResource,
+  overviewResource,
+} from '@election-tracker/core/api/maps';
+import { longestSide } from '@election-tracker/core/geometry/rings';
+import type { Drawing, MapInfo } from '@election-tracker/core/map/model';
 import type { FastifyInstance } from 'fastify';
 import { serveResource } from '../api/resource-route.ts';
-import { type Body, prepareBody } from '../publish/body.ts';
-import { type Topic, View } from '../store/view.ts';
+import { prepareBody } from '../publish/body.ts';
+import { View } from '../store/view.ts';
 import type { Tracker } from '../tracker.ts';
 import { boundariesTopic, drawingTopic, WHOLE } from './records.ts';
 
+/** The whole map is never drawn finer than this share of its width, even on a large screen. */
+const FINEST_SHARE = 1 / 4000;
+/** Ridings this small fill the insets, and cost few bytes. */
+const URBAN_METRES = 60_000;
+
+/** A fifth of the federal drawing, so that the map comes soon on a weak connection. */
+export function overviewOf(drawing: Drawing): Drawing {
+  const { width, height, levels, districts } = drawing;
+  const finest = levels.findIndex(({ tolerance }) => tolerance <= Math.max(width, height) * FINEST_SHARE);
+  const kept = finest < 0 ? levels.length : finest + 1;
+  return {
+    ...drawing,
+    districts: districts.map((district) => ({
+      ...district,
+      rings: district.rings.slice(0, longestSide(district.box) < URBAN_METRES ? kept + 1 : kept),
+    })),
+  };
+}
+
 export function mapRoutes(api: FastifyInstance, tracker: Tracker): void {
   const { shelf, store } = tracker;
-  const shapes =
-    (topicOf: (mapId: string) => Topic<unknown>, isServed: (map: MapInfo) => boolean) =>
-    (file: string): Promise<Body> | undefined => {
+  function serveShapes<Data>(
+    resource: Resource<Data>,
+    read: (view: View, mapId: string) => Promise<Data | undefined>,
+    isServed = (_map: MapInfo) => true,
+  ): void {
+    serveResource(api, tracker, resource, 'immutable', (file) => {
       const list = shelf.document(mapsResource);
       const map = list?.data.find((entry) => entry.file === file);
       if (map === undefined || !isServed(map)) return undefined;
-      const topic = topicOf(map.id);
-      return shelf.derive(`${topic.name} ${file}`, async () =>
-        prepareBody(JSON.stringify({ ...list, data: await new View(store.db).get(topic, WHOLE) })),
+      return shelf.derive(`${resource.path} ${file}`, async () =>
+        prepareBody(JSON.stringify({ ...list, data: await read(new View(store.db), map.id) })),
       );
-    };
+    });
+  }
   serveResource(api, tracker, mapsResource, 'live');
-  serveResource(
-    api,
-    tracker,
-    drawingResource,
-    'immutable',
-    shapes(drawingTopic, () => true),
-  );
-  serveResource(
-    api,
-    tracker,
+  serveShapes(drawingResource, (view, id) => view.get(drawingTopic(id), WHOLE));
+  serveShapes(overviewResource, async (view, id) => {
+    const drawing = await view.get(drawingTopic(id), WHOLE);
+    return drawing && overviewOf(drawing);
+  });
+  serveShapes(
     boundariesResource,
-    'immutable',
-    shapes(boundariesTopic, (map) => map.answersLookups),
+    (view, id) => view.get(boundariesTopic(id), WHOLE),
+    (map) => map.answersLookups,
   );
 }

@@ -10,7 +10,7 @@ import type { Change } from '../store/change.ts';
 import type { BuiltMap } from './build/build-map.ts';
 import type { Declaration } from './declaration.ts';
 import { matchDistricts, type NamedDistrict } from './match.ts';
-import { boundariesTopic, drawingTopic, mapsTopic, WHOLE } from './records.ts';
+import { boundariesTopic, drawingTopic, mapsTopic, type StoredMap, WHOLE } from './records.ts';
 
 /** Earlier than any vote, so that the names in a results file replace those of a boundary file. */
 const BEFORE_ANY_VOTE = '1867-07-01';
@@ -23,12 +23,12 @@ export function requireMap({ maps }: Catalogue, id: string): MapEntry {
 
 export interface MapToStore extends BuiltMap {
   readonly declaration: Declaration;
-  readonly rough: boolean;
+  readonly coast: StoredMap['coast'];
 }
 
 /** Ties a built map to its ridings and stores it, or refuses it with the cause. */
 export async function storeMap(
-  { drawing, boundaries, declaration, rough }: MapToStore,
+  { drawing, boundaries, declaration, coast }: MapToStore,
   { change, catalogue, origin }: { change: Change; catalogue: Catalogue; origin: Origin },
 ): Promise<void> {
   const { mapId, licence, urls, creditEn, creditFr } = declaration;
@@ -58,7 +58,7 @@ export async function storeMap(
   await change.put(
     mapsTopic,
     mapId,
-    { version, sourceUrl, creditEn, creditFr, licence, rough, hasBoundaries: boundaries !== null },
+    { version, sourceUrl, creditEn, creditFr, licence, coast, hasBoundaries: boundaries !== null },
     origin,
   );
 }

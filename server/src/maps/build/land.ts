@@ -1,6 +1,8 @@
+import { UNITS_PER_DEGREE } from '@election-tracker/core/geometry/locator';
 import { decodeRings, encodeRings } from '@election-tracker/core/geometry/polyline';
 import { type Box, longestSide, overlaps } from '@election-tracker/core/geometry/rings';
 import { area, FillRule, intersect, type Path64, type Paths64, rectClip, union } from 'clipper2-ts';
+import { InputError } from '../../input/problem.ts';
 import { outlineOf } from './outline.ts';
 import { boxOfPaths, flatten, pathOfRing, simplifyRing } from './paths.ts';
 import type { Project } from './projection.ts';
@@ -11,7 +13,8 @@ const SMALLEST_ISLAND = 4e6;
 
 /** Nobody zooms as far into a riding of 600 km as into one of 6, and the Arctic coast is most of the map's bytes. */
 const DETAIL = [
-  { fromMetres: 600_000, tolerance: 400 },
+  { fromMetres: 1_500_000, tolerance: 900 },
+  { fromMetres: 600_000, tolerance: 350 },
   { fromMetres: 100_000, tolerance: 80 },
   { fromMetres: 0, tolerance: 10 },
 ] as const;
@@ -19,14 +22,24 @@ const DETAIL = [
 /** The rough outline strays by kilometres, and would drown a downtown riding. */
 const ROUGH_FROM_METRES = 150_000;
 
+/** An islet, or a sliver left between two provinces. */
+function isTrifling(ring: Path64): boolean {
+  const size = Math.abs(area(ring));
+  return size < SMALLEST_ISLAND || size / longestSide(boxOfPaths([ring])) < 2 * COAST_TOLERANCE;
+}
+
 /** The land of a coastline file as one set of encoded rings, with no border between its provinces. */
 export function mergeLand(shapes: readonly Paths64[]): string {
-  const rings = shapes.flat().filter((ring) => Math.abs(area(ring)) >= SMALLEST_ISLAND);
-  return encodeRings(
-    union(rings, FillRule.NonZero)
-      .filter((ring) => Math.abs(area(ring)) >= SMALLEST_ISLAND)
-      .map((ring) => flatten(simplifyRing(ring, COAST_TOLERANCE))),
-  );
+  const rings = shapes
+    .flat()
+    .filter((ring) => !isTrifling(ring))
+    .map((ring) => simplifyRing(ring, COAST_TOLERANCE));
+  const land = union(rings, FillRule.NonZero).filter((ring) => !isTrifling(ring));
+  const [west, south, east, north] = boxOfPaths(land).map((units) => units / UNITS_PER_DEGREE) as number[] &
+    Box;
+  if (!(west < -140 && south < 42 && east > -53 && north > 82))
+    throw new InputError('notCanada', 'its land does not reach every corner of Canada');
+  return encodeRings(land.map(flatten));
 }
 
 export interface Clipped {

@@ -1,0 +1,117 @@
+import { leadOf } from '../count/lead.ts';
+import { isOfficial } from '../count/stage.ts';
+import type { Contest } from '../model/contest.ts';
+import type { Election } from '../model/election.ts';
+import { fold } from '../text/fold.ts';
+import type { Transposition } from './transposition.ts';
+
+/** Who had the most votes. A transposition names no candidate. */
+export interface Front {
+  readonly partyId: string;
+  readonly name: string | null;
+}
+
+export type Comparison =
+  | { readonly kind: 'changed'; readonly from: Front; readonly to: Front }
+  | { readonly kind: 'same' }
+  /** On comparable ground, but one of the two counts is not yet validated. */
+  | { readonly kind: 'pending' }
+  /** Redrawn, or one of the two counts has nobody with the most votes. */
+  | { readonly kind: 'notComparable' };
+
+/** What an election is compared with: an earlier result, or the authority's transposition of one. */
+export interface Baseline {
+  readonly id: string;
+  readonly election: Election;
+  readonly estimate: boolean;
+  /** Ties the two maps together, when they differ and there is one. */
+  readonly transposition: Transposition | undefined;
+}
+
+/** The earlier general elections of the jurisdiction that have figures, latest first, each followed by its transposition. */
+export function baselinesOf(
+  election: Election,
+  elections: readonly Election[],
+  transpositions: readonly Transposition[],
+): Baseline[] {
+  return elections
+    .filter(
+      ({ jurisdiction, kind, date, status }) =>
+        jurisdiction === election.jurisdiction &&
+        kind === 'general' &&
+        date < election.date &&
+        status !== 'scheduled',
+    )
+    .sort((a, b) => Date.parse(b.date) - Date.parse(a.date))
+    .flatMap((earlier) => {
+      const transposition = transpositions.find(
+        ({ mapId, fromMapId }) => mapId === election.mapId && fromMapId === earlier.mapId,
+      );
+      const result = { id: earlier.id, election: earlier, estimate: false, transposition };
+      return transposition?.electionId === earlier.id
+        ? [result, { ...result, id: `${earlier.id}-transposed`, estimate: true }]
+        : [result];
+    });
+}
+
+type Standing = Front | 'pending' | undefined;
+
+function frontOf(contest: Contest | undefined): Standing {
+  if (contest === undefined || contest.outcome?.kind === 'acclaimed') return undefined;
+  if (!isOfficial(contest.stage)) return 'pending';
+  const lead = leadOf(contest.candidates);
+  return lead.kind === 'leading' ? { partyId: lead.candidate.partyId, name: lead.candidate.name } : undefined;
+}
+
+function earlierFronts(
+  mapId: string,
+  baseline: Baseline,
+  before: readonly Contest[],
+): (code: string) => Standing {
+  const contests = new Map(before.map((contest) => [contest.ridingCode, contest]));
+  const transposed = new Map(baseline.transposition?.ridings.map((riding) => [riding.code, riding]));
+  if (baseline.election.mapId === mapId) return (code) => frontOf(contests.get(code));
+  if (!baseline.estimate) return (code) => frontOf(contests.get(transposed.get(code)?.sameGroundAs ?? ''));
+  return (code) => {
+    const lead = leadOf(transposed.get(code)?.votes ?? []);
+    const partyId = lead.kind === 'leading' ? lead.candidate.partyId : null;
+    return partyId === null ? undefined : { partyId, name: null };
+  };
+}
+
+/** Whether two spellings are one person's. Sources add and drop middle names and initials from one vote to the next. */
+function isSamePerson(a: string | null, b: string | null): boolean {
+  const ends = (name: string | null): string => fold(name ?? '').replace(/ .* /, ' ');
+  return ends(a) === ends(b);
+}
+
+/** Each contest's comparison, by riding code. Independents are never pooled, so between two of them the person counts. */
+export function compare(
+  { mapId }: Pick<Election, 'mapId'>,
+  contests: readonly Contest[],
+  baseline: Baseline,
+  before: readonly Contest[],
+  isIndependent: (partyId: string) => boolean,
+): Map<string, Comparison> {
+  const earlier = earlierFronts(mapId, baseline, before);
+  function judge(from: Standing, to: Standing): Comparison {
+    if (from === undefined || to === undefined) return { kind: 'notComparable' };
+    if (from === 'pending' || to === 'pending') return { kind: 'pending' };
+    const same =
+      isIndependent(from.partyId) && isIndependent(to.partyId)
+        ? isSamePerson(from.name, to.name)
+        : from.partyId === to.partyId;
+    return same ? { kind: 'same' } : { kind: 'changed', from, to };
+  }
+  return new Map(
+    contests.map((contest) => [contest.ridingCode, judge(earlier(contest.ridingCode), frontOf(contest))]),
+  );
+}
+
+export function countComparisons(
+  comparisons: ReadonlyMap<string, Comparison>,
+): Record<Comparison['kind'], number> {
+  const counts = { changed: 0, same: 0, pending: 0, notComparable: 0 };
+  for (const { kind } of comparisons.values()) counts[kind] += 1;
+  return counts;
+}

@@ -1,0 +1,28 @@
+import { readFile } from 'node:fs/promises';
+import { importFile } from '@election-tracker/server/ingest/import-file';
+import { COASTLINE_URL } from '@election-tracker/server/maps/declared';
+import { coastlineFormat } from '@election-tracker/server/maps/formats';
+import { parseDbf } from 'shpjs';
+import { asServed, federal2013, savedMap, shapefile } from '../boundaries.ts';
+import type { SavedStep } from '../saved-step.ts';
+
+/** The maps that answer lookups, and the earlier federal one. */
+export const steps: SavedStep[] = [
+  {
+    files: shapefile('geography/land/province_territory_simplified_sp'),
+    run: async (tracker, paths) =>
+      importFile(tracker, coastlineFormat(), await asServed(paths, COASTLINE_URL)),
+  },
+  // The shapes are a third party's simplification, and the names are the authority's own table.
+  savedMap(['federal-2023/fed_2025_ridings.geojson.gz', 'federal-2023/FED_CA_2023_EN.dbf'], {
+    mapId: 'ca-2023',
+    async attributes([, table]) {
+      const rows = parseDbf(await readFile(table as string), Buffer.from('utf-8'));
+      return ({ FED_NUM }) => rows.find((row) => row?.FED_NUM === FED_NUM) ?? undefined;
+    },
+  }),
+  federal2013,
+  savedMap(['provincial/on/electoral-districts-2022.zip'], { mapId: 'on-2018' }),
+  savedMap(['provincial/bc/ridings.geojson.gz'], { mapId: 'bc-2023' }),
+  savedMap(shapefile('provincial/nb/geonb_2024_ped_cep'), { mapId: 'nb-2024' }),
+];

@@ -1,0 +1,24 @@
+import { savedMap } from '../boundaries.ts';
+import type { SavedStep } from '../saved-step.ts';
+
+/** Drawings under the AGPL, tens of metres off. They are shown in saved mode alone, and answer no lookup. */
+const standIn = (mapId: string): SavedStep =>
+  savedMap([`provincial/svg-agpl/${mapId}.derived.geojson.gz`], {
+    mapId,
+    urls: ['https://github.com/yapms/yapms'],
+    nameEn: ['name'],
+    licence: 'standIn',
+    landOnly: true,
+    creditEn: 'Drawing adapted from YAPms, under the AGPL 3.0.',
+    creditFr: 'Tracé adapté de YAPms, sous licence AGPL 3.0.',
+  });
+
+/** Maps that are only drawn. */
+export const steps: SavedStep[] = [
+  savedMap(['provincial/qc-2017/electoral-districts.geojson'], {
+    mapId: 'qc-2017',
+    code: undefined,
+    nameEn: ['name'],
+  }),
+  ...['qc-2026', 'ab-2017', 'sk-2022', 'nl-2015', 'pe-2017', 'yt-2024'].map(standIn),
+];
