@@ -1,6 +1,9 @@
 import { savedMap } from '../boundaries.ts';
 import type { SavedStep } from '../saved-step.ts';
 
+/** These files have no codes, so a riding that has since been renamed must take its new name. */
+const RENAMED: Readonly<Record<string, string>> = { 'Calgary-McCall': 'Calgary-Bhullar-McCall' };
+
 /** Drawings under the AGPL, tens of metres off. They are shown in saved mode alone, and answer no lookup. */
 const standIn = (mapId: string): SavedStep =>
   savedMap([`provincial/svg-agpl/${mapId}.derived.geojson.gz`], {
@@ -9,6 +12,9 @@ const standIn = (mapId: string): SavedStep =>
     nameEn: ['name'],
     licence: 'standIn',
     landOnly: true,
+    attributes:
+      async () =>
+      ({ name }) => ({ name: RENAMED[String(name)] ?? name }),
     creditEn: 'Drawing adapted from YAPms, under the AGPL 3.0.',
     creditFr: 'Tracé adapté de YAPms, sous licence AGPL 3.0.',
   });

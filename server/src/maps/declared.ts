@@ -103,6 +103,7 @@ const BUILT_IN: readonly Declaration[] = [
     mapId: 'sk-2022',
     urls: ['https://cdn.elections.sk.ca/maps-ge30/ESK_KML_Shape_Files_Mar2024.zip'],
     layer: 'Constituency30th.zip/',
+    code: ['Constitu_1'],
     nameEn: ['Constituen'],
     landmarks: ['Saskatoon Chief Mistawasis'],
     ...credited('unclear', 'Elections Saskatchewan', 'Élections Saskatchewan'),

@@ -1,8 +1,8 @@
 import type { Riding } from '@election-tracker/core/model/riding';
-import { fold } from '@election-tracker/core/text/fold';
 import type { MapEntry } from '../catalogue/entries.ts';
 import { InputError, quote } from '../input/problem.ts';
 import { RidingIndex } from '../results/place.ts';
+import { codeOfName, ridingCodeOf } from '../sources/provincial/names.ts';
 
 export interface NamedDistrict {
   readonly code: string;
@@ -27,13 +27,14 @@ export function matchDistricts(
   const index = new RidingIndex(ridings);
   const allKnown = ridings.length >= map.ridingCount;
   const renamed: string[] = [];
-  const codes = districts.map(({ code, nameEn, nameFr }) => {
+  const codes = districts.map(({ code: written, nameEn, nameFr }) => {
+    const code = written === '' ? '' : ridingCodeOf(map.jurisdiction, written);
     const named = [...index.named(nameEn), ...index.named(nameFr)];
     const [namesake] = named;
     if (code === '') {
       if (namesake === undefined && allKnown)
         throw refuse(`its election has no riding named ${quote(nameEn)}`);
-      return namesake?.code ?? fold(nameEn).replace(/[^a-z0-9]/g, '');
+      return namesake?.code ?? codeOfName(nameEn);
     }
     if (named.some((riding) => riding.code === code)) return code;
     if (namesake)

@@ -1,7 +1,138 @@
-import type { ReactNode } from 'react';
+import type { Election } from '@election-tracker/core/model/election';
+import { countText } from '@election-tracker/core/text/count';
+import { formatDay } from '@election-tracker/core/text/dates';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { useCounting, useElections } from '../../data/hooks';
+import { byRelevance } from '../../data/riding-elections';
 import type { ScreenProps } from '../../navigation/go';
+import { useLanguage, useText } from '../../preferences/language';
+import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import type { FrameProps } from '../../ui/screen-frame';
+import { EmptyState, Loaded } from '../../ui/states';
+import { ElectionPicker } from '../results/election-picker';
+import { NoFigures } from '../results/no-figures';
+import { resultsText } from '../results/text';
+import { BareMap } from './bare-map';
+import { ElectionList } from './election-list';
+import { ElectionMap } from './election-map';
+import { mapText } from './text';
+import { useReading } from './use-reading';
+import { useAtlas, useMaps } from './use-shapes';
 
-export function MapScreen(_props: ScreenProps<'Map'>): ReactNode {
-  return <Screen title="Map" />;
+/** A count that is running, else the latest federal general election, else whatever is latest. */
+function usualElection(elections: readonly Election[], counting: readonly string[]): Election | undefined {
+  const relevant = byRelevance(elections, counting);
+  const running = relevant.filter(({ id }) => counting.includes(id));
+  const among = running.length > 0 ? running : relevant;
+  return among.find(({ jurisdiction, kind }) => jurisdiction === 'federal' && kind === 'general') ?? among[0];
+}
+
+interface Props {
+  readonly election: Election;
+  readonly frame: FrameProps;
+  readonly asList: boolean;
+  readonly setAsList: (asList: boolean) => void;
+}
+
+function MapOrList({ election, frame, asList, setAsList }: Props): ReactNode {
+  const text = useText(mapText);
+  const reading = useReading(election);
+  const atlas = useAtlas(election.mapId);
+  if (atlas.state !== 'ready' && atlas.state !== 'loading')
+    return (
+      <ElectionList
+        reading={reading}
+        frame={frame}
+        note={atlas.state === 'missing' ? text.noMap : text.mapFailed}
+      />
+    );
+  const actions = (
+    <IconButton
+      icon={asList ? MapIcon : List}
+      label={asList ? text.showMap : text.showList}
+      onPress={() => setAsList(!asList)}
+    />
+  );
+  return asList ? (
+    <ElectionList reading={reading} frame={{ ...frame, actions }} note={undefined} />
+  ) : (
+    <ElectionMap reading={reading} atlas={atlas} frame={{ ...frame, actions }} />
+  );
+}
+
+export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactNode {
+  const language = useLanguage();
+  const text = useText(mapText);
+  const results = useText(resultsText);
+  const elections = useElections();
+  const counting = useCounting();
+  const federalMap = useMaps()?.find(({ jurisdiction }) => jurisdiction === 'federal');
+  const [choosing, setChoosing] = useState(false);
+  const [asList, setAsList] = useState(false);
+  useEffect(() => {
+    // A browser cannot tell, and always says yes.
+    if (Platform.OS !== 'web') void AccessibilityInfo.isScreenReaderEnabled().then(setAsList);
+  }, []);
+
+  const all = elections.data ?? [];
+  const wantedId = route.params?.election;
+  const election =
+    wantedId === undefined ? usualElection(all, counting) : all.find(({ id }) => id === wantedId);
+  const titleAction = { label: results.chooseElection, onPress: () => setChoosing(true) };
+  const frame: FrameProps = election
+    ? {
+        title: formatDay(election.date, language),
+        eyebrow: countText[language].election(election),
+        titleAction,
+      }
+    : { title: text.map };
+
+  function body(): ReactNode {
+    if (election && election.contestCount > 0)
+      return (
+        <MapOrList
+          key={election.id}
+          election={election}
+          frame={frame}
+          asList={asList}
+          setAsList={setAsList}
+        />
+      );
+    const hasAny = all.some(({ contestCount }) => contestCount > 0);
+    if (!election && !hasAny && federalMap && elections.state !== 'loading')
+      return <BareMap map={federalMap} />;
+    return (
+      <Screen {...frame}>
+        <Loaded of={elections}>
+          {() =>
+            election ? (
+              <NoFigures election={election} />
+            ) : (
+              <EmptyState
+                icon={MapIcon}
+                message={hasAny ? results.unknownElection : text.nothingYet}
+                action={hasAny ? titleAction : undefined}
+              />
+            )
+          }
+        </Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <>
+      {body()}
+      <ElectionPicker
+        open={choosing}
+        elections={all.filter(({ id, contestCount }) => contestCount > 0 || id === election?.id)}
+        selectedId={election?.id}
+        onSelect={({ id }) => navigation.setParams({ election: id })}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
 }

@@ -26,7 +26,7 @@ function namedBy(row: Row, declaration: Declaration): Omit<SourceDistrict, 'ring
   // New Brunswick writes both languages in one field.
   const [nameEn = '', alongside] = name(declaration.nameEn).split(' / ');
   return {
-    code: declaration.code ? fieldOf(row, declaration.code).replace(/^0+(?=\d)|\W+/g, '') : '',
+    code: declaration.code ? fieldOf(row, declaration.code).replace(/\W+/g, '') : '',
     nameEn,
     nameFr: (declaration.nameFr && name(declaration.nameFr)) || alongside || nameEn,
   };

@@ -1,0 +1,44 @@
+import type { Look } from '@election-tracker/core/map/looks';
+import type { MapInfo } from '@election-tracker/core/map/model';
+import { ridingIdOf } from '@election-tracker/core/model/riding';
+import { nameOf } from '@election-tracker/core/text/text';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useLayout } from '../../design/layout';
+import { go } from '../../navigation/go';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Note } from '../../ui/note';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { MapCredit } from './credits';
+import { MapBlock } from './map-block';
+import { mapText } from './text';
+import { useScene } from './use-scene';
+import { useAtlas } from './use-shapes';
+
+const NO_LOOKS = new Map<string, Look>();
+
+/** The ridings with no figures: what a phone shows before it has ever reached the server. */
+export function BareMap({ map }: { readonly map: MapInfo }): ReactNode {
+  const language = useLanguage();
+  const text = useText(mapText);
+  const atlas = useAtlas(map.id);
+  const drawing = atlas.data?.drawing;
+  return (
+    <Screen title={text.map} width="full" scroll={!useLayout().wide}>
+      <Note icon={Info} message={text.bare} />
+      <MapBlock
+        atlas={atlas}
+        scene={useScene(map.id, atlas.data, NO_LOOKS)}
+        insets={drawing?.insets ?? []}
+        onOpen={(code) => go('Riding', { id: ridingIdOf(map.id, code) })}
+        tip={(code) => {
+          const district = drawing?.districts.find((candidate) => candidate.code === code);
+          return <Card rows>{district && <Row title={nameOf(district, language)} />}</Card>;
+        }}
+      />
+      <MapCredit map={map} />
+    </Screen>
+  );
+}

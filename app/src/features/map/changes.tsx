@@ -1,0 +1,107 @@
+import type { Comparison, Front } from '@election-tracker/core/comparison/compare';
+import { passes } from '@election-tracker/core/map/looks';
+import type { Language } from '@election-tracker/core/model/basics';
+import type { Contest } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
+import { formatCount } from '@election-tracker/core/text/numbers';
+import { placeNames } from '@election-tracker/core/text/places';
+import { either, nameOf } from '@election-tracker/core/text/text';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PartyOf } from '../../data/hooks';
+import { space } from '../../design/tokens';
+import { useLanguage, useText } from '../../preferences/language';
+import { Swatch } from '../../ui/bar';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { dotted, marginLine } from '../results/describe';
+import { searchContests } from '../results/riding-search';
+import { mapText } from './text';
+import type { Reading } from './use-reading';
+
+/** A party, or an independent by name. */
+function sideOf({ partyId, name }: Front, partyOf: PartyOf, language: Language): string {
+  const { independent, shortEn, shortFr } = partyOf(partyId);
+  return (independent && name) || either(language, shortEn, shortFr);
+}
+
+export function comparisonLine(comparison: Comparison, partyOf: PartyOf, language: Language): string {
+  const text = mapText[language];
+  if (comparison.kind !== 'changed') return text.comparison[comparison.kind];
+  return text.changedFrom(
+    sideOf(comparison.from, partyOf, language),
+    sideOf(comparison.to, partyOf, language),
+  );
+}
+
+/** The ridings that changed hands, grouped by who had the most votes then and now, the largest group first. */
+export function Changes({ reading }: { readonly reading: Reading }): ReactNode {
+  const { election, contests, comparing, only, partyOf } = reading;
+  const language = useLanguage();
+  const text = useText(mapText);
+  const groups = new Map<string, { from: Front; to: Front; ridings: Contest[] }>();
+  for (const contest of searchContests(comparing.data ? (contests.data ?? []) : [], '', language)) {
+    const comparison = comparing.data?.get(contest.ridingCode);
+    if (comparison?.kind !== 'changed' || !passes(contest, only)) continue;
+    const line = comparisonLine(comparison, partyOf, language);
+    groups.set(line, { ...comparison, ridings: [...(groups.get(line)?.ridings ?? []), contest] });
+  }
+  if (groups.size === 0) return null;
+  const side = (front: Front): ReactNode => (
+    <View style={styles.side}>
+      <Swatch colour={partyOf(front.partyId).colour} />
+      <Text variant="smallStrong" style={styles.shrink}>
+        {sideOf(front, partyOf, language)}
+      </Text>
+    </View>
+  );
+  return (
+    <Section title={comparing.baseline?.estimate ? text.changesEstimated : text.changes}>
+      {[...groups]
+        .sort(([, a], [, b]) => b.ridings.length - a.ridings.length)
+        .map(([line, { from, to, ridings }]) => (
+          <Card key={line} rows>
+            <View
+              accessible
+              role="heading"
+              aria-level={3}
+              aria-label={dotted(line, countText[language].ridings(ridings.length))}
+              style={styles.head}
+            >
+              <View style={styles.sides}>
+                {side(from)}
+                <Icon icon={ArrowRight} tone="muted" small />
+                {side(to)}
+              </View>
+              <Text variant="title" figures>
+                {formatCount(ridings.length, language)}
+              </Text>
+            </View>
+            {ridings.map((contest) => (
+              <Row
+                key={contest.id}
+                to={['Contest', { id: contest.id }]}
+                title={nameOf(contest, language)}
+                detail={dotted(
+                  election.jurisdiction === 'federal' && placeNames[language][contest.province],
+                  marginLine(contest, language),
+                  contest.outcome !== null && countText[language].outcome[contest.outcome.kind],
+                )}
+              />
+            ))}
+          </Card>
+        ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.md },
+  sides: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  side: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+});

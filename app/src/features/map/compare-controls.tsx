@@ -1,0 +1,108 @@
+import { type Baseline, countComparisons } from '@election-tracker/core/comparison/compare';
+import { formatCount } from '@election-tracker/core/text/numbers';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../design/layout';
+import { space } from '../../design/tokens';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Chip } from '../../ui/chip';
+import { SourceLink } from '../../ui/link';
+import { Pending } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { Toggle } from '../../ui/toggle';
+import { mapText } from './text';
+import type { Reading } from './use-reading';
+
+const yearOf = ({ election }: Baseline): string => election.date.slice(0, 4);
+
+function Outcome({
+  reading,
+  baseline,
+}: {
+  readonly reading: Reading;
+  readonly baseline: Baseline;
+}): ReactNode {
+  const language = useLanguage();
+  const text = useText(mapText);
+  const { cramped } = useLayout();
+  const { comparing, election } = reading;
+  if (comparing.data === undefined) return <Pending of={comparing} />;
+  const counts = countComparisons(comparing.data);
+  const { transposition, estimate } = baseline;
+  const basis = estimate
+    ? 'estimate'
+    : baseline.election.mapId === election.mapId
+      ? 'sameMap'
+      : transposition
+        ? 'sameGround'
+        : 'redrawn';
+  return (
+    <>
+      <View style={[styles.figures, cramped && styles.stacked]}>
+        {(['changed', 'same', 'pending', 'notComparable'] as const)
+          .filter((kind) => kind === 'changed' || counts[kind] > 0)
+          .map((kind) => (
+            <View key={kind} accessible style={!cramped && styles.figure}>
+              <Text variant="title" figures>
+                {formatCount(counts[kind], language)}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {text.comparison[kind]}
+              </Text>
+            </View>
+          ))}
+      </View>
+      <Text variant="small" tone="muted">
+        {text.basis[basis](yearOf(baseline))}
+      </Text>
+      <SourceLink
+        sourceId={baseline.election.authority}
+        url={transposition?.sourceUrl ?? baseline.election.sourceUrl}
+      />
+    </>
+  );
+}
+
+/** The switch, the choice of an earlier election, and what the comparison finds. */
+export function CompareControls({ reading }: { readonly reading: Reading }): ReactNode {
+  const text = useText(mapText);
+  const { baselines, baseline, choose } = reading.comparing;
+  const shown = baseline ?? baselines[0];
+  if (shown === undefined) return null;
+  return (
+    <Card rows>
+      <Toggle
+        title={text.compareWith(yearOf(shown))}
+        detail={text.compareDetail}
+        value={baseline !== undefined}
+        onChange={(on) => choose(on ? shown.id : undefined)}
+      />
+      {baseline && (
+        <View style={styles.body}>
+          {baselines.length > 1 && (
+            <View style={styles.choices}>
+              {baselines.map((choice) => (
+                <Chip
+                  key={choice.id}
+                  label={choice.estimate ? text.estimateOf(yearOf(choice)) : yearOf(choice)}
+                  selected={choice.id === baseline.id}
+                  onPress={() => choose(choice.id)}
+                />
+              ))}
+            </View>
+          )}
+          <Outcome reading={reading} baseline={baseline} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md, paddingVertical: space.lg },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figures: { flexDirection: 'row', gap: space.sm },
+  stacked: { flexDirection: 'column' },
+  figure: { flex: 1 },
+});

@@ -1,0 +1,130 @@
+import { STAGES } from '@election-tracker/core/model/contest';
+import { countText } from '@election-tracker/core/text/count';
+import Info from 'lucide-react-native/icons/info';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../design/layout';
+import { useLanguage, useText } from '../../preferences/language';
+import { Chip, ChipRow } from '../../ui/chip';
+import { Stack } from '../../ui/line';
+import { Note } from '../../ui/note';
+import { ListScreen } from '../../ui/screen';
+import type { FrameProps } from '../../ui/screen-frame';
+import { Segmented } from '../../ui/segmented';
+import { EmptyState, Pending, SkippedNote } from '../../ui/states';
+import { useSteady } from '../../ui/use-steady';
+import { RidingFilters } from '../results/riding-filters';
+import { SourceNotice } from '../results/source-notice';
+import { CompareControls } from './compare-controls';
+import { EVERY_RIDING, type ListChoices, listed } from './list-order';
+import { PartyChips } from './party-chips';
+import { Progress } from './progress';
+import { RidingLine } from './riding-line';
+import { mapText } from './text';
+import type { Reading } from './use-reading';
+
+interface Props {
+  readonly reading: Reading;
+  readonly frame: FrameProps;
+  /** Why there is no map, when there is none. */
+  readonly note: string | undefined;
+}
+
+/** The map's twin: the same ridings, filters and comparison, in words. */
+export function ElectionList({ reading, frame, note }: Props): ReactNode {
+  const { election, contests, comparing, only, toggleParty } = reading;
+  const language = useLanguage();
+  const text = useText(mapText);
+  const count = useText(countText);
+  const { wide } = useLayout();
+  const [choices, setChoices] = useState(EVERY_RIDING);
+  const choose = (change: Partial<ListChoices>) => setChoices({ ...choices, ...change });
+  const [all, touch] = useSteady(contests.data);
+  const items = useMemo(
+    () => listed(all ?? [], choices, only, comparing.data, language),
+    [all, choices, only, comparing.data, language],
+  );
+  const stages = STAGES.filter(
+    (stage) => stage === choices.stage || all?.some((contest) => contest.stage === stage),
+  );
+  const hasStages = stages.length > 1 || choices.stage !== null;
+
+  const header = (
+    <>
+      {note && <Note icon={Info} message={note} />}
+      <SkippedNote count={contests.skipped} />
+      <PartyChips reading={reading} />
+      <Progress reading={reading} />
+      <CompareControls reading={reading} />
+      {all && (
+        <Stack>
+          <RidingFilters contests={all} filter={choices} matches={items.length} onChange={choose} />
+          {(hasStages || comparing.data) && (
+            <ChipRow>
+              {comparing.data && (
+                <Chip
+                  label={text.comparison.changed}
+                  selected={choices.changedOnly}
+                  onPress={() => choose({ changedOnly: !choices.changedOnly })}
+                />
+              )}
+              {(hasStages ? stages : []).map((stage) => (
+                <Chip
+                  key={stage}
+                  label={count.stage[stage]}
+                  selected={stage === choices.stage}
+                  onPress={() => choose({ stage: stage === choices.stage ? null : stage })}
+                />
+              ))}
+            </ChipRow>
+          )}
+          <View style={styles.order}>
+            <Segmented
+              label={text.order}
+              value={choices.order}
+              onChange={(order) => choose({ order })}
+              options={[
+                { value: 'name', label: text.byName },
+                { value: 'margin', label: text.byMargin },
+              ]}
+            />
+          </View>
+        </Stack>
+      )}
+    </>
+  );
+  const clear = () => {
+    setChoices({ ...EVERY_RIDING, order: choices.order });
+    only.forEach((partyId) => {
+      toggleParty(partyId);
+    });
+  };
+  return (
+    <View {...touch} style={styles.fill}>
+      <ListScreen
+        {...frame}
+        width="full"
+        header={header}
+        items={items}
+        extraData={reading}
+        keyOf={({ id }) => id}
+        renderItem={(contest) => <RidingLine contest={contest} reading={reading} spread={wide} />}
+        empty={
+          all ? (
+            <EmptyState
+              icon={Search}
+              message={text.noMatch}
+              action={{ label: text.clearFilters, onPress: clear }}
+            />
+          ) : (
+            <Pending of={contests} />
+          )
+        }
+        footer={<SourceNotice sourceId={election.authority} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, order: { maxWidth: 420 } });

@@ -1,0 +1,159 @@
+import { surroundings } from '@election-tracker/core/map/camera';
+import { hasParties, lookOf } from '@election-tracker/core/map/looks';
+import { nameOf } from '@election-tracker/core/text/text';
+import { useAtom } from 'jotai';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../design/layout';
+import { useScheme } from '../../design/theme';
+import { space } from '../../design/tokens';
+import { go } from '../../navigation/go';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { Note } from '../../ui/note';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import type { FrameProps } from '../../ui/screen-frame';
+import { Pending, SkippedNote } from '../../ui/states';
+import { showToast } from '../../ui/toast';
+import { Toggle } from '../../ui/toggle';
+import { SourceNotice } from '../results/source-notice';
+import { Changes } from './changes';
+import { CompareControls } from './compare-controls';
+import { MapCredit } from './credits';
+import { Legend } from './legend';
+import { MapBlock } from './map-block';
+import { mapPalettes } from './palette';
+import { PartyChips } from './party-chips';
+import { Progress } from './progress';
+import { RidingLine } from './riding-line';
+import { mapText } from './text';
+import { colourBlindAtom } from './use-party-looks';
+import type { Reading } from './use-reading';
+import { useScene } from './use-scene';
+import type { LoadableAtlas } from './use-shapes';
+
+interface Props {
+  readonly reading: Reading;
+  readonly atlas: LoadableAtlas;
+  readonly frame: FrameProps;
+}
+
+/** An election on its map. A wide window keeps the map in view and scrolls the rest beside it. */
+export function ElectionMap({ reading, atlas, frame }: Props): ReactNode {
+  const { election, contests, summary, comparing, only, partyLook } = reading;
+  const { jurisdiction, mapId, ridingCodes } = election;
+  const language = useLanguage();
+  const text = useText(mapText);
+  const palette = mapPalettes[useScheme()];
+  const { wide } = useLayout();
+  const [colourBlind, setColourBlind] = useAtom(colourBlindAtom);
+
+  // Until the parties are known, every riding would show in the grey of an unknown one.
+  const counted = summary === undefined ? undefined : contests.data;
+  const looks = useMemo(() => {
+    const styling = {
+      jurisdiction,
+      palette,
+      partyLook,
+      only,
+      comparisons: comparing.data,
+      sparse: ridingCodes !== null,
+    };
+    return new Map(counted?.map((contest) => [contest.ridingCode, lookOf(contest, styling)]));
+  }, [counted, jurisdiction, palette, partyLook, only, comparing.data, ridingCodes]);
+  const scene = useScene(mapId, atlas.data, looks);
+  const drawing = atlas.data?.drawing;
+  const insets = useMemo(
+    () =>
+      ridingCodes === null
+        ? drawing?.insets
+        : drawing?.districts
+            .filter(({ code }) => ridingCodes.includes(code))
+            .map(({ nameEn, nameFr, box }) => ({ nameEn, nameFr, box: surroundings(box) })),
+    [drawing, ridingCodes],
+  );
+
+  const contestOf = (code: string) => contests.data?.find(({ ridingCode }) => ridingCode === code);
+  const absent = (code: string) => ({
+    title: nameOf(
+      drawing?.districts.find((district) => district.code === code) ?? { nameEn: code, nameFr: code },
+      language,
+    ),
+    detail: ridingCodes && !ridingCodes.includes(code) ? text.notVoting : text.noFigures,
+  });
+  const map = (
+    <MapBlock
+      atlas={atlas}
+      scene={scene}
+      insets={insets ?? []}
+      onOpen={(code) => {
+        const contest = contestOf(code);
+        if (contest) go('Contest', { id: contest.id });
+        else showToast(`${absent(code).title}. ${absent(code).detail}.`);
+      }}
+      tip={(code) => {
+        const contest = contestOf(code);
+        return (
+          <Card rows>
+            {contest ? <RidingLine contest={contest} reading={reading} /> : <Row {...absent(code)} />}
+          </Card>
+        );
+      }}
+    />
+  );
+  const above = (
+    <>
+      {contests.state !== 'loading' && <Pending of={contests} />}
+      <SkippedNote count={contests.skipped} />
+      <PartyChips reading={reading} />
+    </>
+  );
+  const below = (
+    <>
+      {scene && <Legend scene={scene} reading={reading} />}
+      {atlas.info?.standIn && <Note icon={Info} message={text.standIn} />}
+      <Progress reading={reading} />
+      <CompareControls reading={reading} />
+      <Changes reading={reading} />
+      <Card rows>
+        {hasParties(jurisdiction) && (
+          <Toggle
+            title={text.colourBlind}
+            detail={text.colourBlindDetail}
+            value={colourBlind}
+            onChange={setColourBlind}
+          />
+        )}
+        <Row title={text.fullResults} to={['Election', { id: election.id }]} />
+      </Card>
+      <SourceNotice sourceId={election.authority} />
+      {atlas.info && <MapCredit map={atlas.info} />}
+    </>
+  );
+  return wide ? (
+    <Screen {...frame} width="full" scroll={false}>
+      <View style={styles.columns}>
+        <View style={styles.map}>{map}</View>
+        <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+          {above}
+          {below}
+        </ScrollView>
+      </View>
+    </Screen>
+  ) : (
+    <Screen {...frame} width="full">
+      {above}
+      {map}
+      {below}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: space.xxl },
+  map: { flex: 1, paddingBottom: space.lg, overflow: 'hidden' },
+  panel: { flexGrow: 0, flexBasis: '32%', minWidth: 300, maxWidth: 420 },
+  panelContent: { gap: space.lg, paddingBottom: space.xxl },
+});

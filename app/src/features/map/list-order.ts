@@ -1,0 +1,43 @@
+import type { Comparison } from '@election-tracker/core/comparison/compare';
+import { smallestMargins } from '@election-tracker/core/count/summary';
+import { passes } from '@election-tracker/core/map/looks';
+import type { Language, Province } from '@election-tracker/core/model/basics';
+import type { Contest, Stage } from '@election-tracker/core/model/contest';
+import { searchContests } from '../results/riding-search';
+
+export interface ListChoices {
+  readonly query: string;
+  readonly province: Province | null;
+  readonly stage: Stage | null;
+  /** Has no effect while nothing is compared. */
+  readonly changedOnly: boolean;
+  readonly order: 'name' | 'margin';
+}
+
+export const EVERY_RIDING: ListChoices = {
+  query: '',
+  province: null,
+  stage: null,
+  changedOnly: false,
+  order: 'name',
+};
+
+/** By name, or closest first with the ridings that have no margin at the end. */
+export function listed(
+  contests: readonly Contest[],
+  { query, province, stage, changedOnly, order }: ListChoices,
+  only: ReadonlySet<string>,
+  comparisons: ReadonlyMap<string, Comparison> | undefined,
+  language: Language,
+): Contest[] {
+  const kept = contests.filter(
+    (contest) =>
+      passes(contest, only) &&
+      (province ?? contest.province) === contest.province &&
+      (stage ?? contest.stage) === contest.stage &&
+      !(changedOnly && comparisons && comparisons.get(contest.ridingCode)?.kind !== 'changed'),
+  );
+  const byName = searchContests(kept, query, language);
+  if (order === 'name') return byName;
+  return [...new Set([...smallestMargins(byName, byName.length).map(({ contest }) => contest), ...byName])];
+}

@@ -1,0 +1,54 @@
+import type { Scene } from '@election-tracker/core/map/draw-list';
+import type { Drawing } from '@election-tracker/core/map/model';
+import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayout } from '../../design/layout';
+import { useColours } from '../../design/theme';
+import { radius, space } from '../../design/tokens';
+import { useText } from '../../preferences/language';
+import { uiText } from '../../ui/ui-text';
+import { Insets } from './insets';
+import { MapView } from './map-view';
+import { Pilot } from './pilot';
+import type { LoadableAtlas } from './use-shapes';
+
+interface Props {
+  readonly atlas: LoadableAtlas;
+  readonly scene: Scene | undefined;
+  readonly insets: Drawing['insets'];
+  readonly onOpen: (ridingCode: string) => void;
+  readonly tip: (ridingCode: string) => ReactNode;
+}
+
+/** Heights of the map in a narrow window, as shares of the window's width. The first is Canada's. */
+const SHAPE = { least: 0.9, most: 1.15 };
+/** Of the window's height: some of the screen must be left to scroll by. */
+const MOST_HEIGHT = 0.62;
+
+/** The map and its insets. In a wide window it fills its parent. */
+export function MapBlock({ atlas, scene, insets, onOpen, tip }: Props): ReactNode {
+  const [pilot] = useState(() => new Pilot());
+  const { wide } = useLayout();
+  const { muted } = useColours();
+  const { loading } = useText(uiText);
+  const window = useWindowDimensions();
+  const drawing = scene?.atlas.drawing;
+  const shape = Math.min(Math.max(drawing ? drawing.height / drawing.width : 0, SHAPE.least), SHAPE.most);
+  const box = wide
+    ? styles.framed
+    : [styles.bled, { height: Math.min(window.width * shape, window.height * MOST_HEIGHT) }];
+  if (scene === undefined) return <ActivityIndicator aria-label={loading} color={muted} style={box} />;
+  return (
+    <View style={[styles.block, wide && styles.fill]}>
+      <MapView scene={scene} pilot={pilot} onOpen={onOpen} onZoom={atlas.wantDetail} tip={tip} style={box} />
+      <Insets scene={scene} insets={insets} onShow={(place) => pilot.show(place)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.md },
+  fill: { flex: 1 },
+  framed: { flex: 1, borderRadius: radius.lg, overflow: 'hidden' },
+  bled: { marginHorizontal: -space.lg, marginTop: -space.sm },
+});

@@ -1,0 +1,112 @@
+import type { Box } from '@election-tracker/core/geometry/rings';
+import {
+  between,
+  type Camera,
+  confine,
+  fit,
+  type Point,
+  panned,
+  type Size,
+  wholeMap,
+  zoomed,
+} from '@election-tracker/core/map/camera';
+
+const STEP_MS = 280;
+const FLIGHT_MS = 650;
+/** A flung map has lost two thirds of its speed after this long. */
+const GLIDE_MS = 260;
+
+/** Moves the camera of one map, and tells its listeners once a frame at most. It lives outside React's renders. */
+export class Pilot {
+  camera: Camera = { x: 0, y: 0, scale: 0 };
+  view: Size = { width: 1, height: 1 };
+  /** Set when the reader has asked for less motion: the camera then jumps. */
+  still = false;
+  #map: Size = { width: 1, height: 1 };
+  #listeners = new Set<() => void>();
+  #motion: ((nowMs: number) => boolean) | undefined;
+  #frame: number | undefined;
+
+  /** How many times closer than the whole map. */
+  get zoom(): number {
+    return this.camera.scale / wholeMap(this.#map, this.view).scale;
+  }
+
+  /** Keeps its place through a new size of view, and starts again on another map. */
+  frame(map: Size, view: Size): void {
+    const isSameMap = map.width === this.#map.width && map.height === this.#map.height;
+    if (isSameMap && view.width === this.view.width && view.height === this.view.height) return;
+    const kept = isSameMap && this.zoom > 1.01;
+    [this.#map, this.view] = [map, view];
+    this.#jump(kept ? this.camera : wholeMap(map, view));
+  }
+
+  listen(listener: () => void): () => void {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  }
+
+  halt(): void {
+    this.#motion = undefined;
+  }
+
+  pan(byX: number, byY: number): void {
+    this.#jump(panned(this.camera, byX, byY));
+  }
+
+  pinch(factor: number, focus: Point): void {
+    this.#jump(zoomed(this.camera, this.view, factor, focus));
+  }
+
+  /** Speeds are in points a second. */
+  glide(speedX: number, speedY: number): void {
+    if (this.still) return;
+    const { camera } = this;
+    this.#animate(5 * GLIDE_MS, (share) => {
+      const seconds = (GLIDE_MS / 1000) * (1 - Math.exp(-5 * share));
+      return panned(camera, speedX * seconds, speedY * seconds);
+    });
+  }
+
+  step(factor: number, focus: Point = { x: this.view.width / 2, y: this.view.height / 2 }): void {
+    this.#fly(zoomed(this.camera, this.view, factor, focus), STEP_MS);
+  }
+
+  /** With no box, the whole map. */
+  show(box?: Box): void {
+    this.#fly(box ? fit(box, this.view) : wholeMap(this.#map, this.view), FLIGHT_MS);
+  }
+
+  #fly(target: Camera, durationMs: number): void {
+    const [from, to] = [this.camera, confine(target, this.#map, this.view)];
+    if (this.still) this.#jump(to);
+    else
+      this.#animate(durationMs, (share) => between(from, to, this.view, (1 - Math.cos(Math.PI * share)) / 2));
+  }
+
+  #animate(durationMs: number, cameraAt: (share: number) => Camera): void {
+    let startMs: number | undefined;
+    this.#motion = (nowMs) => {
+      startMs ??= nowMs - 16;
+      const share = Math.min(1, (nowMs - startMs) / durationMs);
+      this.camera = confine(cameraAt(share), this.#map, this.view);
+      return share < 1;
+    };
+    this.#schedule();
+  }
+
+  #jump(camera: Camera): void {
+    this.halt();
+    this.camera = confine(camera, this.#map, this.view);
+    this.#schedule();
+  }
+
+  #schedule(): void {
+    this.#frame ??= requestAnimationFrame((nowMs) => {
+      this.#frame = undefined;
+      if (this.#motion?.(nowMs)) this.#schedule();
+      else this.halt();
+      for (const listener of this.#listeners) listener();
+    });
+  }
+}

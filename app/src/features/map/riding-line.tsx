@@ -1,0 +1,40 @@
+import type { Contest } from '@election-tracker/core/model/contest';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../design/tokens';
+import { useLanguage } from '../../preferences/language';
+import { Text } from '../../ui/text';
+import { ContestRow } from '../results/contest-row';
+import { comparisonLine } from './changes';
+import type { Reading } from './use-reading';
+
+interface Props {
+  readonly contest: Contest;
+  readonly reading: Reading;
+  readonly spread?: boolean;
+}
+
+/** In words, all that the map shows of one riding. */
+export function RidingLine({ contest, reading: { partyOf, comparing }, spread }: Props): ReactNode {
+  const language = useLanguage();
+  const comparison = comparing.data?.get(contest.ridingCode);
+  const changed = comparison?.kind === 'changed';
+  return (
+    <View>
+      <ContestRow contest={contest} partyOf={partyOf} spread={spread} />
+      {comparison && (
+        <Text
+          variant={changed ? 'smallStrong' : 'caption'}
+          tone={changed ? 'ink' : 'muted'}
+          style={styles.comparison}
+        >
+          {comparisonLine(comparison, partyOf, language)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: { marginTop: -space.sm - space.xxs, paddingBottom: space.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,143 @@
+import type { Comparison } from '@election-tracker/core/comparison/compare';
+import type { Neutral } from '@election-tracker/core/map/looks';
+import { countEn, countFr, NBSP } from '@election-tracker/core/text/numbers';
+import { defineText } from '@election-tracker/core/text/text';
+
+export const mapText = defineText(
+  {
+    map: 'Map',
+    showList: 'Show as a list',
+    showMap: 'Show as a map',
+    mapLabel: (ridings: number) =>
+      `Map of ${countEn(ridings, 'riding')}. The list shows the same results in words.`,
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    wholeMap: 'Show the whole map',
+    showMyRiding: 'Show my riding',
+    zoomTo: (place: string) => `Zoom to ${place}`,
+    partyChip: (party: string, ridings: number) =>
+      `${party} ${ridings}: most votes in ${countEn(ridings, 'riding')}`,
+    myRiding: 'My riding',
+    solid: 'Complete or validated',
+    neutral: {
+      noVotes: 'No votes counted',
+      tied: 'Tied',
+      independent: 'Independent',
+      noParties: 'Votes counted; this legislature has no parties',
+      notComparable: 'Not comparable',
+    } satisfies Record<Exclude<Neutral, 'aside'>, string>,
+    notVoting: 'Not voting in this election',
+    noFigures: 'Results not available',
+    faded: 'Pale: unchanged',
+    fadedOrPending: 'Pale: unchanged, or not yet validated',
+    visualAid: 'Colours are only a visual aid. Land area says nothing about the number of voters.',
+    colourBlind: 'Colour-blind mode',
+    colourBlindDetail: 'Distinct colours, and party letters on the map',
+    fullResults: 'Totals and popular vote',
+    compareWith: (year: string) => `Compare with ${year}`,
+    compareDetail: 'Shows the ridings that changed hands',
+    estimateOf: (year: string) => `${year} estimate`,
+    comparison: {
+      changed: 'Changed hands',
+      same: 'Unchanged',
+      pending: 'Not yet validated',
+      notComparable: 'Not comparable',
+    } satisfies Record<Comparison['kind'], string>,
+    basis: {
+      sameMap: (year: string) =>
+        `The ridings are the same as in ${year}. Only validated results are compared.`,
+      sameGround: (year: string) =>
+        `The map has been redrawn since ${year}. Only validated results in ridings that kept the same ground are compared.`,
+      redrawn: (year: string) =>
+        `The map has been redrawn since ${year}, and we hold nothing that says which ridings kept the same ground.`,
+      estimate: (year: string) =>
+        `An estimate, not a result: the election authority’s own transposition of the ${year} votes onto these ridings.`,
+    },
+    changes: 'Ridings that changed hands',
+    changesEstimated: 'Ridings that differ from the estimate',
+    changedFrom: (from: string, to: string) => `Changed hands: from ${from} to ${to}`,
+    order: 'Order',
+    byName: 'By name',
+    byMargin: 'By margin',
+    noMatch: 'No riding matches these filters.',
+    clearFilters: 'Clear the filters',
+    noMap: 'No map of these ridings is available, so they are listed.',
+    mapFailed: 'The map could not be loaded, so the ridings are listed. Pull down to try again.',
+    nothingYet: 'There are no results to show yet.',
+    bare: 'Results have not been loaded yet, so the map shows the ridings alone.',
+    standIn: 'This map is an approximate drawing for development, not the official boundaries.',
+    simplified: 'Shapes are simplified.',
+    coastCredit:
+      'Coastline adapted from Statistics Canada, 2016 boundary files. This does not constitute an endorsement by Statistics Canada of this product.',
+    boundaryFile: 'Source of the boundaries',
+  },
+  {
+    map: 'Carte',
+    showList: 'Afficher la liste',
+    showMap: 'Afficher la carte',
+    mapLabel: (ridings) =>
+      `Carte de ${countFr(ridings, 'circonscription')}. La liste donne les mêmes résultats en mots.`,
+    zoomIn: 'Zoom avant',
+    zoomOut: 'Zoom arrière',
+    wholeMap: 'Voir toute la carte',
+    showMyRiding: 'Voir ma circonscription',
+    zoomTo: (place) => `Agrandir${NBSP}: ${place}`,
+    partyChip: (party, ridings) =>
+      `${party} ${ridings}${NBSP}: le plus de votes dans ${countFr(ridings, 'circonscription')}`,
+    myRiding: 'Ma circonscription',
+    solid: 'Dépouillement terminé ou validé',
+    neutral: {
+      noVotes: 'Aucun vote compté',
+      tied: 'Égalité',
+      independent: 'Candidature indépendante',
+      noParties: 'Votes comptés; cette assemblée n’a pas de partis',
+      notComparable: 'Non comparable',
+    },
+    notVoting: 'Ne vote pas à cette élection',
+    noFigures: 'Résultats non disponibles',
+    faded: `Pâle${NBSP}: sans changement`,
+    fadedOrPending: `Pâle${NBSP}: sans changement, ou validation à venir`,
+    visualAid:
+      'Les couleurs ne sont qu’une aide visuelle. La superficie ne dit rien de la taille de l’électorat.',
+    colourBlind: 'Mode daltonien',
+    colourBlindDetail: 'Couleurs distinctes et sigles des partis sur la carte',
+    fullResults: 'Totaux et vote populaire',
+    compareWith: (year) => `Comparer avec ${year}`,
+    compareDetail: 'Montre les circonscriptions qui ont changé de mains',
+    estimateOf: (year) => `Estimation ${year}`,
+    comparison: {
+      changed: 'Changement de mains',
+      same: 'Sans changement',
+      pending: 'Validation à venir',
+      notComparable: 'Non comparable',
+    },
+    basis: {
+      sameMap: (year) =>
+        `Les circonscriptions sont les mêmes qu’en ${year}. Seuls les résultats validés sont comparés.`,
+      sameGround: (year) =>
+        `La carte a été redécoupée depuis ${year}. Seuls les résultats validés des circonscriptions au territoire inchangé sont comparés.`,
+      redrawn: (year) =>
+        `La carte a été redécoupée depuis ${year}, et rien ne nous indique quelles circonscriptions ont gardé le même territoire.`,
+      estimate: (year) =>
+        `Il s’agit d’une estimation, et non d’un résultat${NBSP}: l’autorité électorale a transposé les votes de ${year} dans ces circonscriptions.`,
+    },
+    changes: 'Circonscriptions qui ont changé de mains',
+    changesEstimated: 'Circonscriptions qui diffèrent de l’estimation',
+    changedFrom: (from, to) => `Changement de mains${NBSP}: ${from} auparavant, ${to} cette fois`,
+    order: 'Tri',
+    byName: 'Par nom',
+    byMargin: 'Par écart',
+    noMatch: 'Aucune circonscription ne correspond à ces filtres.',
+    clearFilters: 'Effacer les filtres',
+    noMap: 'Aucune carte de ces circonscriptions n’est disponible. En voici la liste.',
+    mapFailed: 'La carte n’a pas pu être chargée. Voici la liste; tirez vers le bas pour réessayer.',
+    nothingYet: 'Il n’y a encore aucun résultat à afficher.',
+    bare: 'Les résultats n’ont pas encore été chargés. La carte ne montre que les circonscriptions.',
+    standIn:
+      'Cette carte est un tracé approximatif destiné au développement, et non les limites officielles.',
+    simplified: 'Les formes sont simplifiées.',
+    coastCredit:
+      'Littoral adapté de Statistique Canada, fichiers des limites de 2016. Cela ne constitue pas une approbation de ce produit par Statistique Canada.',
+    boundaryFile: 'Source des limites',
+  },
+);

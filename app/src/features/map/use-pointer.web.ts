@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent } from 'react';
+import type * as Phone from './use-pointer';
+
+const POINTS_PER_LINE = 16;
+/** Points of scrolling that zoom by a factor of e. A trackpad's pinch arrives as a wheel with the control key, in far smaller steps. */
+const WHEEL_POINTS = { scroll: 350, pinch: 100 };
+
+export const usePointer: typeof Phone.usePointer = (view, pilot, onPoint) => {
+  const point = useEffectEvent(onPoint);
+  useEffect(() => {
+    const element = view.current as unknown as HTMLElement;
+    const within = ({ clientX, clientY }: MouseEvent) => {
+      const { left, top } = element.getBoundingClientRect();
+      return { x: clientX - left, y: clientY - top };
+    };
+    const isZoomed = () => pilot.zoom > 1.01;
+    const ended = new AbortController();
+    const options = { passive: false, signal: ended.signal };
+    element.addEventListener(
+      'wheel',
+      (event) => {
+        // With the whole map showing, scrolling down is meant for the page.
+        if (event.deltaY > 0 && !isZoomed() && !event.ctrlKey) return;
+        event.preventDefault();
+        const points = event.deltaY * (event.deltaMode === 0 ? 1 : POINTS_PER_LINE);
+        pilot.pinch(Math.exp(-points / WHEEL_POINTS[event.ctrlKey ? 'pinch' : 'scroll']), within(event));
+        point(undefined);
+      },
+      options,
+    );
+    element.addEventListener(
+      'touchmove',
+      (event) => {
+        if (event.touches.length < 2 && !isZoomed()) return;
+        // Neither the browser nor pull to refresh may take a drag that is the map's.
+        if (event.cancelable) event.preventDefault();
+        event.stopPropagation();
+      },
+      options,
+    );
+    element.addEventListener(
+      'pointermove',
+      (event) => point(event.pointerType === 'mouse' && event.buttons === 0 ? within(event) : undefined),
+      options,
+    );
+    element.addEventListener('pointerleave', () => point(undefined), options);
+    return () => ended.abort();
+  }, [view, pilot]);
+};

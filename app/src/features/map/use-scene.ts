@@ -1,0 +1,33 @@
+import type { Atlas } from '@election-tracker/core/map/atlas';
+import type { Scene } from '@election-tracker/core/map/draw-list';
+import type { Look } from '@election-tracker/core/map/looks';
+import { splitId } from '@election-tracker/core/model/riding';
+import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { useLayout } from '../../design/layout';
+import { useScheme } from '../../design/theme';
+import { useLanguage } from '../../preferences/language';
+import { myRidings } from '../follow/follows';
+import { followsAtom } from '../follow/follows-atom';
+import { mapPalettes } from './palette';
+
+const NAME_SIZE = 11;
+/** Larger names would fit hardly any riding. The list is there for larger text. */
+const MOST_NAME_SCALE = 1.4;
+
+export function useScene(
+  mapId: string,
+  atlas: Atlas | undefined,
+  looks: ReadonlyMap<string, Look>,
+): Scene | undefined {
+  const palette = mapPalettes[useScheme()];
+  const language = useLanguage();
+  const size = NAME_SIZE * Math.min(useLayout().textScale, MOST_NAME_SCALE);
+  const myCode = myRidings(useAtomValue(followsAtom))
+    .map(({ id }) => splitId(id))
+    .find(({ parentId }) => parentId === mapId)?.code;
+  return useMemo(
+    () => atlas && { atlas, looks, palette, myCode, names: { language, size } },
+    [atlas, looks, palette, myCode, language, size],
+  );
+}

@@ -1,0 +1,81 @@
+import { decodeRings } from '../geometry/polyline.ts';
+import { around, contains, distanceToEdge, longestSide, overlaps } from '../geometry/rings.ts';
+import type { Point } from './camera.ts';
+import type { Drawing, DrawnDistrict } from './model.ts';
+
+/** Lines in the map's metres, as x, y, x, y. A painter keeps its own path for each of these objects. */
+export interface Figure {
+  readonly lines: readonly ArrayLike<number>[];
+  readonly closed: boolean;
+}
+
+export interface Shape {
+  readonly area: Figure;
+  /** Its edges that are not coast: a line along the coast would eat the islands. */
+  readonly borders: Figure;
+}
+
+/** How far, in points, a drawn line may stray from the true one. */
+const LOOSEST = 0.8;
+
+function shapeOf(encoded: string, step: number): Shape {
+  const borders: number[][] = [];
+  const rings = decodeRings(encoded).map((packed) => {
+    const ring = packed.map((value, at) => (at % 2 === 0 ? value >> 1 : value) * step);
+    let border: number[] | undefined;
+    for (let at = 0; at < ring.length; at += 2) {
+      if ((packed[at] as number) % 2 === 0) {
+        border = undefined;
+        continue;
+      }
+      if (border === undefined) {
+        border = [ring[at] as number, ring[at + 1] as number];
+        borders.push(border);
+      }
+      const next = (at + 2) % ring.length;
+      border.push(ring[next] as number, ring[next + 1] as number);
+    }
+    return ring;
+  });
+  return { area: { lines: rings, closed: true }, borders: { lines: borders, closed: false } };
+}
+
+/** A drawing, decoded district by district and level by level as the camera needs it. */
+export class Atlas {
+  readonly drawing: Drawing;
+  readonly #shapes = new Map<DrawnDistrict, Shape[]>();
+
+  constructor(drawing: Drawing) {
+    this.drawing = drawing;
+  }
+
+  levelFor(scale: number): number {
+    const { levels } = this.drawing;
+    const level = levels.findIndex(({ tolerance }) => tolerance * scale <= LOOSEST);
+    return level < 0 ? levels.length - 1 : level;
+  }
+
+  /** At that level, or at the finest that the drawing has. */
+  shape(district: DrawnDistrict, wanted: number): Shape {
+    const level = Math.min(wanted, district.rings.length - 1);
+    const shapes = this.#shapes.get(district) ?? [];
+    this.#shapes.set(district, shapes);
+    shapes[level] ??= shapeOf(district.rings[level] ?? '', this.drawing.levels[level]?.step ?? 1);
+    return shapes[level];
+  }
+
+  /** The district drawn at a point of the map, else the nearest within `reach` points: a finger is wider than an island. */
+  at({ x, y }: Point, scale: number, reach: number): DrawnDistrict | undefined {
+    const level = this.levelFor(scale);
+    const near = this.drawing.districts
+      .filter(({ box }) => overlaps(box, around(x, y, reach / scale)))
+      .sort((a, b) => longestSide(a.box) - longestSide(b.box))
+      .map((district) => ({ district, rings: this.shape(district, level).area.lines }));
+    const holder = near.find(({ rings }) => contains(rings, x, y));
+    if (holder) return holder.district;
+    const [nearest] = near
+      .map(({ district, rings }) => ({ district, points: distanceToEdge(rings, x, y) * scale }))
+      .sort((a, b) => a.points - b.points);
+    return nearest && nearest.points <= reach ? nearest.district : undefined;
+  }
+}

@@ -1,0 +1,80 @@
+import type { Comparison } from '../comparison/compare.ts';
+import { leadOf } from '../count/lead.ts';
+import type { Jurisdiction } from '../model/basics.ts';
+import type { Contest } from '../model/contest.ts';
+import { mix } from './colour.ts';
+
+/** Why a riding has no party's colour. `aside` is one that does not vote, or that a filter leaves out. */
+export const NEUTRALS = ['noVotes', 'tied', 'independent', 'noParties', 'notComparable', 'aside'] as const;
+export type Neutral = (typeof NEUTRALS)[number];
+
+export interface Palette extends Readonly<Record<Neutral, string>> {
+  readonly paper: string;
+  readonly ink: string;
+}
+
+/** How one riding is drawn. */
+export interface Look {
+  readonly kind: Neutral | 'party';
+  readonly fill: string;
+  readonly hatched?: boolean;
+  readonly outlined?: boolean;
+  /** Stands in as a dot while it is too small to see. */
+  readonly marked?: boolean;
+  /** Says in letters what the colour says. */
+  readonly letters?: string;
+}
+
+export interface PartyLook {
+  readonly colour: string;
+  readonly independent: boolean;
+  readonly letters: string | undefined;
+}
+
+export interface Styling {
+  readonly jurisdiction: Jurisdiction;
+  readonly palette: Palette;
+  partyLook(partyId: string): PartyLook;
+  /** The parties to colour. When it is empty, all are. */
+  readonly only: ReadonlySet<string>;
+  readonly comparisons: ReadonlyMap<string, Comparison> | undefined;
+  /** True when few ridings vote, so that each must be easy to spot. */
+  readonly sparse: boolean;
+}
+
+/** How far a riding that did not change hands fades, so that those that did stand out. */
+export const FADED = 0.62;
+
+/** The two consensus legislatures, where nobody runs for a party. */
+export const hasParties = (jurisdiction: Jurisdiction): boolean =>
+  jurisdiction !== 'NT' && jurisdiction !== 'NU';
+
+export function leadingPartyOf({ candidates }: Contest): string | undefined {
+  const lead = leadOf(candidates);
+  return lead.kind === 'leading' ? lead.candidate.partyId : undefined;
+}
+
+export const passes = (contest: Contest, only: ReadonlySet<string>): boolean =>
+  only.size === 0 || only.has(leadingPartyOf(contest) ?? '');
+
+function plainLook(contest: Contest, { jurisdiction, palette, partyLook }: Styling): Look {
+  const lead = leadOf(contest.candidates);
+  const hatched = contest.stage === 'counting';
+  if (lead.kind === 'noVotes') return { kind: 'noVotes', fill: palette.noVotes, hatched };
+  if (lead.kind === 'tied') return { kind: 'tied', fill: palette.tied, hatched, letters: '=' };
+  if (!hasParties(jurisdiction)) return { kind: 'noParties', fill: palette.noParties, hatched };
+  const { colour, independent, letters } = partyLook(lead.candidate.partyId);
+  return { kind: independent ? 'independent' : 'party', fill: colour, hatched, letters };
+}
+
+export function lookOf(contest: Contest, styling: Styling): Look {
+  const { palette, only, comparisons, sparse } = styling;
+  if (!passes(contest, only)) return { kind: 'aside', fill: palette.aside };
+  const look = { ...plainLook(contest, styling), marked: sparse };
+  const comparison = comparisons?.get(contest.ridingCode)?.kind;
+  if (comparison === undefined) return look;
+  if (comparison === 'changed') return { ...look, outlined: true, marked: true };
+  if (comparison === 'notComparable')
+    return { ...look, kind: 'notComparable', fill: palette.notComparable, letters: undefined };
+  return look.kind === 'noVotes' ? look : { ...look, fill: mix(look.fill, palette.paper, FADED) };
+}

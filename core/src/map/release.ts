@@ -1,0 +1,22 @@
+import { BundledMap } from './model.ts';
+
+function parsed(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Why the text of `assets/federal-map.json` cannot go into a release build; undefined when it can. */
+export function releaseFault(text: string | undefined): string | undefined {
+  if (text === undefined) return 'is missing';
+  const bundled = parsed(text);
+  if (!BundledMap.allows(bundled)) return 'is damaged, or was written by another version';
+  const { mode, info } = bundled;
+  if (info.standIn) return 'holds a development stand-in';
+  if (mode !== 'live') return `was written from ${mode} data, not from the authority's own file`;
+  return info.jurisdiction === 'federal' && info.answersLookups
+    ? undefined
+    : 'is not the current federal map';
+}
