@@ -4,9 +4,10 @@ import type { Contest, Stage } from '../model/contest.ts';
 import { Atlas } from './atlas.ts';
 import { between, confine, panned, toMap, toView, wholeMap, zoomed } from './camera.ts';
 import { distinctColours } from './colour.ts';
-import { drawList, pick, type Scene } from './draw-list.ts';
+import { drawList, type Scene } from './draw-list.ts';
 import { type Look, lookOf, NEUTRALS, type Palette, type Styling } from './looks.ts';
 import type { Drawing, DrawnDistrict } from './model.ts';
+import { pick } from './pick.ts';
 import { releaseFault } from './release.ts';
 
 /** A square whose top edge is a coast. */
@@ -169,7 +170,10 @@ describe('a frame', () => {
     const scene = sceneOf({}, { names: { language: 'fr', size: 11 } });
     const words = (camera: typeof whole) =>
       drawList(scene, camera, view).marks.flatMap((mark) => (mark.kind === 'text' ? mark.text : []));
-    expect(words(whole)).toEqual(['Alder—', 'Birchwood-', 'Nord']);
+    expect(words(whole)).toEqual([]);
+    expect(words({ ...whole, scale: 0.003 })).toEqual(['Alder—', 'Birchwood-', 'Nord']);
+    // Both would spill, and they must not touch.
+    expect(words({ x: 152_000, y: 1000, scale: 0.02 })).toEqual(['Cove-Nord']);
     expect(words({ x: 152_000, y: 1000, scale: 0.05 })).toEqual(['Cove-Nord', 'Dale-Nord']);
   });
 });

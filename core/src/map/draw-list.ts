@@ -1,10 +1,10 @@
 import { around, longestSide, overlaps } from '../geometry/rings.ts';
 import type { Language } from '../model/basics.ts';
 import { nameOf } from '../text/text.ts';
-import type { Atlas, Figure } from './atlas.ts';
-import { type Camera, type Point, type Size, toMap, toView } from './camera.ts';
+import type { Atlas, Figure, Shape } from './atlas.ts';
+import { type Camera, type Point, type Size, toView } from './camera.ts';
 import { inkOn } from './colour.ts';
-import { LINE_HEIGHT, wrap } from './labels.ts';
+import { placeCaptions } from './labels.ts';
 import type { Look, Palette } from './looks.ts';
 import type { DrawnDistrict } from './model.ts';
 
@@ -58,8 +58,10 @@ const STRIPE_PITCH = 7;
 export const HALO_WIDTH = 3;
 /** In points: a riding narrower than this is hard to see and to tap. */
 export const TINY = 14;
-/** A name may spill a little over the largest circle within its riding, which is seldom all the room that there is. */
-const SPILL = 1.25;
+/** A view narrower than this is an inset, and its borders are finer. */
+const INSET_WIDTH = 160;
+/** The whole map on a phone has room for a name or two, which would only puzzle. */
+const NAMED_FROM = 520;
 
 function stripesOf({ width, height }: Size, offset: Point): DrawList['stripes'] {
   const lines: [number, number, number, number][] = [];
@@ -73,107 +75,106 @@ function stripesOf({ width, height }: Size, offset: Point): DrawList['stripes'] 
   return { width: 1.6, lines };
 }
 
-function wordsOf(district: DrawnDistrict, look: Look, at: Point, room: number, scene: Scene): Mark[] {
-  if (scene.names === undefined || room < scene.names.size / 2) return [];
-  const { language, size } = scene.names;
-  const name = wrap(nameOf(district, language));
-  const letters = look.letters === undefined ? [] : [look.letters];
-  const fits = (radius: number): boolean => radius * size <= room * SPILL;
-  const lines = fits(name.radius + letters.length / 3)
-    ? [...name.lines, ...letters]
-    : letters.filter((text) => fits(wrap(text).radius));
-  const top = at.y - ((lines.length - 1) * LINE_HEIGHT * size) / 2 + 0.36 * size;
-  return lines.map((text, row) => ({
-    kind: 'text',
-    text,
-    size,
-    x: at.x,
-    y: top + row * LINE_HEIGHT * size,
-    colour: inkOn(look.fill),
-    halo: look.fill,
-  }));
+const discs = ({ x, y }: Point, ...rings: [radius: number, colour: string][]): Mark[] =>
+  rings.map(([radius, colour]) => ({ kind: 'disc', x, y, radius, colour }));
+
+/** A riding that is in view, with where its label is and how many points across it is. */
+interface Seen extends Point {
+  readonly district: DrawnDistrict;
+  readonly look: Look;
+  readonly shape: Shape;
+  readonly points: number;
 }
 
-const discs = (at: Point, ...rings: [radius: number, colour: string][]): Mark[] =>
-  rings.map(([radius, colour]) => ({ kind: 'disc', ...at, radius, colour }));
+const isDot = ({ look, points }: Seen): boolean => look.marked === true && points < TINY;
+
+function linesOf(seen: readonly Seen[], { palette, pointedCode }: Scene, widest: number): Stroke[] {
+  const line = (figure: Figure, colour: string, width: number): Stroke => ({
+    kind: 'line',
+    figure,
+    colour,
+    width,
+  });
+  return [
+    // Borders thin out as ridings shrink, or a city would be nothing but borders.
+    ...seen
+      .filter(({ points }) => points > 4)
+      .map(({ shape, points }) => line(shape.borders, palette.paper, Math.min(widest, 0.2 + points / 120))),
+    ...seen
+      .filter((riding) => riding.look.outlined && !isDot(riding))
+      .map(({ shape }) => line(shape.area, palette.ink, Math.max(0.75, 1.5 * widest))),
+    ...seen
+      .filter(({ district }) => district.code === pointedCode)
+      .flatMap(({ shape }) => [line(shape.borders, palette.paper, 3), line(shape.area, palette.ink, 1)]),
+  ];
+}
+
+function marksOf(seen: readonly Seen[], { atlas, palette, names, myCode }: Scene, scale: number): Mark[] {
+  const { paper, ink } = palette;
+  const isNamed = Math.max(atlas.drawing.width, atlas.drawing.height) * scale > NAMED_FROM;
+  const captions = seen.map(({ district, look, x, y }) => ({
+    x,
+    y,
+    look,
+    code: district.code,
+    room: district.label[2] * scale,
+    name: names && isNamed ? nameOf(district, names.language) : undefined,
+    letters: look.letters,
+  }));
+  const size = names?.size ?? 0;
+  const placed = names ? placeCaptions(captions, size) : [];
+  const mine = seen.find(({ district }) => district.code === myCode);
+  const myWords = placed.find(({ caption }) => caption.code === myCode);
+  return [
+    ...placed.flatMap(({ caption: { x, look }, lines }) =>
+      lines.map(
+        (line): Mark => ({ kind: 'text', ...line, x, size, colour: inkOn(look.fill), halo: look.fill }),
+      ),
+    ),
+    ...seen.filter(isDot).flatMap((dot) => discs(dot, [5.5, paper], [4.5, ink], [3.4, dot.look.fill])),
+    ...(mine
+      ? discs({ x: mine.x, y: myWords ? myWords.box[1] - 7 : mine.y }, [7.5, paper], [6, ink], [2.4, paper])
+      : []),
+  ];
+}
 
 export function drawList(scene: Scene, camera: Camera, view: Size): DrawList {
   const { atlas, looks, palette } = scene;
-  const { paper, ink } = palette;
   const { scale } = camera;
   const level = atlas.levelFor(scale);
-  const seen = around(camera.x, camera.y, (view.width / 2 + TINY) / scale, (view.height / 2 + TINY) / scale);
+  const inView = around(
+    camera.x,
+    camera.y,
+    (view.width / 2 + TINY) / scale,
+    (view.height / 2 + TINY) / scale,
+  );
   const aside: Look = { kind: 'aside', fill: palette.aside };
-  const [hatched, fills, borders, outlines]: [Stroke[], Stroke[], Stroke[], Stroke[]] = [[], [], [], []];
-  const [words, dots, mine]: [Mark[], Mark[], Mark[]] = [[], [], []];
-
-  for (const district of atlas.drawing.districts) {
-    if (!overlaps(district.box, seen)) continue;
-    const look = looks.get(district.code) ?? aside;
-    const shape = atlas.shape(district, level);
-    const points = longestSide(district.box) * scale;
-    const at = toView(camera, view, district.label[0], district.label[1]);
-    (look.hatched ? hatched : fills).push({ kind: 'fill', figure: shape.area, colour: look.fill });
-    // Borders thin out as ridings shrink, or a city would be nothing but borders.
-    if (points > 4)
-      borders.push({
-        kind: 'line',
-        figure: shape.borders,
-        colour: paper,
-        width: Math.min(1, 0.2 + points / 120, 0.55 + level * 0.3),
-      });
-    if (look.marked && points < TINY) dots.push(...discs(at, [5.5, paper], [4.5, ink], [3.4, look.fill]));
-    else if (look.outlined)
-      outlines.push({ kind: 'line', figure: shape.area, colour: ink, width: points > 60 ? 1.5 : 1 });
-    if (district.code === scene.pointedCode)
-      outlines.push({ kind: 'line', figure: shape.area, colour: ink, width: 1 });
-    const own = wordsOf(district, look, at, district.label[2] * scale, scene);
-    words.push(...own);
-    if (district.code === scene.myCode) {
-      const above = own[0] ? { x: at.x, y: own[0].y - 21 } : at;
-      mine.push(...discs(above, [8, paper], [6.5, ink], [2.5, paper]));
-    }
-  }
+  const seen = atlas.drawing.districts
+    .filter(({ box }) => overlaps(box, inView))
+    .map(
+      (district): Seen => ({
+        ...toView(camera, view, district.label[0], district.label[1]),
+        district,
+        look: looks.get(district.code) ?? aside,
+        shape: atlas.shape(district, level),
+        points: longestSide(district.box) * scale,
+      }),
+    );
+  const fills = (hatched: boolean): Stroke[] =>
+    seen
+      .filter(({ look }) => Boolean(look.hatched) === hatched)
+      .map(({ shape, look }) => ({ kind: 'fill', figure: shape.area, colour: look.fill }));
+  const hatched = fills(true);
   const offset = toView(camera, view, 0, 0);
+  const widest = view.width < INSET_WIDTH || level < 2 ? 0.5 : 1;
   return {
     ...view,
-    paper,
+    paper: palette.paper,
     scale,
     offset,
     hatched,
     stripes: hatched.length > 0 ? stripesOf(view, offset) : { width: 0, lines: [] },
-    strokes: [...fills, ...borders, ...outlines],
-    marks: [...words, ...dots, ...mine],
+    strokes: [...fills(false), ...linesOf(seen, scene, widest)],
+    marks: marksOf(seen, scene, scale),
   };
-}
-
-export interface Pick {
-  readonly district: DrawnDistrict;
-  /** False when it is so small that the finger may have meant its neighbour. */
-  readonly sure: boolean;
-}
-
-/** What is drawn at a point of the view. A lone dot is taken before the riding beneath it. */
-export function pick(
-  { atlas, looks, myCode }: Scene,
-  camera: Camera,
-  view: Size,
-  point: Point,
-  reach: number,
-): Pick | undefined {
-  const { x, y } = toMap(camera, view, point);
-  const isTiny = ({ box }: DrawnDistrict): boolean => longestSide(box) * camera.scale < TINY;
-  const distance = ({ label }: DrawnDistrict): number =>
-    Math.hypot(label[0] - x, label[1] - y) * camera.scale;
-  const [dot, other] = atlas.drawing.districts
-    .filter(
-      (district) =>
-        (looks.get(district.code)?.marked || district.code === myCode) &&
-        isTiny(district) &&
-        distance(district) <= reach,
-    )
-    .sort((a, b) => distance(a) - distance(b));
-  if (dot) return { district: dot, sure: other === undefined };
-  const district = atlas.at({ x, y }, camera.scale, reach);
-  return district && { district, sure: !isTiny(district) };
 }

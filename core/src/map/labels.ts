@@ -1,18 +1,18 @@
+import { around, type Box, overlaps } from '../geometry/rings.ts';
+import type { Point } from './camera.ts';
+
 /** The mean width of a letter of our typeface, in sizes. An estimate keeps the draw list free of any font engine. */
-const LETTER_WIDTH = 0.56;
-export const LINE_HEIGHT = 1.2;
-const LONGEST_LINE = 13;
+const LETTER_WIDTH = 0.58;
+const LINE_HEIGHT = 1.15;
+const LONGEST_LINE = 12;
+/** How far words may spill over the largest circle within their riding, which is seldom all the room that there is. */
+const SPILL = 1.9;
+const GAP = 2;
 
-export interface Wrapped {
-  readonly lines: readonly string[];
-  /** The radius of the circle that holds the lines, in font sizes. */
-  readonly radius: number;
-}
+const wrapped = new Map<string, string[]>();
 
-const wrapped = new Map<string, Wrapped>();
-
-/** Breaks a riding's name into a block of short lines: after a dash or a hyphen, or at a space. */
-export function wrap(name: string): Wrapped {
+/** Breaks a riding's name into short lines: after a dash or a hyphen, or at a space. */
+function wrap(name: string): string[] {
   const known = wrapped.get(name);
   if (known) return known;
   const lines: string[] = [];
@@ -24,8 +24,47 @@ export function wrap(name: string): Wrapped {
     else lines[last] = line + word;
   }
   const trimmed = lines.map((line) => line.trim());
-  const width = Math.max(0, ...trimmed.map(({ length }) => length)) * LETTER_WIDTH;
-  const block = { lines: trimmed, radius: Math.hypot(width, lines.length * LINE_HEIGHT) / 2 };
-  wrapped.set(name, block);
-  return block;
+  wrapped.set(name, trimmed);
+  return trimmed;
+}
+
+/** What a riding could say, at the centre of the largest circle within it. `room` is that circle's radius, in points. */
+export interface Caption extends Point {
+  readonly room: number;
+  readonly name: string | undefined;
+  readonly letters: string | undefined;
+}
+
+export interface Placed<Wanted> {
+  readonly caption: Wanted;
+  readonly box: Box;
+  /** Each with its baseline. */
+  readonly lines: readonly { readonly text: string; readonly y: number }[];
+}
+
+/** The captions that fit without touching, the roomiest first. One with no room for its name may still get its letters. */
+export function placeCaptions<Wanted extends Caption>(
+  captions: readonly Wanted[],
+  size: number,
+): Placed<Wanted>[] {
+  const placed: Placed<Wanted>[] = [];
+  const roomy = captions.filter(({ room }) => room * SPILL > size).sort((a, b) => b.room - a.room);
+  for (const caption of roomy) {
+    const { x, y, room, name, letters } = caption;
+    const short = letters === undefined ? [] : [letters];
+    for (const texts of [name === undefined ? [] : [...wrap(name), ...short], short]) {
+      const halfWidth = (Math.max(0, ...texts.map(({ length }) => length)) * LETTER_WIDTH * size) / 2;
+      const halfHeight = (texts.length * LINE_HEIGHT * size) / 2;
+      if (texts.length === 0 || Math.hypot(halfWidth, halfHeight) > room * SPILL) continue;
+      const box = around(x, y, halfWidth + GAP, halfHeight + GAP);
+      if (placed.some((other) => overlaps(other.box, box))) continue;
+      const lines = texts.map((text, row) => ({
+        text,
+        y: y - halfHeight + (row * LINE_HEIGHT + 0.93) * size,
+      }));
+      placed.push({ caption, box, lines });
+      break;
+    }
+  }
+  return placed;
 }

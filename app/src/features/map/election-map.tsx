@@ -110,12 +110,15 @@ export function ElectionMap({ reading, atlas, frame }: Props): ReactNode {
       <PartyChips reading={reading} />
     </>
   );
+  // A phone has room under the map for one of the two, and until a count is validated there is nothing to compare.
+  const progressFirst = wide || election.status !== 'validated';
   const below = (
     <>
       {scene && <Legend scene={scene} reading={reading} />}
       {atlas.info?.standIn && <Note icon={Info} message={text.standIn} />}
-      <Progress reading={reading} />
+      {progressFirst && <Progress reading={reading} />}
       <CompareControls reading={reading} />
+      {!progressFirst && <Progress reading={reading} />}
       <Changes reading={reading} />
       <Card rows>
         {hasParties(jurisdiction) && (

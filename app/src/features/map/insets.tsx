@@ -3,7 +3,7 @@ import { fit } from '@election-tracker/core/map/camera';
 import { drawList, type Scene } from '@election-tracker/core/map/draw-list';
 import type { Drawing } from '@election-tracker/core/map/model';
 import { nameOf } from '@election-tracker/core/text/text';
-import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../design/layout';
 import { makeStyles } from '../../design/theme';
@@ -36,6 +36,12 @@ const Thumbnail = memo(function Thumbnail({
   return <Surface {...view} frames={frames} />;
 });
 
+const FRAME = 2;
+
+const WideLine = ({ children }: { readonly children: ReactNode }): ReactNode => (
+  <View style={useStyles().line}>{children}</View>
+);
+
 interface Props {
   readonly scene: Scene;
   readonly insets: Drawing['insets'];
@@ -50,30 +56,40 @@ export function Insets({ scene, insets, onShow }: Props): ReactNode {
   const { wide, textScale } = useLayout();
   // The large map answers a chip first.
   const later = useDeferredValue(useMemo(() => ({ scene, insets }), [scene, insets]));
-  const side = Math.round((wide ? 88 : 76) * Math.min(textScale, 1.7));
+  const [width, setWidth] = useState(0);
+  const least = Math.round(76 * Math.min(textScale, 1.7));
+  // A mouse cannot scroll a row, so a wide window shows the largest cities that fit on one line.
+  const room = Math.max(1, Math.floor((width + space.sm) / (least + FRAME + space.sm)));
+  const side = wide
+    ? Math.min(Math.floor((width + space.sm) / room) - FRAME - space.sm, least * 1.25)
+    : least;
+  const Line = wide ? WideLine : ChipRow;
   if (later.insets.length === 0) return null;
   return (
-    <ChipRow>
-      {later.insets.map((inset) => (
-        <Touchable
-          key={inset.nameEn}
-          aria-label={text.zoomTo(nameOf(inset, language))}
-          onPress={() => onShow(inset.box)}
-          style={[styles.inset, { width: side + 2 }]}
-        >
-          <View style={styles.frame}>
-            <Thumbnail scene={later.scene} box={inset.box} side={side} />
-          </View>
-          <Text variant="caption" tone="muted" align="center" numberOfLines={2}>
-            {nameOf(inset, language)}
-          </Text>
-        </Touchable>
-      ))}
-    </ChipRow>
+    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+      <Line>
+        {later.insets.slice(0, wide ? (width > 0 ? room : 0) : undefined).map((inset) => (
+          <Touchable
+            key={inset.nameEn}
+            aria-label={text.zoomTo(nameOf(inset, language))}
+            onPress={() => onShow(inset.box)}
+            style={[styles.inset, { width: side + FRAME }]}
+          >
+            <View style={styles.frame}>
+              <Thumbnail scene={later.scene} box={inset.box} side={side} />
+            </View>
+            <Text variant="caption" tone="muted" align="center" numberOfLines={3}>
+              {nameOf(inset, language)}
+            </Text>
+          </Touchable>
+        ))}
+      </Line>
+    </View>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
+  line: { flexDirection: 'row', gap: space.sm },
   inset: { gap: space.xs },
   frame: { borderRadius: radius.md, borderWidth: 1, borderColor: colours.line, overflow: 'hidden' },
 }));

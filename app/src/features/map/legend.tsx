@@ -29,7 +29,12 @@ export function Legend({ scene, reading }: { readonly scene: Scene; readonly rea
   const compared = new Set([...(reading.comparing.data?.values() ?? [])].map(({ kind }) => kind));
   const faded = { backgroundColor: mix(muted, palette.paper, FADED) };
   const keys: (Key | false)[] = [
-    compared.has('changed') && { label: text.comparison.changed, style: styles.changed },
+    compared.has('changed') && {
+      label: reading.comparing.baseline?.estimate
+        ? text.estimated(text.comparison.changed)
+        : text.comparison.changed,
+      style: styles.changed,
+    },
     (compared.has('same') || compared.has('pending')) && {
       label: compared.has('pending') ? text.fadedOrPending : text.faded,
       style: faded,

@@ -1,5 +1,6 @@
 import type { Point, Size } from '@election-tracker/core/map/camera';
-import { drawList, pick, type Scene } from '@election-tracker/core/map/draw-list';
+import { drawList, type Scene } from '@election-tracker/core/map/draw-list';
+import { pick } from '@election-tracker/core/map/pick';
 import {
   type ReactNode,
   useCallback,

@@ -58,7 +58,8 @@ export function paintCanvas(
 
   context.lineJoin = 'round';
   context.lineWidth = HALO_WIDTH;
-  context.textAlign = 'center';
+  // As Skia sets it on a phone.
+  Object.assign(context, { textAlign: 'center', fontKerning: 'none', textRendering: 'geometricPrecision' });
   let size = 0;
   for (const mark of list.marks) {
     context.fillStyle = mark.colour;

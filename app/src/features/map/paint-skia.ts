@@ -53,6 +53,7 @@ export function skiaPainter({ Skia, FillType, PaintStyle, StrokeJoin }: SkiaLibr
   function paintMarks(canvas: SkCanvas, { marks }: DrawList, typeface: SkTypeface | null): void {
     const font = typeface && Skia.Font(typeface);
     font?.setSubpixel(true);
+    font?.setLinearMetrics(true);
     line.setStrokeJoin(StrokeJoin.Round);
     line.setStrokeWidth(HALO_WIDTH);
     for (const mark of marks) {

@@ -6,6 +6,7 @@ import { useLanguage } from '../../preferences/language';
 import { Text } from '../../ui/text';
 import { ContestRow } from '../results/contest-row';
 import { comparisonLine } from './changes';
+import { mapText } from './text';
 import type { Reading } from './use-reading';
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 export function RidingLine({ contest, reading: { partyOf, comparing }, spread }: Props): ReactNode {
   const language = useLanguage();
   const comparison = comparing.data?.get(contest.ridingCode);
+  const qualified = comparing.baseline?.estimate ? mapText[language].estimated : String;
   const changed = comparison?.kind === 'changed';
   return (
     <View>
@@ -28,7 +30,7 @@ export function RidingLine({ contest, reading: { partyOf, comparing }, spread }:
           tone={changed ? 'ink' : 'muted'}
           style={styles.comparison}
         >
-          {comparisonLine(comparison, partyOf, language)}
+          {qualified(comparisonLine(comparison, partyOf, language))}
         </Text>
       )}
     </View>

@@ -35,7 +35,7 @@ export const mapText = defineText(
     colourBlindDetail: 'Distinct colours, and party letters on the map',
     fullResults: 'Totals and popular vote',
     compareWith: (year: string) => `Compare with ${year}`,
-    compareDetail: 'Shows the ridings that changed hands',
+    compareDetail: 'Ridings that changed hands',
     estimateOf: (year: string) => `${year} estimate`,
     comparison: {
       changed: 'Changed hands',
@@ -43,6 +43,7 @@ export const mapText = defineText(
       pending: 'Not yet validated',
       notComparable: 'Not comparable',
     } satisfies Record<Comparison['kind'], string>,
+    estimated: (words: string) => `${words} (estimate)`,
     basis: {
       sameMap: (year: string) =>
         `The ridings are the same as in ${year}. Only validated results are compared.`,
@@ -103,7 +104,7 @@ export const mapText = defineText(
     colourBlindDetail: 'Couleurs distinctes et sigles des partis sur la carte',
     fullResults: 'Totaux et vote populaire',
     compareWith: (year) => `Comparer avec ${year}`,
-    compareDetail: 'Montre les circonscriptions qui ont changé de mains',
+    compareDetail: 'Circonscriptions qui ont changé de mains',
     estimateOf: (year) => `Estimation ${year}`,
     comparison: {
       changed: 'Changement de mains',
@@ -111,6 +112,7 @@ export const mapText = defineText(
       pending: 'Validation à venir',
       notComparable: 'Non comparable',
     },
+    estimated: (words) => `${words} (estimation)`,
     basis: {
       sameMap: (year) =>
         `Les circonscriptions sont les mêmes qu’en ${year}. Seuls les résultats validés sont comparés.`,

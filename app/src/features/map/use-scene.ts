@@ -11,7 +11,7 @@ import { myRidings } from '../follow/follows';
 import { followsAtom } from '../follow/follows-atom';
 import { mapPalettes } from './palette';
 
-const NAME_SIZE = 11;
+const NAME_SIZE = 10.5;
 /** Larger names would fit hardly any riding. The list is there for larger text. */
 const MOST_NAME_SCALE = 1.4;
 

@@ -1,0 +1,35 @@
+import { longestSide } from '../geometry/rings.ts';
+import { type Camera, type Point, type Size, toMap } from './camera.ts';
+import { type Scene, TINY } from './draw-list.ts';
+import type { DrawnDistrict } from './model.ts';
+
+export interface Pick {
+  readonly district: DrawnDistrict;
+  /** False when it is so small that the finger may have meant its neighbour. */
+  readonly sure: boolean;
+}
+
+/** What is drawn at a point of the view. A lone dot is taken before the riding beneath it. */
+export function pick(
+  { atlas, looks, myCode }: Scene,
+  camera: Camera,
+  view: Size,
+  point: Point,
+  reach: number,
+): Pick | undefined {
+  const { x, y } = toMap(camera, view, point);
+  const isTiny = ({ box }: DrawnDistrict): boolean => longestSide(box) * camera.scale < TINY;
+  const distance = ({ label }: DrawnDistrict): number =>
+    Math.hypot(label[0] - x, label[1] - y) * camera.scale;
+  const [dot, other] = atlas.drawing.districts
+    .filter(
+      (district) =>
+        (looks.get(district.code)?.marked || district.code === myCode) &&
+        isTiny(district) &&
+        distance(district) <= reach,
+    )
+    .sort((a, b) => distance(a) - distance(b));
+  if (dot) return { district: dot, sure: other === undefined };
+  const district = atlas.at({ x, y }, camera.scale, reach);
+  return district && { district, sure: !isTiny(district) };
+}
