@@ -1,1 +1,15 @@
-export async function eraseAlerts(): Promise<void> {}
+import { preferenceStore } from '../../preferences/persisted';
+import { endActivity } from './live-activity';
+import { choicesAtom } from './state';
+import { syncSubscription } from './subscription';
+
+/** Opts out of everything. It rejects when the server could not be told, and the next refresh then tries again. */
+export async function eraseAlerts(): Promise<void> {
+  await preferenceStore.set(choicesAtom, (choices) => ({
+    ...choices,
+    notifications: false,
+    liveActivity: false,
+  }));
+  await endActivity().catch(() => undefined);
+  await syncSubscription();
+}

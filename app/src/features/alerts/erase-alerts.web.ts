@@ -1,0 +1,2 @@
+/** A browser registers nothing. */
+export async function eraseAlerts(): Promise<void> {}

@@ -1,0 +1,101 @@
+import {
+  ACTIVITY_STALE_MS,
+  type Activity,
+  type ActivityProps,
+  activityOf,
+  countsUnderWay,
+} from '@election-tracker/core/alerts/activity';
+import type { Subscription } from '@election-tracker/core/alerts/subscription';
+import { addPushToStartTokenListener, type LiveActivity } from 'expo-widgets';
+import { AppState } from 'react-native';
+import { serverNow } from '../../data/client';
+import { languageAtom } from '../../preferences/language';
+import { preferenceStore } from '../../preferences/persisted';
+import { watchedRidingsAtom } from '../follow/follows-atom';
+import { countActivity } from '../widgets/count-activity';
+import { unmuted } from './choices';
+import type { Snapshot } from './snapshot';
+import { choicesAtom, lastActivityAtom } from './state';
+
+export const hasLiveActivity: boolean = true;
+
+/** Twice what one phone can follow: enough for two counts in a row. */
+const CONTESTS_REMEMBERED = 44;
+
+const { get, set } = preferenceStore;
+
+let startToken: string | undefined;
+let onTokens = (): void => undefined;
+/** Kept, since an activity that nothing refers to stops announcing its tokens. */
+let watched: LiveActivity<ActivityProps> | undefined;
+
+export function onActivityTokens(listener: () => void): void {
+  onTokens = listener;
+  addPushToStartTokenListener(({ activityPushToStartToken }) => {
+    startToken = activityPushToStartToken;
+    listener();
+  });
+}
+
+/** Nothing announces an activity that a push has started, so each launch and wake must look for one. */
+function running(): LiveActivity<ActivityProps> | undefined {
+  const all = countActivity.getInstances();
+  const activity = all.find((one) => one.getId() === watched?.getId()) ?? all[0];
+  for (const extra of all.filter((one) => one !== activity))
+    void extra.end('immediate').catch(() => undefined);
+  if (activity?.getId() !== watched?.getId()) {
+    watched = activity;
+    activity?.addPushTokenListener(() => onTokens());
+  }
+  return activity;
+}
+
+/** iOS gives the start token a moment after launch. Until then, the one last sent stands. */
+export async function activityTokens(
+  sentStartToken: string | undefined,
+): Promise<Pick<Subscription, 'startToken' | 'activityToken'>> {
+  const start = startToken ?? sentStartToken;
+  const activityToken = await running()?.getPushToken();
+  return { ...(start && { startToken: start }), ...(activityToken && { activityToken }) };
+}
+
+export async function endActivity(): Promise<void> {
+  await running()?.end('immediate');
+}
+
+async function remember(id: string, startedMs: number, { counting }: Activity): Promise<void> {
+  const last = get(lastActivityAtom);
+  const fresh = counting.filter((contestId) => !last.contestIds.includes(contestId));
+  if (last.id === id && fresh.length === 0) return;
+  await set(lastActivityAtom, {
+    id,
+    startedMs,
+    contestIds: [...last.contestIds, ...fresh].slice(-CONTESTS_REMEMBERED),
+  });
+}
+
+/** Starts, updates or ends the activity. Saved figures never touch it: a push may have brought newer ones. */
+export async function syncActivity({ published, isCurrent }: Snapshot): Promise<void> {
+  const choices = get(choicesAtom);
+  const ridingIds = unmuted(choices, get(watchedRidingsAtom));
+  if (!choices.liveActivity || ridingIds.length === 0) return endActivity();
+  const shown = running();
+  if (!published || !isCurrent) return;
+
+  const [last, nowMs] = [get(lastActivityAtom), serverNow()];
+  const startedMs = shown?.getId() === last.id ? last.startedMs : nowMs;
+  const counts = countsUnderWay(published, nowMs);
+  const activity = activityOf(ridingIds, counts, published, get(languageAtom), nowMs - startedMs);
+  if (activity === undefined) return endActivity();
+  // A replay's clock is not the phone's.
+  const staleDate = new Date(published.mode === 'live' ? activity.staleMs : Date.now() + ACTIVITY_STALE_MS);
+  if (shown) {
+    await remember(shown.getId(), startedMs, activity);
+    await (activity.isOver ? shown.end('default', activity.props) : shown.update(activity.props, staleDate));
+  } else if (
+    AppState.currentState === 'active' &&
+    activity.counting.some((id) => !last.contestIds.includes(id))
+  ) {
+    await remember(countActivity.start(activity.props, undefined, staleDate).getId(), nowMs, activity);
+  }
+}

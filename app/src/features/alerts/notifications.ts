@@ -1,0 +1,63 @@
+import { CATEGORIES, type Device, type Subscription } from '@election-tracker/core/alerts/subscription';
+import type { Language } from '@election-tracker/core/model/basics';
+import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { TIMEOUT_MS } from '../../data/request';
+import { preferenceStore } from '../../preferences/persisted';
+import { type Permission, permissionAtom } from './state';
+import { alertsText } from './text';
+
+function note({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
+  const permission = granted ? 'granted' : canAskAgain ? 'undecided' : 'refused';
+  preferenceStore.set(permissionAtom, permission);
+  return permission;
+}
+
+export const checkPermission = async (): Promise<Permission> =>
+  note(await Notifications.getPermissionsAsync());
+
+/** One for each category, named in the app's language. Android asks for no permission until there is one. */
+export async function nameChannels(language: Language): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  for (const category of CATEGORIES) {
+    await Notifications.setNotificationChannelAsync(category, {
+      name: alertsText[language].categories[category].title,
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+}
+
+export async function askPermission(language: Language): Promise<Permission> {
+  await nameChannels(language);
+  return note(
+    await Notifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true, allowBadge: false },
+    }),
+  );
+}
+
+let lastToken: string | undefined;
+
+/** The platform's own token: Expo's would register the phone with Expo's servers. Offline, iOS never answers. */
+export async function thisDevice(): Promise<Device & Pick<Subscription, 'environment'>> {
+  const token = await new Promise<string>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The phone gave no push token in time')), TIMEOUT_MS);
+    Notifications.getDevicePushTokenAsync()
+      .then(({ data }) => resolve(data), reject)
+      .finally(() => clearTimeout(timer));
+  });
+  lastToken = token;
+  if (Platform.OS === 'android') return { platform: 'android', token };
+  const isSandbox = (await getIosPushNotificationServiceEnvironmentAsync()) === 'development';
+  return { platform: 'ios', token, ...(isSandbox && { environment: 'sandbox' }) };
+}
+
+/** Asking for the token also announces it, so only a new one counts. */
+export function onNewToken(listener: () => void): void {
+  Notifications.addPushTokenListener(({ data }) => {
+    if (data === lastToken) return;
+    lastToken = data;
+    listener();
+  });
+}

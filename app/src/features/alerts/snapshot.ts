@@ -1,0 +1,58 @@
+import type { Published } from '@election-tracker/core/alerts/activity';
+import { standingsResource } from '@election-tracker/core/api/house';
+import {
+  contestsResource,
+  electionsResource,
+  partiesResource,
+  sourcesResource,
+} from '@election-tracker/core/api/results';
+import { splitId } from '@election-tracker/core/model/riding';
+import type { Standings } from '@election-tracker/core/model/standings';
+import { MINUTE_MS } from '@election-tracker/core/time/instant';
+import { documents, loadDocument } from '../../data/client';
+import { addressOf } from '../../data/held';
+import { electionsOfMap } from '../../data/riding-elections';
+
+const CURRENT_MS = 2 * MINUTE_MS;
+
+/** What the widgets and the Live Activity are drawn from. */
+export interface Snapshot {
+  readonly published: Published | undefined;
+  readonly standings: Standings | undefined;
+  /** Whether the server has just said that these are its latest figures. */
+  readonly isCurrent: boolean;
+}
+
+/** Asks for what Home asks for: the requests depend on the maps watched, never on the ridings. */
+export async function takeSnapshot(ridings: readonly { id: string }[]): Promise<Snapshot> {
+  const [elections, parties, sources, standings] = await Promise.all([
+    loadDocument(electionsResource),
+    loadDocument(partiesResource),
+    loadDocument(sourcesResource),
+    loadDocument(standingsResource),
+  ]);
+  const { status } = documents;
+  if (!status || !elections || !parties || !sources)
+    return { published: undefined, standings: undefined, isCurrent: false };
+
+  const { mode, data } = status.document;
+  const electionIds = [...new Set(ridings.map(({ id }) => splitId(id).parentId))]
+    .flatMap((mapId) => electionsOfMap(mapId, elections.data, data.counting))
+    .map(({ id }) => id);
+  const contests = await Promise.all(electionIds.map((id) => loadDocument(contestsResource, id)));
+  return {
+    published: {
+      mode,
+      status: data,
+      elections: elections.data,
+      parties: parties.data,
+      sources: sources.data,
+      contestsOf: (id) => contests[electionIds.indexOf(id)]?.data,
+    },
+    standings: standings?.data,
+    isCurrent:
+      Date.now() - status.fetchedAt < CURRENT_MS &&
+      !contests.includes(undefined) &&
+      !electionIds.some((id) => documents.isBehind(addressOf(contestsResource, id))),
+  };
+}

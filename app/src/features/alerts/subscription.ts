@@ -1,0 +1,65 @@
+import { type Device, Subscribed, type Subscription } from '@election-tracker/core/alerts/subscription';
+import { DAY_MS } from '@election-tracker/core/time/instant';
+import { type } from 'arktype';
+import { documents } from '../../data/client';
+import { request } from '../../data/request';
+import { languageAtom } from '../../preferences/language';
+import { loadPreferences, preferenceStore } from '../../preferences/persisted';
+import { watchedRidingsAtom } from '../follow/follows-atom';
+import { topicsOf } from './choices';
+import { inTurn } from './in-turn';
+import { activityTokens } from './live-activity';
+import { checkPermission, nameChannels, thisDevice } from './notifications';
+import { choicesAtom, isUnsentAtom, registrationAtom } from './state';
+
+const RENEW_MS = DAY_MS;
+
+const Receipt = type({ data: Subscribed });
+const { get, set } = preferenceStore;
+
+async function wanted(): Promise<Subscription | undefined> {
+  const isAllowed = (await checkPermission()) === 'granted';
+  const [choices, language] = [get(choicesAtom), get(languageAtom)];
+  const topics = topicsOf(choices, get(watchedRidingsAtom), isAllowed);
+  if (topics.length === 0) return undefined;
+  const known = get(registrationAtom)?.subscription;
+  if (known?.language !== language) await nameChannels(language);
+  const tokens = choices.liveActivity && (await activityTokens(known?.startToken));
+  return { ...(await thisDevice()), language, topics, ...tokens };
+}
+
+async function withdraw({ platform, token }: Device): Promise<void> {
+  if (!(await request('DELETE', 'subscription', { platform, token })).ok)
+    throw new Error('The server did not erase the subscription');
+  await set(registrationAtom, null);
+}
+
+async function reconcile(): Promise<void> {
+  await loadPreferences();
+  await documents.restore();
+  const subscription = await wanted();
+  const held = get(registrationAtom);
+  if (held && held.subscription.token !== subscription?.token) await withdraw(held.subscription);
+  if (subscription === undefined) return;
+
+  // A store that was restored may have lost the subscription.
+  const store = documents.status?.document.store ?? '';
+  const isSame = held?.store === store && JSON.stringify(held.subscription) === JSON.stringify(subscription);
+  if (isSame && Math.abs(Date.now() - held.sentMs) < RENEW_MS) return;
+  // Noted first: a request whose answer is lost may still have been stored, and an opt-out must erase it.
+  await set(registrationAtom, { subscription, store, sentMs: 0, sending: held?.sending ?? true });
+  const { ok, body } = await request('PUT', 'subscription', subscription);
+  if (!ok || !Receipt.allows(body)) throw new Error('The server did not take the subscription');
+  await set(registrationAtom, { subscription, store, sentMs: Date.now(), sending: body.data.sending });
+}
+
+/** Makes the server's subscription match the user's choices, and renews it daily. It rejects when it could not. */
+export const syncSubscription = inTurn(async () => {
+  try {
+    await reconcile();
+    set(isUnsentAtom, false);
+  } catch (error) {
+    set(isUnsentAtom, true);
+    throw error;
+  }
+});

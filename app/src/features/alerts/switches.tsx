@@ -1,0 +1,77 @@
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
+import { Linking } from 'react-native';
+import { useLanguage, useText } from '../../preferences/language';
+import { Card } from '../../ui/card';
+import { TextLink } from '../../ui/link';
+import { Note } from '../../ui/note';
+import { Toggle } from '../../ui/toggle';
+import { uiText } from '../../ui/ui-text';
+import { hasLiveActivity } from './live-activity';
+import { askPermission } from './notifications';
+import { choicesAtom, isUnsentAtom, lastActivityAtom, permissionAtom, registrationAtom } from './state';
+import { syncPhone } from './sync-phone';
+import { alertsText } from './text';
+
+/** The two opt-ins, with what stands in their way and what the server keeps. */
+export function Switches(): ReactNode {
+  const language = useLanguage();
+  const text = useText(alertsText);
+  const { retry } = useText(uiText);
+  const [choices, setChoices] = useAtom(choicesAtom);
+  const setLastActivity = useSetAtom(lastActivityAtom);
+  const permission = useAtomValue(permissionAtom);
+  const isUnsent = useAtomValue(isUnsentAtom);
+  const registration = useAtomValue(registrationAtom);
+  const [wasDeclined, setWasDeclined] = useState(false);
+  const isAllowed = permission === 'granted';
+
+  async function switchNotifications(isOn: boolean): Promise<void> {
+    const answer = isOn ? await askPermission(language).catch(() => 'refused') : undefined;
+    setWasDeclined(isOn && answer !== 'granted');
+    await setChoices((before) => ({ ...before, notifications: answer === 'granted' }));
+  }
+
+  function switchActivity(liveActivity: boolean): void {
+    // Switching it on again is how to bring back one that was dismissed.
+    void setLastActivity((last) => ({ ...last, contestIds: [] }));
+    void setChoices((before) => ({ ...before, liveActivity }));
+  }
+
+  return (
+    <>
+      <Card rows>
+        <Toggle
+          title={text.notifications}
+          detail={text.notificationsHelp}
+          value={choices.notifications && (isAllowed || permission === undefined)}
+          onChange={switchNotifications}
+        />
+        {hasLiveActivity && (
+          <Toggle
+            title={text.liveActivity}
+            detail={text.liveActivityHelp}
+            value={choices.liveActivity}
+            onChange={switchActivity}
+          />
+        )}
+      </Card>
+      {(wasDeclined || choices.notifications) && permission !== undefined && !isAllowed && (
+        <Note live icon={BellOff} message={text.refused}>
+          <TextLink label={text.openSettings} onPress={() => void Linking.openSettings()} />
+        </Note>
+      )}
+      {isUnsent ? (
+        <Note live icon={CloudOff} message={text.unsent}>
+          <TextLink label={retry} onPress={() => void syncPhone()} />
+        </Note>
+      ) : (
+        registration?.sending === false && <Note live icon={BellOff} message={text.notSending} />
+      )}
+      <Note icon={Lock} message={text.kept} />
+    </>
+  );
+}

@@ -1,0 +1,143 @@
+import { ACTIVITY_NAME, type ActivityProps } from '@election-tracker/core/alerts/activity';
+import type { CandidateLine, Glance } from '@election-tracker/core/alerts/glance';
+import { Divider, Gauge, HStack, Image, RoundedRectangle, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import {
+  accessibilityElement,
+  accessibilityLabel,
+  font,
+  foregroundStyle,
+  frame,
+  gaugeStyle,
+  layoutPriority,
+  lineLimit,
+  minimumScaleFactor,
+  monospacedDigit,
+  opacity,
+  padding,
+  scaleEffect,
+  widgetURL,
+} from '@expo/ui/swift-ui/modifiers';
+import { createLiveActivity, type LiveActivityEnvironment, type LiveActivityLayout } from 'expo-widgets';
+
+// It takes the system's own inks, since the Lock Screen and the Dynamic Island choose the ground.
+// The compact and minimal forms have no room for a source or a time, so they show how far the count is, and no votes.
+function CountLayout(
+  props: ActivityProps | undefined,
+  environment: LiveActivityEnvironment,
+): LiveActivityLayout {
+  'widget';
+  const first = props?.ridings?.[0];
+  if (!props || !first) return { banner: <Spacer /> };
+  const second = props.ridings[1];
+  const isStale = environment.isStale === true;
+  const text = (words: string, size: number, isStrong: boolean, priority = 0) => (
+    <Text
+      modifiers={[
+        font({ size, weight: isStrong ? 'semibold' : 'regular' }),
+        foregroundStyle(isStrong ? 'primary' : 'secondary'),
+        monospacedDigit(),
+        lineLimit(1),
+        minimumScaleFactor(0.75),
+        layoutPriority(priority),
+      ]}
+    >
+      {words}
+    </Text>
+  );
+  const joined = (parts: string[]) => parts.filter((part) => part !== '').join(' · ');
+  const heading = (riding: Glance, size: number) => (
+    <HStack spacing={8} alignment="firstTextBaseline">
+      <Text
+        modifiers={[
+          font({ size, weight: 'semibold', design: 'serif' }),
+          lineLimit(1),
+          minimumScaleFactor(0.8),
+        ]}
+      >
+        {riding.name}
+      </Text>
+      <Spacer minLength={0} />
+      {text(riding.stage, 11, true, 1)}
+    </HStack>
+  );
+  const candidate = (line: CandidateLine) => (
+    <HStack key={`${line.name} ${line.letters}`} spacing={6} modifiers={[accessibilityElement('combine')]}>
+      <RoundedRectangle
+        cornerRadius={2}
+        modifiers={[foregroundStyle(line.colour), frame({ width: 8, height: 8 })]}
+      />
+      {text(line.name, 13, true)}
+      {text(line.letters, 12, false, 1)}
+      <Spacer minLength={0} />
+      {text(line.votes, 13, true, 2)}
+      {text(line.share, 12, false, 2)}
+    </HStack>
+  );
+  const brief = (riding: Glance) =>
+    joined(
+      riding.candidates.map((line) => `${line.letters} ${line.votes}`).concat(riding.polls || riding.margin),
+    );
+  const notice = joined([props.mark, isStale ? props.stale : props.note]);
+  const dimmed = opacity(isStale ? 0.6 : 1);
+  const main = (
+    <VStack alignment="leading" spacing={1} modifiers={[dimmed]}>
+      {heading(first, 16)}
+      {text(joined([first.polls, first.margin]), 11, false)}
+      {first.candidates.map(candidate)}
+      {text(joined([first.asOf, first.source]), 10, false)}
+    </VStack>
+  );
+  const link = widgetURL(`electiontracker://${props.path}`);
+  const spoken = accessibilityLabel(joined([first.name, first.stage, first.polls, notice]));
+  const symbol = (
+    <Image
+      size={14}
+      systemName={isStale ? 'clock.badge.exclamationmark' : props.mark ? 'testtube.2' : 'chart.bar.xaxis'}
+      modifiers={[spoken]}
+    />
+  );
+  return {
+    banner: (
+      <VStack alignment="leading" spacing={2} modifiers={[padding({ horizontal: 14, vertical: 8 }), link]}>
+        {main}
+        {second ? (
+          <VStack alignment="leading" spacing={0} modifiers={[dimmed]}>
+            <Divider />
+            {heading(second, 13)}
+            {text(brief(second), 11, false)}
+            {text(joined([second.asOf, second.source]), 10, false)}
+          </VStack>
+        ) : null}
+        {notice ? text(notice, 10, true) : null}
+      </VStack>
+    ),
+    compactLeading: <HStack modifiers={[link]}>{symbol}</HStack>,
+    compactTrailing: <HStack modifiers={[dimmed]}>{text(props.progress || first.stage, 13, true)}</HStack>,
+    minimal:
+      isStale || props.mark || props.progressTenths < 0 ? (
+        symbol
+      ) : (
+        <Gauge
+          value={props.progressTenths / 1000}
+          modifiers={[
+            gaugeStyle('circularCapacity'),
+            scaleEffect(0.4),
+            frame({ width: 24, height: 24 }),
+            spoken,
+          ]}
+        />
+      ),
+    expandedLeading: <HStack modifiers={[padding({ leading: 8 })]}>{symbol}</HStack>,
+    expandedTrailing: (
+      <HStack modifiers={[padding({ trailing: 8 })]}>{text(props.progress, 13, true)}</HStack>
+    ),
+    expandedBottom: (
+      <VStack alignment="leading" spacing={1} modifiers={[padding({ horizontal: 8 })]}>
+        {main}
+        {notice ? text(notice, 10, true) : null}
+      </VStack>
+    ),
+  };
+}
+
+export const countActivity = createLiveActivity<ActivityProps>(ACTIVITY_NAME, CountLayout);

@@ -1,0 +1,109 @@
+import { HStack, Rectangle, RoundedRectangle, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import {
+  accessibilityElement,
+  accessibilityHidden,
+  containerBackground,
+  cornerRadius,
+  font,
+  foregroundStyle,
+  frame,
+  lineLimit,
+  minimumScaleFactor,
+  monospacedDigit,
+  widgetURL,
+} from '@expo/ui/swift-ui/modifiers';
+import { createWidget, type WidgetEnvironment } from 'expo-widgets';
+import { FIRST_PROPS, type HouseProps, type Seats } from './props';
+
+function HouseLayout(props: HouseProps, environment: WidgetEnvironment) {
+  'widget';
+  /** What the narrowest medium widget leaves, less the gaps between parties. */
+  const BAR_WIDTH = 278;
+  const inks = props.inks[environment.colorScheme === 'dark' ? 'dark' : 'light'];
+  const isTinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
+  const isSmall = environment.widgetFamily === 'systemSmall';
+  const house = props.house;
+  const parties = house?.parties ?? [];
+  const ink = foregroundStyle(isTinted ? 'primary' : inks.ink);
+  const muted = foregroundStyle(isTinted ? 'secondary' : inks.muted);
+  const paint = (party: Seats) => foregroundStyle(isTinted ? 'secondary' : party.colour);
+  const oneLine = [lineLimit(1), minimumScaleFactor(0.7)];
+  const fine = (text: string) => <Text modifiers={[font({ size: 10 }), muted].concat(oneLine)}>{text}</Text>;
+  const serif = (text: string, size: number) => (
+    <Text
+      modifiers={[font({ size, weight: 'semibold', design: 'serif' }), ink, monospacedDigit()].concat(
+        oneLine,
+      )}
+    >
+      {text}
+    </Text>
+  );
+  const cell = (party: Seats) => (
+    <VStack
+      key={party.letters}
+      alignment="leading"
+      spacing={0}
+      modifiers={[frame({ maxWidth: 1000, alignment: 'leading' }), accessibilityElement('combine')]}
+    >
+      {serif(party.seats, isSmall ? 15 : 21)}
+      <HStack spacing={2}>
+        {isTinted ? null : (
+          <RoundedRectangle cornerRadius={2} modifiers={[paint(party), frame({ width: 6, height: 6 })]} />
+        )}
+        {fine(party.letters)}
+      </HStack>
+    </VStack>
+  );
+  const perRow = isSmall ? Math.ceil(parties.length / 2) : parties.length;
+  const rest = parties.slice(perRow);
+  return (
+    <VStack
+      alignment="leading"
+      spacing={2}
+      modifiers={[
+        frame({ maxWidth: 1000, maxHeight: 1000, alignment: 'topLeading' }),
+        containerBackground(inks.paper, 'widget'),
+        widgetURL(props.url),
+      ]}
+    >
+      {props.mark ? (
+        <Text modifiers={[font({ size: 10, weight: 'semibold' }), ink].concat(oneLine)}>{props.mark}</Text>
+      ) : null}
+      <HStack spacing={6} alignment="firstTextBaseline">
+        {serif(props.title, isSmall ? 14 : 17)}
+        {house && !isSmall ? fine(house.total) : null}
+      </HStack>
+      {house ? (
+        <>
+          <Spacer minLength={0} />
+          {isSmall ? null : (
+            <HStack spacing={1.5} modifiers={[cornerRadius(3), accessibilityHidden(true)]}>
+              {parties.map((party) => (
+                <Rectangle
+                  key={party.letters}
+                  modifiers={[paint(party), frame({ width: (party.tenths * BAR_WIDTH) / 1000, height: 12 })]}
+                />
+              ))}
+            </HStack>
+          )}
+          <HStack spacing={2}>{parties.slice(0, perRow).map(cell)}</HStack>
+          {rest.length > 0 ? (
+            <HStack spacing={2}>
+              {rest.map(cell)}
+              {rest.length < perRow ? <Spacer modifiers={[frame({ maxWidth: 1000 })]} /> : null}
+            </HStack>
+          ) : null}
+          <Spacer minLength={0} />
+          {isSmall ? fine(house.asOf) : null}
+          {fine(isSmall ? house.source : `${house.asOf} · ${house.source}`)}
+        </>
+      ) : (
+        <Text modifiers={[font({ size: 13 }), muted, minimumScaleFactor(0.8)]}>{props.message}</Text>
+      )}
+    </VStack>
+  );
+}
+
+const widget = createWidget<HouseProps>('House', HouseLayout, FIRST_PROPS);
+
+export const showHouse = (props: HouseProps): void => widget.updateSnapshot(props);
