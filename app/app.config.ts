@@ -15,6 +15,7 @@ const UNUSED_PERMISSIONS = [
   'READ_CALENDAR',
   'WRITE_CALENDAR',
   'VIBRATE',
+  'ACCESS_WIFI_STATE',
 ];
 
 function permissionTexts(language: Language): Record<string, string> {
@@ -49,6 +50,7 @@ const config: ExpoConfig = {
     ...(appleTeamId && { appleTeamId }),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'aps-environment': isRelease ? 'production' : 'development' },
     infoPlist: permissionTexts('en'),
     privacyManifests: privacyManifest,
     ...(linkHost && { associatedDomains: [`applinks:${linkHost}`] }),
@@ -98,11 +100,11 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-calendar', { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false }],
     [
-      'expo-notifications',
-      { icon: './assets/notification-icon.png', mode: isRelease ? 'production' : 'development' },
+      'expo-calendar',
+      { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
     // Listed before expo-widgets, it runs after it, once the extension's target exists.
     './phone-build/with-privacy.cjs',
     [

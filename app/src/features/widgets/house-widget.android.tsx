@@ -24,13 +24,13 @@ function HouseLayout(props: HouseProps, environment: WidgetEnvironment) {
     </Text>
   );
   const cell = (party: Seats) => (
-    <Column key={party.letters} modifiers={[width(props.wide ? 56 : 42), padding(0, 3, 0, 0)]}>
-      <Box modifiers={[size(props.wide ? 44 : 32, 3), background(party.colour)]} />
-      {text(party.seats, props.wide ? 17 : 13, true)}
+    <Row key={party.letters} verticalAlignment="center" modifiers={[width(props.wide ? 76 : 63)]}>
+      <Box modifiers={[size(3, props.wide ? 15 : 10), background(party.colour)]} />
+      <Box modifiers={[padding(4, 0, 3, 0)]}>{text(party.seats, props.wide ? 17 : 12, true)}</Box>
       {text(party.letters, 10, false)}
-    </Column>
+    </Row>
   );
-  const perRow = props.wide ? 4 : 3;
+  const perRow = props.wide ? 3 : 2;
   const rows = parties.filter((_, place) => place % perRow === 0);
   return (
     <Column modifiers={[fillMaxSize(), background(inks.paper), paddingAll(12)]}>

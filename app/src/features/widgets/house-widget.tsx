@@ -38,24 +38,26 @@ function HouseLayout(props: HouseProps, environment: WidgetEnvironment) {
       {text}
     </Text>
   );
-  const cell = (party: Seats) => (
-    <VStack
-      key={party.letters}
-      alignment="leading"
-      spacing={0}
-      modifiers={[frame({ maxWidth: 1000, alignment: 'leading' }), accessibilityElement('combine')]}
-    >
-      {serif(party.seats, isSmall ? 15 : 21)}
-      <HStack spacing={2}>
-        {isTinted ? null : (
-          <RoundedRectangle cornerRadius={2} modifiers={[paint(party), frame({ width: 6, height: 6 })]} />
-        )}
-        {fine(party.letters)}
-      </HStack>
+  const swatch = (party: Seats, width: number, height: number) =>
+    isTinted ? null : (
+      <RoundedRectangle cornerRadius={1.5} modifiers={[paint(party), frame({ width, height })]} />
+    );
+  const cell = [frame({ maxWidth: 1000, alignment: 'leading' }), accessibilityElement('combine')];
+  const line = (party: Seats) => (
+    <HStack key={party.letters} spacing={3} modifiers={cell}>
+      {swatch(party, 3, 11)}
+      {serif(party.seats, 13)}
+      {fine(party.letters)}
+    </HStack>
+  );
+  const column = (party: Seats) => (
+    <VStack key={party.letters} alignment="leading" spacing={0} modifiers={cell}>
+      {serif(party.seats, 20)}
+      {fine(party.letters)}
+      {swatch(party, 16, 3)}
     </VStack>
   );
-  const perRow = isSmall ? Math.ceil(parties.length / 2) : parties.length;
-  const rest = parties.slice(perRow);
+  const half = Math.ceil(parties.length / 2);
   return (
     <VStack
       alignment="leading"
@@ -76,26 +78,32 @@ function HouseLayout(props: HouseProps, environment: WidgetEnvironment) {
       {house ? (
         <>
           <Spacer minLength={0} />
-          {isSmall ? null : (
-            <HStack spacing={1.5} modifiers={[cornerRadius(3), accessibilityHidden(true)]}>
-              {parties.map((party) => (
-                <Rectangle
-                  key={party.letters}
-                  modifiers={[paint(party), frame({ width: (party.tenths * BAR_WIDTH) / 1000, height: 12 })]}
-                />
-              ))}
+          {isSmall ? (
+            <HStack spacing={4} alignment="top">
+              <VStack spacing={1}>{parties.slice(0, half).map(line)}</VStack>
+              <VStack spacing={1}>{parties.slice(half).map(line)}</VStack>
             </HStack>
+          ) : (
+            <>
+              <HStack spacing={1.5} modifiers={[cornerRadius(3), accessibilityHidden(true)]}>
+                {parties.map((party) => (
+                  <Rectangle
+                    key={party.letters}
+                    modifiers={[
+                      paint(party),
+                      frame({ width: (party.tenths * BAR_WIDTH) / 1000, height: 10 }),
+                    ]}
+                  />
+                ))}
+              </HStack>
+              <HStack spacing={2}>{parties.map(column)}</HStack>
+            </>
           )}
-          <HStack spacing={2}>{parties.slice(0, perRow).map(cell)}</HStack>
-          {rest.length > 0 ? (
-            <HStack spacing={2}>
-              {rest.map(cell)}
-              {rest.length < perRow ? <Spacer modifiers={[frame({ maxWidth: 1000 })]} /> : null}
-            </HStack>
-          ) : null}
           <Spacer minLength={0} />
-          {isSmall ? fine(house.asOf) : null}
-          {fine(isSmall ? house.source : `${house.asOf} · ${house.source}`)}
+          <VStack alignment="leading" spacing={0}>
+            {fine(house.asOf)}
+            {fine(house.source)}
+          </VStack>
         </>
       ) : (
         <Text modifiers={[font({ size: 13 }), muted, minimumScaleFactor(0.8)]}>{props.message}</Text>

@@ -1,0 +1,36 @@
+/** Packages that ship ES modules or Flow, and must be compiled like our own code. */
+const COMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  'lucide-react-native',
+  'gifted-charts-core',
+  'jotai',
+  'arktype',
+  'arkregex',
+  '@ark',
+];
+
+/** Runs the code that only phones run, once as each platform. All else is tested with vitest. */
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/src/**/*.native.test.tsx'],
+  modulePathIgnorePatterns: ['<rootDir>/(\\.expo|dist|ios|android)/'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/native/setup.ts'],
+  fakeTimers: { enableGlobally: true, now: Date.parse('2030-10-22T01:46:00Z') },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };
