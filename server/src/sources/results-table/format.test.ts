@@ -147,4 +147,13 @@ describe('importing a table', () => {
       candidates: [{ votes: 12_345 }, {}, {}],
     });
   });
+
+  test("is refused when a mistyped code would put one riding's votes in another", async () => {
+    const sample = sampleOf('ON', VOTES);
+    await using harness = await openSample(sample);
+    const table = writeTable(sampleOf('ON', [[900, 300]])).replaceAll('001,', '3,');
+    await expect(harness.import(resultsTable, table, 'sample')).rejects.toThrow(
+      '"Ferncombe" is riding 001 on map sample-map, not 003',
+    );
+  });
 });
