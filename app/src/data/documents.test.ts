@@ -49,6 +49,14 @@ describe('updating', () => {
     expect(phone.votes()?.[0]).toEqual([300, 90]);
   });
 
+  test('goes on after the phone’s clock is set back', async () => {
+    const phone = await openPhone(server);
+    vi.setSystemTime(Date.now() - 86_400_000);
+    server.publish(contestOf('35001', [300, 90]));
+    await phone.pull();
+    expect(phone.votes()?.[0]).toEqual([300, 90]);
+  });
+
   test('ignores a status from a lagging cache', async () => {
     const old = server.answer('status');
     server.publish(contestOf('35001', [300, 90]));

@@ -12,6 +12,9 @@ const STATUS = addressOf(statusResource);
 /** How long a document that status does not list, such as a history, is shown again without asking. */
 const UNLISTED_FRESH_MS = 15_000;
 
+/** Not zero: once the phone's clock is set back, a document fetched "in the future" would count as fresh. */
+const STALE = Number.NEGATIVE_INFINITY;
+
 /** No cache or replica lags this long, so a revision that stays lower means that the store was put back. */
 const LONGEST_LAG_MS = 5 * MINUTE_MS;
 
@@ -68,7 +71,7 @@ export class Documents {
       meta: { address },
       staleTime: () => {
         if (announcedRevision(address, this.status) === undefined) return UNLISTED_FRESH_MS;
-        return this.isBehind(address) ? 0 : Number.POSITIVE_INFINITY;
+        return this.isBehind(address) ? STALE : Number.POSITIVE_INFINITY;
       },
     };
   }
@@ -83,7 +86,7 @@ export class Documents {
 
   /** Asks for status, and says whether it came. Calls that overlap share one request. */
   checkStatus(): Promise<boolean> {
-    return this.queries.fetchQuery({ ...this.statusOptions, staleTime: 0 }).then(
+    return this.queries.fetchQuery({ ...this.statusOptions, staleTime: STALE }).then(
       () => true,
       () => false,
     );

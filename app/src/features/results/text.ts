@@ -46,7 +46,7 @@ export const resultsText = defineText(
     notHeld:
       'This app does not have the figures for this vote. The authority publishes them on its own site.',
     coverage: {
-      live: 'Live counts and official results',
+      live: 'Live counts',
       official: 'Official results only, with no live count',
       link: 'Link only: results are on the authority’s site',
     } satisfies Record<Source['coverage'], string>,
@@ -93,7 +93,7 @@ export const resultsText = defineText(
     notHeld:
       'L’application n’a pas les chiffres de ce scrutin. L’autorité électorale les publie sur son site.',
     coverage: {
-      live: 'Dépouillement en direct et résultats officiels',
+      live: 'Dépouillements en direct',
       official: 'Résultats officiels seulement, sans dépouillement en direct',
       link: `Lien seulement${NBSP}: les résultats sont sur le site de l’autorité`,
     },
