@@ -45,15 +45,18 @@ beforeAll(async () => {
 });
 afterAll(() => rm(scratch, { recursive: true, force: true }));
 
-async function install(spec: string): Promise<string> {
+/** Installs for the whole machine, which is here a folder of its own, or into a project. */
+async function install(spec: string, where: 'global' | 'local'): Promise<string> {
   const home = await mkdtemp(join(scratch, 'operator-'));
   await writeFile(join(home, 'package.json'), '{}');
-  await run(home, 'npm', 'install', '--no-audit', '--no-fund', spec);
+  const flags = where === 'global' ? ['--global', '--prefix', home] : [];
+  await run(home, 'npm', 'install', '--no-audit', '--no-fund', ...flags, spec);
   return home;
 }
 
 async function listen(home: string, ...args: string[]): Promise<string> {
-  const child = spawn(join(home, 'node_modules/.bin/election-tracker'), [...args, '--port', '0'], {
+  const [command] = globSync('{bin,node_modules/.bin}/election-tracker', { cwd: home });
+  const child = spawn(join(home, command), [...args, '--port', '0'], {
     cwd: home,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -72,8 +75,9 @@ async function listen(home: string, ...args: string[]): Promise<string> {
 
 async function expectWorking(home: string): Promise<void> {
   const installed = globSync('**/node_modules/*', { cwd: home });
+  expect(installed).toContainEqual(expect.stringMatching(/better-sqlite3$/));
   expect(installed.filter((path) => /expo|react|metro|babel/.test(path))).toEqual([]);
-  expect(globSync('node_modules/election-tracker/**/*.{ts,tsx}', { cwd: home })).toEqual([]);
+  expect(globSync('**/node_modules/election-tracker/**/*.{ts,tsx}', { cwd: home })).toEqual([]);
 
   const url = await listen(home, 'start', '--rehearsal');
   const get = (path: string) => fetch(url + path);
@@ -90,14 +94,16 @@ async function expectWorking(home: string): Promise<void> {
   expect(await (await fetch(production)).text()).toContain('<script src="/_expo/');
 }
 
-test('the tarball that `npm pack` makes in a fresh clone runs the server and the web app', async () => {
-  await run(scratch, 'git', 'clone', '-q', repository, 'clone');
-  const clone = join(scratch, 'clone');
-  const tarball = await run(clone, 'npm', 'pack', '--silent', '--pack-destination', scratch);
-  await rm(clone, { recursive: true });
-  await expectWorking(await install(join(scratch, tarball)));
+test('the tarball that `npm pack` makes in a bare copy of the source runs the server and the web app', async () => {
+  const copy = join(scratch, 'copy');
+  await cp(repository, copy, { recursive: true, filter: (path) => !path.endsWith('.git') });
+  const tarball = await run(copy, 'npm', 'pack', '--silent', '--pack-destination', scratch);
+  await rm(copy, { recursive: true });
+  await expectWorking(await install(join(scratch, tarball), 'global'));
 });
 
-test('an install from a git URL runs the server and the web app', { timeout: 1_800_000 }, async () => {
-  await expectWorking(await install(`git+${pathToFileURL(repository)}`));
-});
+test.for(['global', 'local'] as const)(
+  'a %s install from a git URL runs the server and the web app',
+  { timeout: 1_800_000 },
+  async (where) => expectWorking(await install(`git+${pathToFileURL(repository)}`, where)),
+);
