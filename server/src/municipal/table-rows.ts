@@ -1,5 +1,4 @@
 import type { Province } from '@election-tracker/core/model/basics';
-import { fold } from '@election-tracker/core/text/fold';
 import { InputError, quote } from '../input/problem.ts';
 import type { TableRow } from '../input/table.ts';
 import {
@@ -11,6 +10,7 @@ import {
   asYesNo,
   type CellReader,
 } from '../input/table-cells.ts';
+import { asName } from '../scheduled/name-cell.ts';
 
 export const COLUMNS = {
   province: { aka: ['province or territory', 'province ou territoire'] },
@@ -66,29 +66,14 @@ const asDays: CellReader<string> = (cell, column, line) =>
 /** A spreadsheet drops the zeros that start a number. Quebec's codes have five digits. */
 const asCode =
   (province: Province): CellReader<string> =>
-  (cell) =>
-    province === 'QC' && /^\d{1,4}$/.test(cell) ? cell.padStart(5, '0') : cell;
+  (cell, column, line) => {
+    if (province === 'QC' && /^\d[\d ,.]*$/.test(cell))
+      return String(asCount(cell, column, line)).padStart(5, '0');
+    if (/^[\w-]{1,20}$/.test(cell)) return cell;
+    throw new InputError('notACode', `${column} is ${quote(cell)}, not a code of letters and digits`, line);
+  };
 
 const asNumbered: CellReader<string> = (cell) => cell.replace(/^0*(\d+)(?:[.,]00?)?$/, '$1');
-
-const CONTACT_DETAIL = /\S@\S|\d{3}\W{0,2}\d{3}\W?\d{4}|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/;
-const MAX_NAME_LENGTH = 150;
-
-const asName: CellReader<string> = (cell, column, line) => {
-  if (CONTACT_DETAIL.test(cell))
-    throw new InputError(
-      'contactDetail',
-      `${column} holds an email address, a phone number or a postal code, which are never published`,
-      line,
-    );
-  if (cell.length > MAX_NAME_LENGTH || fold(cell) === '')
-    throw new InputError(
-      'notAName',
-      `${column} is ${quote(cell)}, not a name of at most ${MAX_NAME_LENGTH} characters`,
-      line,
-    );
-  return cell;
-};
 
 /** Most cells of a long table repeat those above them. */
 function remembering<Value>(read: CellReader<Value>): CellReader<Value> {

@@ -1,8 +1,10 @@
-import { requireElection } from '../catalogue/catalogue.ts';
+import { type Catalogue, requireElection, type Vote } from '../catalogue/catalogue.ts';
 import { type Format, MEGABYTE } from '../ingest/format.ts';
 import { InputError, quote } from '../input/problem.ts';
 import { ignoredNote, readTable } from '../input/table.ts';
-import { asLink, asText } from '../input/table-cells.ts';
+import { asCount, asLink, type CellReader } from '../input/table-cells.ts';
+import { ridingCodeOf } from '../sources/provincial/names.ts';
+import { asName } from './name-cell.ts';
 import { type ListReading, storeNominees } from './nominees.ts';
 
 const COLUMNS = {
@@ -14,6 +16,34 @@ const COLUMNS = {
   sourceUrl: { aka: ['source', 'source link', 'lien', 'lien source'] },
 };
 
+const asElection =
+  (catalogue: Catalogue): CellReader<Vote> =>
+  (cell, column, line) => {
+    const vote = catalogue.elections.find(({ id, kind }) => id === cell.toLowerCase() && kind === 'by');
+    if (vote) return vote;
+    throw new InputError(
+      'unknownElection',
+      `${column} is ${quote(cell)}, not a by-election of the catalogue`,
+      line,
+    );
+  };
+
+/** A spreadsheet drops the zeros that start a number, and may group its digits. */
+const asRidingOf =
+  ({ id, jurisdiction, ridingCodes = [] }: Vote): CellReader<string> =>
+  (cell, column, line) => {
+    const code = ridingCodeOf(
+      jurisdiction,
+      /^\d[\d ,.]*$/.test(cell) ? String(asCount(cell, column, line)) : cell,
+    );
+    if (ridingCodes.includes(code)) return code;
+    throw new InputError(
+      'anotherElection',
+      `${column} is ${quote(cell)}, and ${id} is held in ${ridingCodes.join(', ')}`,
+      line,
+    );
+  };
+
 interface Parsed {
   readonly lists: (ListReading & { readonly electionId: string })[];
   readonly ignored: string[];
@@ -23,21 +53,24 @@ export const candidatesTable: Format<Parsed> = {
   id: 'candidates-table',
   summary: 'Our own CSV or XLSX of the candidates in a federal, provincial or territorial by-election',
   maxBytes: 2 * MEGABYTE,
-  async parse(bytes) {
+  async parse(bytes, { catalogue }) {
     const { rows, ignored } = await readTable(bytes, COLUMNS);
     if (rows.length === 0) throw new InputError('empty', 'the table has no rows');
-    const entries = rows.map((row) => ({
-      line: row.line,
-      electionId: row.required('election', asText).toLowerCase(),
-      ridingCode: row.required('ridingCode', asText),
-      ridingName: row.optional('ridingName', asText),
-      name: row.optional('candidate', asText),
-      party: row.optional('party', asText) ?? '',
-      sourceUrl: row.required('sourceUrl', asLink),
-    }));
+    const entries = rows.map((row) => {
+      const vote = row.required('election', asElection(catalogue));
+      return {
+        line: row.line,
+        electionId: vote.id,
+        ridingCode: row.required('ridingCode', asRidingOf(vote)),
+        ridingName: row.optional('ridingName', asName),
+        name: row.optional('candidate', asName),
+        party: row.optional('party', asName) ?? '',
+        sourceUrl: row.required('sourceUrl', asLink),
+      };
+    });
     const ridings = Map.groupBy(entries, ({ electionId, ridingCode }) => `${electionId} ${ridingCode}`);
     const lists = [...ridings.values()].map((group) => {
-      const { electionId, ridingCode, sourceUrl, line } = group[0] as (typeof group)[number];
+      const { electionId, ridingCode, sourceUrl } = group[0] as (typeof group)[number];
       const seen = new Set<string>();
       const candidates = group.flatMap(({ name, party, line: at }) => {
         if (name === undefined && party !== '') throw new InputError('blankCell', 'candidate is blank', at);
@@ -48,11 +81,11 @@ export const candidatesTable: Format<Parsed> = {
         return [{ name, party }];
       });
       const ridingName = group.find((entry) => entry.ridingName)?.ridingName ?? null;
-      return { electionId, ridingCode, ridingName, sourceUrl, candidates, entered: true, line };
+      return { electionId, ridingCode, ridingName, sourceUrl, candidates, entered: true };
     });
     return { lists, ignored };
   },
-  records: ({ lists }) => lists.map(({ line, ...list }) => list),
+  records: ({ lists }) => lists,
   async store({ lists, ignored }, context) {
     for (const list of lists)
       await storeNominees(requireElection(context.catalogue, list.electionId), list, context);

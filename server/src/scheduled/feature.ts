@@ -7,9 +7,11 @@ import { candidatesTable } from './candidates-table.ts';
 import { publishScheduled } from './publish.ts';
 import { rehearse } from './rehearse.ts';
 import { reportCalendar } from './report.ts';
+import { scheduledSettings } from './riding-names.ts';
 import { watchFeeds } from './watch-feeds.ts';
 
 export const scheduled: Feature = {
+  settings: [scheduledSettings],
   formats: [candidatesPage, candidatesTable],
   feeds: (tracker) =>
     tracker.mode === 'replay' ? [] : [...byElectionFeed(tracker.catalogue), ...watchFeeds(tracker)],

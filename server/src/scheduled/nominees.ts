@@ -15,7 +15,6 @@ export interface ListReading {
   readonly candidates: readonly { readonly name: string; readonly party: string }[];
   readonly sourceUrl: string;
   readonly entered: boolean;
-  readonly line?: number;
 }
 
 export interface NomineeList extends Pick<ListReading, 'ridingName' | 'sourceUrl' | 'entered'> {
@@ -28,15 +27,11 @@ export const nomineesTopic = (electionId: string): Topic<NomineeList> => topic(N
 
 export async function storeNominees(
   vote: Vote,
-  { ridingCode, ridingName, candidates, sourceUrl, entered, line }: ListReading,
+  { ridingCode, ridingName, candidates, sourceUrl, entered }: ListReading,
   { catalogue, change, origin }: StoreContext,
 ): Promise<void> {
   if (!vote.ridingCodes?.includes(ridingCode))
-    throw new InputError(
-      'anotherElection',
-      `${vote.id} is not a by-election in riding ${quote(ridingCode)}`,
-      line,
-    );
+    throw new InputError('anotherElection', `${vote.id} is not a by-election in riding ${quote(ridingCode)}`);
   const parties = new PartyFinder(catalogue, vote.jurisdiction);
   const nominees = candidates
     .map(({ name, party }) => ({ name, partyId: party === '' ? '' : parties.idOf({ key: party }) }))

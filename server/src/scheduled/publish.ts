@@ -2,16 +2,22 @@ import { nextGeneralResource, scheduledVotesResource } from '@election-tracker/c
 import { ridingIdOf } from '@election-tracker/core/model/riding';
 import type { ScheduledRiding, ScheduledVote } from '@election-tracker/core/model/scheduled';
 import { addDays, openDay } from '@election-tracker/core/time/day';
-import type { Catalogue, Vote } from '../catalogue/catalogue.ts';
+import type { Vote } from '../catalogue/catalogue.ts';
 import { draft, type Publisher } from '../publish/publisher.ts';
 import { CONTESTS, contestsTopic, RIDINGS } from '../results/records.ts';
 import { ridingsOf } from '../results/ridings.ts';
 import type { View } from '../store/view.ts';
 import { instantIn } from '../time/zones.ts';
+import type { Tracker } from '../tracker.ts';
 import { nextGenerals, RECENT_DAYS } from './next-general.ts';
 import { NOMINEES, nomineesTopic } from './nominees.ts';
+import { spareNames } from './riding-names.ts';
 
-async function ridingsOfVote(view: View, catalogue: Catalogue, vote: Vote): Promise<ScheduledRiding[]> {
+async function ridingsOfVote(
+  view: View,
+  { catalogue, config }: Tracker,
+  vote: Vote,
+): Promise<ScheduledRiding[]> {
   const map = catalogue.maps.find(({ id }) => id === vote.mapId);
   if (map === undefined || vote.ridingCodes === undefined) return [];
   const named = await ridingsOf(view, catalogue, map);
@@ -28,11 +34,13 @@ async function ridingsOfVote(view: View, catalogue: Catalogue, vote: Vote): Prom
       entered: contest.role === 'entered',
     };
     const { candidates = null, sourceUrl = null, entered = false } = fromContest ?? list ?? {};
+    const id = ridingIdOf(vote.mapId, code);
+    const spare = list?.ridingName ?? spareNames(config)[id] ?? null;
     return {
-      id: ridingIdOf(vote.mapId, code),
+      id,
       code,
-      nameEn: riding?.nameEn ?? list?.ridingName ?? null,
-      nameFr: riding?.nameFr ?? list?.ridingName ?? null,
+      nameEn: riding?.nameEn ?? spare,
+      nameFr: riding?.nameFr ?? spare,
       candidates,
       sourceUrl,
       entered,
@@ -41,10 +49,10 @@ async function ridingsOfVote(view: View, catalogue: Catalogue, vote: Vote): Prom
 }
 
 /** A vote leaves the list with its first figures, or once every riding has an outcome that needs none. */
-async function scheduledVotes(view: View, catalogue: Catalogue, today: string): Promise<ScheduledVote[]> {
+async function scheduledVotes(view: View, tracker: Tracker, today: string): Promise<ScheduledVote[]> {
   const since = addDays(today, -RECENT_DAYS);
   const votes: ScheduledVote[] = [];
-  for (const vote of catalogue.elections.filter(({ date }) => date >= since).reverse()) {
+  for (const vote of tracker.catalogue.elections.filter(({ date }) => date >= since).reverse()) {
     const contests = await view.all(contestsTopic(vote.id));
     const settled = contests.filter(({ outcome }) => outcome !== null).length === vote.ridingCount;
     if (settled || contests.some(({ stage, outcome }) => stage !== 'notStarted' && outcome === null))
@@ -59,17 +67,18 @@ async function scheduledVotes(view: View, catalogue: Catalogue, today: string): 
       state: date >= today ? 'upcoming' : 'noResult',
       authority,
       sourceUrl,
-      ridings: await ridingsOfVote(view, catalogue, vote),
+      ridings: await ridingsOfVote(view, tracker, vote),
       contestCount: contests.length,
     });
   }
   return votes;
 }
 
-export const publishScheduled: Publisher = async ({ tracker: { catalogue, mode }, change, touched }) => {
+export const publishScheduled: Publisher = async ({ tracker, change, touched }) => {
+  const { catalogue, mode } = tracker;
   if (change.cause !== 'clock' && ![NOMINEES, CONTESTS, RIDINGS].some(touched)) return [];
   const today = openDay(change.nowMs);
-  const votes = await scheduledVotes(change, catalogue, today);
+  const votes = await scheduledVotes(change, tracker, today);
   const generals = nextGenerals(
     catalogue,
     today,

@@ -133,6 +133,11 @@ describe("Elections Canada's candidates", () => {
 describe('candidates-table', () => {
   const HEADER = 'Élection;Code de circonscription;Circonscription;Candidat;Parti;Source\n';
 
+  test('restores the zero that a spreadsheet drops from a riding number', async () => {
+    const table = `${HEADER}on-by-2026-09-03;98;;Uma Pell;;https://authority.invalid/`;
+    expect(await readRecords(candidatesTable, table)).toMatchObject([{ ridingCode: '098' }]);
+  });
+
   test('lists candidates as copied, and a refused file changes nothing', async () => {
     await using server = await open({});
     const line = (code: string, name: string) =>
@@ -148,6 +153,16 @@ describe('candidates-table', () => {
 });
 
 describe('a scheduled vote', () => {
+  test('of the built-in provincial catalogue names its riding, with no results file read', async () => {
+    await using server = await open({});
+    const provincial = (await server.get(scheduledVotesResource)).filter(
+      ({ jurisdiction }) => jurisdiction !== 'federal',
+    );
+    const names = provincial.flatMap(({ ridings }) => ridings.map(({ nameEn }) => nameEn));
+    expect(names).toContain('Inuvik Twin Lakes');
+    expect(names).not.toContain(null);
+  });
+
   test('stays upcoming until its day has ended in the west, then has no result until figures come', async () => {
     await using server = await open({});
     const stateAt = async (time: string) => {

@@ -9,15 +9,17 @@ import { useLayout } from '../../design/layout';
 import { useColours } from '../../design/theme';
 import { space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
+import { VoteBar } from '../../ui/bar';
 import { Card } from '../../ui/card';
 import { Tag } from '../../ui/chip';
 import { Line } from '../../ui/line';
-import { ShareRow } from '../../ui/share-row';
 import { StageChip } from '../../ui/stage-chip';
 import { Text } from '../../ui/text';
 import { dotted } from '../results/describe';
 import { officeName, placeOfPost } from './describe';
 import { voteText } from './text';
+
+const SHARE_WIDTH = 48;
 
 interface CandidateProps {
   readonly candidate: MunicipalCandidate;
@@ -26,47 +28,58 @@ interface CandidateProps {
   readonly counting: boolean;
 }
 
-/** Local parties have no colours of ours, so every bar is in ink. */
+/** Local parties have no colours of ours, so every bar is grey. Their names are long, and take a line of their own. */
 function Candidate({ candidate, base, counting }: CandidateProps): ReactNode {
   const language = useLanguage();
   const { muted } = useColours();
-  const { cramped } = useLayout();
+  const { cramped, textScale } = useLayout();
   const { name, party, incumbent, status, votes } = candidate;
   const aside = dotted(
-    status ? voteText[language].status[status] : '',
-    party ?? '',
-    incumbent ? countText[language].incumbent : '',
+    status && voteText[language].status[status],
+    party,
+    incumbent === true && countText[language].incumbent,
   );
-  if (base !== null && votes !== null) {
-    const figures = { figure: formatCount(votes, language), percent: formatShare(votes, base, language) };
-    return (
-      <ShareRow
-        name={name}
-        aside={aside}
-        {...figures}
-        share={votes / base}
-        colour={muted}
-        hatched={counting}
-      />
-    );
-  }
+  const standing = isStanding(candidate);
+  const shared = base !== null && votes !== null;
   return (
-    <View accessible style={!cramped && styles.line}>
-      <Text
-        variant={isStanding(candidate) ? 'strong' : 'body'}
-        tone={isStanding(candidate) ? 'ink' : 'muted'}
-        style={!cramped && styles.name}
-      >
-        {name}
-        {aside ? <Text variant="small" tone="muted">{` ${aside}`}</Text> : null}
-      </Text>
-      {votes !== null && (
-        <Text variant="small" figures>
-          {countText[language].votes(votes)}
+    <View accessible style={styles.candidate}>
+      <View style={!cramped && styles.line}>
+        <Text variant={standing ? 'strong' : 'body'} tone={standing ? 'ink' : 'muted'} style={styles.name}>
+          {name}
+        </Text>
+        {votes !== null && (
+          <View style={styles.line}>
+            <Text variant="strong" figures>
+              {shared ? formatCount(votes, language) : countText[language].votes(votes)}
+            </Text>
+            {shared && (
+              <Text
+                variant="small"
+                tone="muted"
+                align="right"
+                figures
+                style={{ minWidth: SHARE_WIDTH * textScale }}
+              >
+                {formatShare(votes, base, language)}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+      {aside !== '' && (
+        <Text variant="small" tone="muted">
+          {aside}
         </Text>
       )}
+      {shared && <VoteBar share={votes / base} colour={muted} hatched={counting} />}
     </View>
   );
+}
+
+function remarkOf({ post, candidates }: Ballot): 'nobody' | 'nobodyLeft' | 'severalSeats' | undefined {
+  if (post.outcome) return undefined;
+  if (!candidates.some(isStanding)) return candidates.length === 0 ? 'nobody' : 'nobodyLeft';
+  return (post.seats ?? 1) > 1 && candidates.some(({ votes }) => votes !== null) ? 'severalSeats' : undefined;
 }
 
 export const BallotCard = memo(function BallotCard({
@@ -89,15 +102,7 @@ export const BallotCard = memo(function BallotCard({
   );
   const base = shareBase(ballot);
   const rows = ballot.candidates.map((candidate, place) => ({ candidate, key: `${place}` }));
-  const remark = outcome
-    ? ''
-    : rows.length === 0
-      ? text.nobody
-      : !ballot.candidates.some(isStanding)
-        ? text.nobodyLeft
-        : several && ballot.candidates.some(({ votes }) => votes !== null)
-          ? text.severalSeats
-          : '';
+  const remark = remarkOf(ballot);
   return (
     <Card>
       <Line apart>
@@ -117,9 +122,9 @@ export const BallotCard = memo(function BallotCard({
         <Candidate key={key} candidate={candidate} base={base} counting={stage === 'counting'} />
       ))}
       {outcome && <Tag label={text[outcome]} />}
-      {remark !== '' && (
+      {remark && (
         <Text variant="small" tone="muted">
-          {remark}
+          {text[remark]}
         </Text>
       )}
     </Card>
@@ -129,5 +134,6 @@ export const BallotCard = memo(function BallotCard({
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  candidate: { gap: space.xs },
 });

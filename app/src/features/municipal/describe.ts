@@ -1,7 +1,8 @@
 import type { Language, Province } from '@election-tracker/core/model/basics';
 import type { MunicipalPost, MunicipalVote } from '@election-tracker/core/model/municipal';
-import { isStanding, knownOffice, needsVote } from '@election-tracker/core/municipal/posts';
+import { hasFigures, isStanding, knownOffice, needsVote } from '@election-tracker/core/municipal/posts';
 import { formatDay } from '@election-tracker/core/text/dates';
+import { daysBetween } from '@election-tracker/core/time/day';
 import { dotted } from '../results/describe';
 import type { CalendarEvent } from '../scheduled/calendar-event';
 import { scheduledText } from '../scheduled/text';
@@ -50,6 +51,21 @@ export const advanceDaysOf = ({ advanceDays }: MunicipalVote, language: Language
     : municipalText[language].advanceFrom(
         advanceDays.map((day) => formatDay(day, language, { short: true, year: false })).join(', '),
       );
+
+/** A municipal count takes one night. */
+const COUNT_DAYS = 2;
+
+/** What a reader must know before the figures, or in their place. */
+export function noticeOf(
+  vote: MunicipalVote,
+  today: string,
+): 'noVoteMessage' | 'noResults' | 'unfinished' | undefined {
+  if (!needsVote(vote)) return 'noVoteMessage';
+  if (vote.voteDay >= today) return undefined;
+  if (!hasFigures(vote)) return 'noResults';
+  const overdue = daysBetween(vote.voteDay, today) > COUNT_DAYS;
+  return overdue && vote.posts.some(({ stage }) => stage === 'counting') ? 'unfinished' : undefined;
+}
 
 export const eventOf = (vote: MunicipalVote, language: Language): CalendarEvent => ({
   id: vote.id,

@@ -22,7 +22,7 @@ import { CalendarButton } from '../scheduled/calendar-button';
 import { DayBlock } from '../scheduled/day-block';
 import { countdown, currentDay } from '../scheduled/today';
 import { BallotCard } from './ballot-card';
-import { advanceDaysOf, eventOf } from './describe';
+import { advanceDaysOf, eventOf, noticeOf } from './describe';
 import { municipalText, voteText } from './text';
 
 function Fact({ label, children }: { readonly label: string; readonly children: string }): ReactNode {
@@ -55,25 +55,25 @@ function Days({ vote }: { readonly vote: MunicipalVote }): ReactNode {
 function Heading({ vote }: { readonly vote: MunicipalVote }): ReactNode {
   const language = useLanguage();
   const text = useText(voteText);
-  const [upcoming, counted] = [vote.voteDay >= currentDay(), hasFigures(vote)];
-  const unstaged = counted && vote.posts.every(({ stage }) => stage === undefined);
+  const today = currentDay();
+  const unstaged = hasFigures(vote) && vote.posts.every(({ stage }) => stage === undefined);
   const remarks = [vote.authority === null && text.copied, unstaged && text.noStage]
     .filter(Boolean)
     .join(' ');
-  const notice = !needsVote(vote) ? text.noVoteMessage : !upcoming && !counted ? text.noResults : undefined;
+  const notice = noticeOf(vote, today);
   return (
     <>
-      {upcoming && !notice ? (
+      {vote.voteDay >= today && !notice ? (
         <Days vote={vote} />
       ) : (
         <Text variant="small">
           {dotted(
             formatDay(vote.voteDay, language, { weekday: true }),
-            notice ? '' : advanceDaysOf(vote, language),
+            needsVote(vote) && advanceDaysOf(vote, language),
           )}
         </Text>
       )}
-      {notice && <Note icon={Info} message={notice} />}
+      {notice && <Note icon={Info} message={text[notice]} />}
       <Stack gap="xs">
         <Line apart>
           <SourceLink sourceId={vote.authority ?? undefined} url={vote.sourceUrl} />

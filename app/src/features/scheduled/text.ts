@@ -10,7 +10,8 @@ export const scheduledText = defineText(
     announced: 'Announced',
     noneAnnounced: 'No by-election or early election is listed. Each authority’s site has the last word.',
     inDays: (days: number): string => (days === 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${days} days`),
-    riding: (code: string): string => `Riding ${code}`,
+    riding: (code: string): string =>
+      /^\d+$/.test(code) ? `Riding ${code}` : 'Name of riding not available',
     candidates: (count: number): string => countEn(count, 'candidate'),
     noList: 'List of candidates not available',
     nobodyYet: 'No candidate is confirmed yet',
@@ -55,7 +56,8 @@ export const scheduledText = defineText(
     noneAnnounced:
       'Aucune élection partielle ou anticipée n’est répertoriée. Le site de chaque autorité fait foi.',
     inDays: (days) => (days === 0 ? 'aujourd’hui' : days === 1 ? 'demain' : `dans ${days} jours`),
-    riding: (code) => `Circonscription ${code}`,
+    riding: (code) =>
+      /^\d+$/.test(code) ? `Circonscription ${code}` : 'Nom de circonscription non disponible',
     candidates: (count) => countFr(count, 'candidature'),
     noList: 'Liste des candidatures non disponible',
     nobodyYet: 'Aucune candidature n’est encore confirmée',
