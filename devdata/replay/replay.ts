@@ -13,6 +13,7 @@ import {
 import { parties } from '@election-tracker/server/sources/elections-canada/parties';
 import { table12 } from '@election-tracker/server/sources/elections-canada/tables';
 import { type Clock, scaledClock } from '@election-tracker/server/time/clock';
+import { federal2013 } from '../boundaries.ts';
 import { type Capture, loadCapture } from './capture.ts';
 
 export const REPLAY_SITE = 'https://enr.elections.ca';
@@ -88,9 +89,17 @@ export async function replay(folder: string, speed = DEFAULT_SPEED): Promise<Sce
   const now = (): number => steady.now() + (steady.now() > endMs ? Date.parse(FINAL_DOWNLOAD_AT) - endMs : 0);
   const clock = { ...steady, now };
   const shown = player(capture);
+  const map: RehearsalPart = {
+    async seed(tracker) {
+      await federal2013.run(
+        tracker,
+        federal2013.files.map((file) => join(folder, file)),
+      );
+    },
+  };
   return {
     mode: 'replay',
     clock,
-    parts: [await replayPart(folder, capture, clock, ({ code }) => shown(code, now()))],
+    parts: [await replayPart(folder, capture, clock, ({ code }) => shown(code, now())), map],
   };
 }

@@ -5,7 +5,7 @@ import { countEn } from '@election-tracker/core/text/numbers';
 import type { Command } from 'commander';
 import { features } from '../features.ts';
 import { prepare } from '../ingest/delivery.ts';
-import { checkSize, type Format, type SourceFile } from '../ingest/format.ts';
+import { checkSize, type Format, MEGABYTE, type SourceFile } from '../ingest/format.ts';
 import { importFile } from '../ingest/import-file.ts';
 import { describeProblem, InputError } from '../input/problem.ts';
 import { republish } from '../publish/write.ts';
@@ -69,7 +69,7 @@ function fileCommand(program: Command, usage: string, description: string): Comm
     .option('--url <address>', 'the address that the file was saved from')
     .addHelpText(
       'after',
-      `\nFormats:\n${formats.map(({ id, summary }) => `  ${id.padEnd(width)}  ${summary}`).join('\n')}`,
+      `\nFormats:\n${formats.map(({ id, summary, maxBytes }) => `  ${id.padEnd(width)}  ${summary}; up to ${maxBytes / MEGABYTE} MB`).join('\n')}`,
     );
 }
 
