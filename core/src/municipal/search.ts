@@ -13,8 +13,7 @@ const SHORTEST_NAME_QUERY = 3;
 
 interface Keys {
   readonly place: string;
-  /** Every name in one text, which rules most votes out with one test. */
-  all?: string;
+  readonly names: readonly string[];
 }
 
 /** People look for L’Assomption with its article and without, so a name with an apostrophe is keyed both ways. */
@@ -23,26 +22,26 @@ const keyOf = (name: string): string =>
 
 const keys = new WeakMap<MunicipalVote, Keys>();
 
-function keysOf(vote: MunicipalVote): Keys {
-  const known = keys.get(vote) ?? { place: keyOf(`${vote.municipality} ${vote.code ?? ''}`) };
+/** Folding a province's 13,000 names takes a phone a noticeable time, so a screen calls this ahead, a few votes at a time. */
+export function searchKeysOf(vote: MunicipalVote): Keys {
+  const known = keys.get(vote) ?? {
+    place: keyOf(`${vote.municipality} ${vote.code ?? ''}`),
+    names: vote.candidates.map(({ name }) => keyOf(name)),
+  };
   keys.set(vote, known);
   return known;
 }
 
-function namesMatching(vote: MunicipalVote, matches: (folded: string) => boolean): string[] {
-  const held = keysOf(vote);
-  held.all ??= keyOf(vote.candidates.map(({ name }) => name).join(' '));
-  if (!matches(held.all)) return [];
-  return [...new Set(vote.candidates.map(({ name }) => name).filter((name) => matches(keyOf(name))))];
-}
-
 /** The votes whose municipality, or one of whose candidates, has every word of the query. Their order is kept. */
 export function searchVotes(votes: readonly MunicipalVote[], query: string): VoteMatch[] {
+  const { length } = fold(query);
+  if (length === 0) return votes.map((vote) => ({ vote, names: NO_NAMES }));
   const matches = matcher(query);
-  const byName = fold(query).length >= SHORTEST_NAME_QUERY;
   return votes.flatMap((vote) => {
-    if (matches(keysOf(vote).place)) return { vote, names: NO_NAMES };
-    const names = byName ? namesMatching(vote, matches) : NO_NAMES;
-    return names.length > 0 ? { vote, names } : [];
+    const { place, names } = searchKeysOf(vote);
+    if (matches(place)) return { vote, names: NO_NAMES };
+    if (length < SHORTEST_NAME_QUERY || !names.some(matches)) return [];
+    const found = vote.candidates.filter((_, index) => matches(names[index] ?? ''));
+    return { vote, names: [...new Set(found.map(({ name }) => name))] };
   });
 }

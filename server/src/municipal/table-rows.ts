@@ -73,7 +73,9 @@ const asCode =
     throw new InputError('notACode', `${column} is ${quote(cell)}, not a code of letters and digits`, line);
   };
 
-const asNumbered: CellReader<string> = (cell) => cell.replace(/^0*(\d+)(?:[.,]00?)?$/, '$1');
+/** `4`, `04`, `4.0` and `Ward 4` are one ward. The app supplies the noun, in the reader's language. */
+const asNumbered: CellReader<string> = (cell, column, line) =>
+  asName(cell, column, line).replace(/^(?:(?:ward|quartier|seat|siège) )?#?0*(\d+)(?:[.,]00?)?$/i, '$1');
 
 /** Most cells of a long table repeat those above them. */
 function remembering<Value>(read: CellReader<Value>): CellReader<Value> {

@@ -87,7 +87,7 @@ describe('municipal-table', () => {
       `${PAST},Mairesse,,,Bo Ald,,10`,
       `${PAST},Mayor,,,Cy Orl,withdrawn,0`,
       `${PAST},Councillor,1,2,Di Esk,,30`,
-      `${PAST},Councillor,1,,Ed Ald,,10`,
+      `${PAST},Councillor,Ward 1,,Ed Ald,,10`,
       `${PAST},Councillor,2,,Fa Esk,,30`,
       `${PAST},Councillor,10,1,Gi Esk,,30`,
       `${PAST},Councillor,10,1,Ha Ald,,`,

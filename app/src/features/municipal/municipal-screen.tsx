@@ -22,6 +22,7 @@ import { byProvince, namesakesIn, type ProvinceGroup } from './list-items';
 import { NextMunicipalGenerals } from './next-municipal-generals';
 import { ReportButton } from './report-button';
 import { municipalText } from './text';
+import { useSearchKeys } from './use-search-keys';
 import { VoteRow } from './vote-row';
 
 type Period = 'upcoming' | 'past';
@@ -82,6 +83,7 @@ export function MunicipalScreen({ route, navigation }: ScreenProps<'Municipal'>)
   const query = useDeferredValue(typed).trim();
   const today = currentDay();
 
+  useSearchKeys(votes.data);
   const namesakes = useMemo(() => namesakesIn(votes.data ?? []), [votes.data]);
   // A search looks through both periods: whoever types a town's name wants whatever is held for it.
   const groups = useMemo(() => {

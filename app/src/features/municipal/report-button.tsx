@@ -50,7 +50,7 @@ export function ReportButton({ municipality, province }: Props): ReactNode {
       <TextLink label={text.report} onPress={() => void compose(report).then(setFallback)} />
       <Sheet open={fallback !== undefined} title={text.report} onClose={() => setFallback(undefined)}>
         <Text>{fallback && text[fallback]}</Text>
-        {guide?.reportTo === null && <Note message={text.noAddress} />}
+        {report.to === null && <Note message={text.noAddress} />}
         <Card>
           <Text variant="small" selectable>
             {message}

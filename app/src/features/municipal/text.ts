@@ -165,7 +165,7 @@ export const reportText = defineText(
     subjectLine: (subject: string): string => `Subject: ${subject}`,
     noMailApp: 'No mail app is set up here. Copy the message and send it another way.',
     maybeOpened: 'If your mail app did not open, copy the message and send it another way.',
-    noAddress: 'This server gives no address for reports. Send the message to whoever runs it.',
+    noAddress: 'No address for reports is available. Send the message to whoever runs this service.',
     copy: 'Copy the message',
     copied: 'The message is copied.',
     copyFailed: 'The message could not be copied. Select it and copy it yourself.',
@@ -187,7 +187,7 @@ export const reportText = defineText(
     maybeOpened:
       'Si votre application de courriel ne s’est pas ouverte, copiez le message et envoyez-le autrement.',
     noAddress:
-      'Ce serveur n’indique aucune adresse pour les signalements. Envoyez le message à qui l’exploite.',
+      'Aucune adresse de signalement n’est disponible. Envoyez le message aux responsables de ce service.',
     copy: 'Copier le message',
     copied: 'Le message est copié.',
     copyFailed: 'Impossible de copier le message. Sélectionnez-le et copiez-le vous-même.',

@@ -1,0 +1,81 @@
+import { municipalGuideResource } from '@election-tracker/core/api/municipal';
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { setStringAsync } from 'expo-clipboard';
+import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { freshPhone, settle } from '../../../testing/native/fresh-phone';
+import { CalendarButton } from '../scheduled/calendar-button';
+import { ReportButton } from './report-button';
+
+jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
+}));
+
+const EVENT = {
+  id: 'vote',
+  title: 'Municipal by-election: Elmrigg',
+  day: '2031-03-09',
+  details: [''],
+  url: 'https://elmrigg.invalid/',
+};
+
+async function press(name: string | RegExp): Promise<void> {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  const server = await freshPhone();
+  const answer = server.answer.bind(server);
+  const guide = { nextGeneral: [], reportTo: 'votes@operator.invalid' };
+  server.answer = (path) =>
+    path === municipalGuideResource.path ? answer('status', () => guide) : answer(path);
+  await render(
+    <SafeAreaProvider>
+      <ReportButton municipality="Elmrigg" province="ON" />
+      <CalendarButton event={EVENT} />
+    </SafeAreaProvider>,
+  );
+  await settle();
+});
+
+test("a report opens the phone's composer, and nothing else", async () => {
+  jest.mocked(isAvailableAsync).mockResolvedValue(true);
+  await press('Report a missing vote');
+  expect(composeAsync).toHaveBeenCalledWith({
+    recipients: ['votes@operator.invalid'],
+    subject: 'Missing municipal vote',
+    body: expect.stringContaining('Municipality: Elmrigg\r\nProvince: Ontario'),
+  });
+  expect(screen.queryByText('Copy the message')).toBeNull();
+});
+
+test('with no mail app, it offers to copy the message with its address', async () => {
+  jest.mocked(isAvailableAsync).mockResolvedValue(false);
+  await press('Report a missing vote');
+  await press('Copy the message');
+  expect(composeAsync).not.toHaveBeenCalled();
+  expect(setStringAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/^To: votes@operator\.invalid\n.*Source link: $/s),
+  );
+});
+
+test("a voting day goes to the system's form as an all-day event on that day of the phone's calendar", async () => {
+  await press(/Add to calendar/);
+  const noon = new Date(2031, 2, 9, 12);
+  expect(createEventInCalendarAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      title: EVENT.title,
+      allDay: true,
+      startDate: noon,
+      endDate: noon,
+      notes: expect.stringContaining(EVENT.url),
+    }),
+  );
+});
