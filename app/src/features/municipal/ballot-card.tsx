@@ -67,7 +67,7 @@ function Candidate({ candidate, base, counting }: CandidateProps): ReactNode {
         )}
       </View>
       {aside !== '' && (
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" style={styles.aside}>
           {aside}
         </Text>
       )}
@@ -135,5 +135,6 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   name: { flexGrow: 1, flexShrink: 1 },
+  aside: { marginTop: -space.xs },
   candidate: { gap: space.xs },
 });

@@ -100,6 +100,7 @@ export function MunicipalScreen({ route, navigation }: ScreenProps<'Municipal'>)
     [groups, province],
   );
 
+  const onlyPast = query === '' && period === 'upcoming' && Boolean(votes.data?.length);
   const none = query ? text.noMatch : period === 'upcoming' ? text.noneUpcoming : text.nonePast;
   return (
     <ListScreen
@@ -146,7 +147,12 @@ export function MunicipalScreen({ route, navigation }: ScreenProps<'Municipal'>)
       }
       empty={
         votes.data ? (
-          <EmptyState icon={Building} title={none} message={text.askLocally} />
+          <EmptyState
+            icon={Building}
+            title={none}
+            message={text.askLocally}
+            action={onlyPast ? { label: text.seePast, onPress: () => setPeriod('past') } : undefined}
+          />
         ) : (
           <Pending of={votes} />
         )
