@@ -10,7 +10,7 @@ describe('a report', () => {
   test('leaves out a whole tie that does not fit, and says how many it leaves out', () => {
     const report = reportOf(subjectOf([900, 50, 50, 7]), 2);
     expect(report.rows.map(({ votes, share }) => [votes, share])).toEqual([['900', '89.4%']]);
-    expect(report.leftOut).toBe('Not shown: 3 candidates, 107 votes in all');
+    expect(report.leftOut).toBe('Not shown: 3 candidates (107 votes)');
   });
 
   test('does not add up votes that were never published', () => {
@@ -45,8 +45,8 @@ test('the text of a card carries its figures, stage, time, source, notice and li
     'Still counting · 4 of 10 polls · Margin: 400 votes',
     'Adèle Bramebois (Maple): 1,200 votes, 59.9%',
     'Jasper Kestorwick (unlisted): 800 votes, 39.9%',
-    'Not shown: 1 candidate, 3 votes in all',
-    '2,003 valid votes',
+    'Not shown: 1 candidate (3 votes)',
+    'Total: 2,003 valid votes',
     'As of October 18, 2027 at 9:05 p.m. (UTC−2:30)',
     'Source: Office of Returns',
     'The source calls this stage “Unofficial results”.',

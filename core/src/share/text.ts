@@ -7,9 +7,9 @@ export const reportText = defineText(
     asOf: (moment: string) => `As of ${moment}`,
     ownTerm: (term: string) => `The source calls this stage “${term}”.`,
     entered: 'These figures were copied from the source into a table.',
-    validVotes: (count: number) => countEn(count, 'valid vote'),
+    validVotes: (count: number) => `Total: ${countEn(count, 'valid vote')}`,
     leftOut: (count: number, votes: number | null) =>
-      `Not shown: ${countEn(count, 'candidate')}${votes === null ? '' : `, ${countEn(votes, 'vote')} in all`}`,
+      `Not shown: ${countEn(count, 'candidate')}${votes === null ? '' : ` (${countEn(votes, 'vote')})`}`,
     candidate: (name: string, party: string, figures: string) => `${name} (${party}): ${figures}`,
     notPublished: 'votes not published',
     citation: (source: string, title: string) => `${source}, “${title}”`,
@@ -19,9 +19,9 @@ export const reportText = defineText(
     asOf: (moment) => `En date du ${moment}`,
     ownTerm: (term) => `La source nomme cette étape «${NBSP}${term}${NBSP}».`,
     entered: 'Ces chiffres ont été recopiés de la source dans un tableau.',
-    validVotes: (count) => countFr(count, 'vote valide', 'votes valides'),
+    validVotes: (count) => `Total${NBSP}: ${countFr(count, 'vote valide', 'votes valides')}`,
     leftOut: (count, votes) =>
-      `${countFr(count, 'candidature non affichée', 'candidatures non affichées')}${votes === null ? '' : `, ${countFr(votes, 'vote')} au total`}`,
+      `${countFr(count, 'candidature non affichée', 'candidatures non affichées')}${votes === null ? '' : ` (${countFr(votes, 'vote')})`}`,
     candidate: (name, party, figures) => `${name} (${party})${NBSP}: ${figures}`,
     notPublished: 'votes non publiés',
     citation: (source, title) => `${source}, «${NBSP}${title}${NBSP}»`,

@@ -54,14 +54,14 @@ function totals({ election, parties, language }: ElectionSubject, contests: read
 function ridingRow({ parties, language }: ElectionSubject, contest: Contest): Content[] {
   const words = countText[language];
   const lead = leadOf(contest.candidates);
+  const stage = contest.outcome ? words.outcome[contest.outcome.kind] : words.stage[contest.stage];
   return [
-    html`<a href="${textPath(language, contest.id)}">${nameOf(contest, language)}</a>`,
+    html`<a href="${textPath(language, contest.id)}">${nameOf(contest, language)}</a> <small>${stage}</small>`,
     lead.kind === 'leading'
       ? partyLabel(parties, lead.candidate.partyId, language).party
       : lead.kind === 'tied'
         ? pageText[language].tied
         : NOT_AVAILABLE,
-    contest.outcome ? words.outcome[contest.outcome.kind] : words.stage[contest.stage],
   ];
 }
 
@@ -81,7 +81,7 @@ function ridings(subject: ElectionSubject, contests: readonly Contest[]): Conten
     ${groups.length > 1 && html`<nav aria-label="${text.ridings}">${groups.map(({ code, name }) => html`<a href="#${code}">${name}</a>`)}</nav>`}
     ${groups.map(
       ({ code, name, rows }) =>
-        html`<h3 id="${code}">${name}</h3>${table('ridings', name, [text.riding, text.mostVotes, text.stage], rows)}`,
+        html`<h3 id="${code}">${name}</h3>${table('ridings', name, [text.riding, text.mostVotes], rows)}`,
     )}`;
 }
 

@@ -37,7 +37,7 @@ const STYLE = html`
   .table{overflow-x:auto}
   .figures tr>*+*{text-align:right}
   .figures td{white-space:nowrap;padding-left:.4rem}
-  .ridings th{font-weight:400}
+  .ridings th{font-weight:400;width:60%}
   .note{background:var(--fill);border-radius:.75rem;padding:.75rem 1rem}
   .mark{background:var(--ink);color:var(--paper);margin:0;padding:.5rem 1rem;text-align:center}`;
 

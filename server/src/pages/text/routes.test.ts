@@ -80,8 +80,8 @@ test('an election page counts ridings by who has the most votes, keeps ties apar
     expect.stringMatching(/^Cons\S+ \| 0 \| 350 \| 31\.8%$/),
     expect.stringMatching(/^Ind\S+ \| 0 \| — \| —$/),
     'Tied | 1 | — | —',
-    'Fernholme—Otter Cove | Liberal | Count complete',
-    'Larkshaw | Tied | Still counting',
+    'Fernholme—Otter Cove Count complete | Liberal',
+    'Larkshaw Still counting | Tied',
   ]);
   expect($('tbody a').last().attr('href')).toBe('/text/en/night-59001');
 });

@@ -1,0 +1,67 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { subjectOf } from '../../../../core/testing/subject';
+import { settle } from '../../../testing/native/fresh-phone';
+import { ToastHost } from '../../ui/toast';
+import { ShareOptions } from './share-options';
+
+const mockFiles = new Map<string, string>();
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/cache/card.png') }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: class {},
+  File: function File(folder: string, name: string) {
+    const uri = `${folder}/${name}`;
+    return { uri, create: () => undefined, write: async (text: string) => mockFiles.set(uri, text) };
+  },
+}));
+
+const sheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+const cardText = expect.stringMatching(/^Replay of a past count\nOtter Cove.*Source: Office of Returns/s);
+
+async function press(name: RegExp): Promise<void> {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await render(
+    <>
+      <ShareOptions subject={subjectOf([1200, 800], {}, { mode: 'replay' })} />
+      <ToastHost />
+    </>,
+  );
+});
+
+test('the image goes to the share sheet, with its text beside it on iOS and on the clipboard on Android', async () => {
+  await press(/Share image/);
+  if (Platform.OS === 'ios') {
+    expect(sheet).toHaveBeenCalledWith({ url: 'file:///cache/card.png', message: cardText });
+    expect(setStringAsync).not.toHaveBeenCalled();
+  } else {
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/card.png', { mimeType: 'image/png' });
+    expect(setStringAsync).toHaveBeenCalledWith(cardText);
+    expect(screen.getByText(/text is copied/)).toBeTruthy();
+  }
+});
+
+test('a capture that fails is reported, and shares nothing', async () => {
+  jest.mocked(captureRef).mockRejectedValueOnce(new Error('no view'));
+  await press(/Share image/);
+  expect(screen.getByText(/could not be shared/)).toBeTruthy();
+  expect([sheet.mock.calls, jest.mocked(shareAsync).mock.calls]).toEqual([[], []]);
+});
+
+test("the CSV is shared as a file whose name carries a replay's mark", async () => {
+  await press(/Figures as CSV/);
+  const uri = 'file:///cache/replay-nl2027-7.csv';
+  expect(shareAsync).toHaveBeenCalledWith(uri, expect.objectContaining({ mimeType: 'text/csv' }));
+  expect(mockFiles.get(uri)).toContain('Adèle Bramebois,Maple Party,1200,60.0');
+});
