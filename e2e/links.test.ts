@@ -1,4 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { contestsResource, electionsResource } from '@election-tracker/core/api/results';
 import { TestClock } from '@election-tracker/server/testing/harness';
@@ -9,10 +11,17 @@ import { startRehearsal, type TestServer } from './support/server.ts';
 
 describe.skipIf(!hasBrowser)('links', () => {
   let server: TestServer;
+  /** A copy, so that a test can release a new version in it. */
+  let webDir: string;
   beforeAll(async () => {
-    server = await startRehearsal({ clock: new TestClock('2027-01-06T21:30:00-05:00') });
+    webDir = mkdtempSync(join(tmpdir(), 'election-tracker-web-'));
+    cpSync(WEB_DIR, webDir, { recursive: true });
+    server = await startRehearsal({ clock: new TestClock('2027-01-06T21:30:00-05:00') }, { webDir });
   });
-  afterAll(() => server.close());
+  afterAll(async () => {
+    await server.close();
+    rmSync(webDir, { recursive: true });
+  });
   const contestsOf = (id: string) => server.tracker.shelf.document(contestsResource, id)?.data ?? [];
 
   test('the web app can be installed, and opens a contest with the server gone', async () => {
@@ -43,6 +52,28 @@ describe.skipIf(!hasBrowser)('links', () => {
       .waitFor();
   });
 
+  test('a new release reaches someone who has the old one kept offline', async () => {
+    const edit = (name: string, change: (text: string) => string): string[] => {
+      const before = readFileSync(join(webDir, name), 'utf8');
+      writeFileSync(join(webDir, name), change(before));
+      for (const ending of ['br', 'gz']) rmSync(join(webDir, `${name}.${ending}`));
+      return [before, change(before)].map((text) => hash('md5', text));
+    };
+    const { page } = await openApp(server.url, {
+      context: { serviceWorkers: 'allow' },
+      // Playwright's own scripts count as a touch.
+      prepare: (fresh) =>
+        fresh.addInitScript(
+          "Object.defineProperty(UserActivation.prototype, 'hasBeenActive', { value: false })",
+        ),
+    });
+    await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+    const [before, after] = edit('index.html', (text) => text.replace('<body>', '<body id="released">'));
+    edit('service-worker.js', (text) => text.replace(before, after));
+    await page.reload();
+    await page.locator('#released').waitFor();
+  });
+
   test('every screen runs under the content security policy, which stops an injected script', async () => {
     const violations: string[] = [];
     const { page, faults } = await openApp(server.url, {
@@ -53,7 +84,7 @@ describe.skipIf(!hasBrowser)('links', () => {
         );
       },
     });
-    const screens: string[] = JSON.parse(readFileSync(join(WEB_DIR, 'screens.json'), 'utf8'));
+    const screens: string[] = JSON.parse(readFileSync(join(webDir, 'screens.json'), 'utf8'));
     await page.getByRole('heading', { level: 1 }).waitFor();
     for (const path of screens.filter((screen) => /^\/\w+$/.test(screen))) {
       const before = await page.title();
