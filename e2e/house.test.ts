@@ -85,7 +85,7 @@ describe.skipIf(!hasBrowser)('the House and the polls', () => {
 
   test('petitions can be searched, ordered and filtered in French, and markup stays text', async () => {
     const { page, opened } = await openApp(`${server.url}/petitions`, { language: 'fr' });
-    await page.getByRole('button', { name: 'Bientôt fermées' }).click();
+    await page.getByRole('radio', { name: 'Bientôt fermées' }).click();
     await expect.poll(() => idsOf(page)).toBe('e-40,e-998,e-12343');
     await page.getByRole('button', { name: 'Catégorie' }).click();
     await page.getByRole('radio', { name: /2 pétitions/ }).click();

@@ -1,17 +1,24 @@
 import type { Petition } from '@election-tracker/core/model/petition';
 import { categoriesOf, type PetitionFilter } from '@election-tracker/core/petitions/search';
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { makeStyles } from '../../design/theme';
+import { radius, space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
+import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Chip, ChipRow } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { Stack } from '../../ui/line';
 import { SearchField } from '../../ui/search-field';
+import { Segmented } from '../../ui/segmented';
 import { Sheet } from '../../ui/sheet';
 import { Choice } from '../../ui/toggle';
 import { petitionsText } from './text';
+
+const ORDERS = ['mostSigned', 'closingSoon'] as const;
 
 interface Props {
   readonly petitions: readonly Petition[];
@@ -20,6 +27,7 @@ interface Props {
 }
 
 export function PetitionFilters({ petitions, filter, onChange }: Props): ReactNode {
+  const styles = useStyles();
   const language = useLanguage();
   const text = useText(petitionsText);
   const [choosing, setChoosing] = useState(false);
@@ -27,27 +35,37 @@ export function PetitionFilters({ petitions, filter, onChange }: Props): ReactNo
   const chosen = categories.find(({ key }) => key === filter.category)?.name ?? filter.category;
   return (
     <Stack>
-      <SearchField
-        label={text.search}
-        value={filter.query}
-        onChangeText={(query) => onChange({ ...filter, query })}
-      />
-      <ChipRow>
-        {(['mostSigned', 'closingSoon'] as const).map((order) => (
-          <Chip
-            key={order}
-            label={text[order]}
-            selected={filter.order === order}
-            onPress={() => onChange({ ...filter, order })}
+      <View style={styles.line}>
+        <View style={styles.field}>
+          <SearchField
+            label={text.search}
+            value={filter.query}
+            onChangeText={(query) => onChange({ ...filter, query })}
           />
-        ))}
-        <Chip
-          label={chosen ?? text.category}
-          leading={<Icon icon={ListFilter} tone={chosen ? 'onInk' : 'ink'} small />}
-          selected={chosen !== null}
+        </View>
+        <IconButton
+          icon={ListFilter}
+          label={text.category}
           onPress={() => setChoosing(true)}
+          style={styles.button}
         />
-      </ChipRow>
+      </View>
+      <Segmented
+        label={text.order}
+        options={ORDERS.map((value) => ({ value, label: text[value] }))}
+        value={filter.order}
+        onChange={(order) => onChange({ ...filter, order })}
+      />
+      {chosen !== null && (
+        <ChipRow>
+          <Chip
+            selected
+            label={chosen}
+            leading={<Icon icon={X} tone="onInk" small />}
+            onPress={() => onChange({ ...filter, category: null })}
+          />
+        </ChipRow>
+      )}
       <Sheet open={choosing} title={text.category} onClose={() => setChoosing(false)}>
         <View role="radiogroup" aria-label={text.category}>
           <Card rows>
@@ -71,3 +89,16 @@ export function PetitionFilters({ petitions, filter, onChange }: Props): ReactNo
     </Stack>
   );
 }
+
+const useStyles = makeStyles((colours) => ({
+  line: { flexDirection: 'row', gap: space.sm },
+  field: { flex: 1 },
+  button: {
+    width: 48,
+    height: 'auto',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
+  },
+}));

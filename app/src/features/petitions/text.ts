@@ -5,6 +5,7 @@ export const petitionsText = defineText(
   {
     title: 'Petitions',
     search: 'Search open petitions',
+    order: 'Order',
     mostSigned: 'Most signed',
     closingSoon: 'Closing soon',
     category: 'Category',
@@ -29,8 +30,9 @@ export const petitionsText = defineText(
   },
   {
     title: 'Pétitions',
-    search: 'Chercher une pétition ouverte',
-    mostSigned: 'Les plus signées',
+    search: 'Chercher une pétition',
+    order: 'Ordre',
+    mostSigned: 'Plus signées',
     closingSoon: 'Bientôt fermées',
     category: 'Catégorie',
     allCategories: 'Toutes les catégories',

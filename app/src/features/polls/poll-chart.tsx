@@ -27,8 +27,9 @@ const HEIGHT = 92;
 /** Polls share one scale, unless a share would pass it. */
 const FULL_SCALE = 50;
 const WIDEST_BAR = 40;
-/** The room that "44.4%" needs. */
-const LABEL_WIDTH = 45;
+
+/** The room that a figure needs under its bar: a digit is twice as wide as a point or a space. */
+const widthOf = (figure: string): number => 12 + figure.length * 4 + figure.replace(/\D/g, '').length * 4.6;
 
 function Columns({ bars, width }: Props): ReactNode {
   const scheme = useScheme();
@@ -36,7 +37,7 @@ function Columns({ bars, width }: Props): ReactNode {
   const slot = width / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
   return (
-    <View aria-hidden style={[styles.chart, { borderColor: line }]}>
+    <View aria-hidden style={[styles.chart, { borderColor: line, paddingLeft: (slot - barWidth) / 2 }]}>
       <BarChart
         data={bars.map(({ share, colour }) => ({ value: share, frontColor: legible(colour, scheme) }))}
         width={width}
@@ -44,7 +45,7 @@ function Columns({ bars, width }: Props): ReactNode {
         maxValue={Math.max(FULL_SCALE, ...bars.map(({ share }) => share))}
         barWidth={barWidth}
         spacing={slot - barWidth}
-        initialSpacing={(slot - barWidth) / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
@@ -63,17 +64,16 @@ function Columns({ bars, width }: Props): ReactNode {
 
 /** One poll's bars, with each figure in text: under its bar, or in a list where that would not fit. */
 export const PollChart = memo(function PollChart({ bars, width }: Props): ReactNode {
-  const fits = width / bars.length >= LABEL_WIDTH * useLayout().textScale;
+  const needed = Math.max(...bars.map(({ figure }) => widthOf(figure))) * useLayout().textScale;
+  const fits = width === 0 || width / bars.length >= needed;
   return (
     <View style={styles.figure}>
       {width > 0 ? <Columns bars={bars} width={width} /> : <View style={styles.chart} />}
-      <View role="list" style={(fits || width === 0) && styles.labels}>
+      <View role="list" style={fits && styles.labels}>
         {bars.map(({ key, name, letters, colour, figure }) =>
-          fits || width === 0 ? (
+          fits ? (
             <View key={key} accessible role="listitem" aria-label={`${name} ${figure}`} style={styles.label}>
-              <Text variant="smallStrong" numberOfLines={1}>
-                {figure}
-              </Text>
+              <Text variant="smallStrong">{figure}</Text>
               <Text variant="caption" tone="muted">
                 {letters}
               </Text>

@@ -16,14 +16,14 @@ const [WIDTH, HEIGHT] = [2 * (SCALE + MARGIN), SCALE + 2 * MARGIN];
 const dot = (x: number, y: number, radius: number): string =>
   `M${(x - radius).toFixed(1)} ${y.toFixed(1)}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
 
-/** One dot a seat, and one path a caucus. It is decoration: the figures are in text beside it. */
-export function SeatDiagram({
-  benches,
-  total,
-}: {
+interface Props {
   readonly benches: readonly Bench[];
   readonly total: number;
-}): ReactNode {
+  readonly small: boolean;
+}
+
+/** One dot a seat, and one path a caucus. It is decoration: the figures are in text beside it. */
+export function SeatDiagram({ benches, total, small }: Props): ReactNode {
   const text = useText(standingsText);
   const scheme = useScheme();
   const { edge } = useColours();
@@ -48,7 +48,7 @@ export function SeatDiagram({
         })}
       </Svg>
       <View accessible style={styles.total}>
-        <Text variant="display" figures fixedSize>
+        <Text variant={small ? 'title' : 'display'} figures fixedSize>
           {total}
         </Text>
         <Text variant="caption" tone="muted" fixedSize>

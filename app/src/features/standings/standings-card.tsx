@@ -2,7 +2,7 @@ import type { Document } from '@election-tracker/core/api/document';
 import { standingsResource } from '@election-tracker/core/api/house';
 import type { Standings } from '@election-tracker/core/model/standings';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDocument } from '../../data/use-document';
 import { useLayout } from '../../design/layout';
 import { space } from '../../design/tokens';
@@ -18,14 +18,17 @@ import { StandingsSource } from './standings-source';
 import { standingsText } from './text';
 import { useBenches } from './use-benches';
 
+/** The window that fits "Conservative 137" twice across. */
+const TWO_COLUMNS_FROM = 372;
+
 /** The diagram, each caucus's seats, the time and the source. */
 export function StandingsSummary({ document }: { readonly document: Document<Standings> }): ReactNode {
   const text = useText(standingsText);
-  const { cramped } = useLayout();
+  const narrow = useWindowDimensions().width / useLayout().textScale < TWO_COLUMNS_FROM;
   const benches = useBenches(document.data);
   return (
     <Card>
-      <SeatDiagram benches={benches} total={document.data.totalSeats} />
+      <SeatDiagram benches={benches} total={document.data.totalSeats} small={narrow} />
       <View role="list" style={styles.benches}>
         {benches.map((bench) => (
           <View
@@ -33,7 +36,7 @@ export function StandingsSummary({ document }: { readonly document: Document<Sta
             accessible
             role="listitem"
             aria-label={text.seatsOf(bench.name, bench.seats)}
-            style={[styles.bench, cramped && styles.whole]}
+            style={[styles.bench, narrow && styles.whole]}
           >
             <BenchMark bench={bench} />
             <Text variant="small" style={styles.name}>

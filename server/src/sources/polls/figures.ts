@@ -88,9 +88,8 @@ export function pollOf(given: Given, leastTotal: number, line: number): Poll {
   };
   const poll = { ...unstated, ...given };
   const { jurisdiction, pollster, fieldEnd, others, sample, margin, method } = poll;
-  const stated = Object.entries(poll.figures).flatMap(([id, figure]) =>
-    figure === null ? [] : [[id, Number(figure)] as const],
-  );
+  const figures = Object.entries(poll.figures).sort();
+  const stated = figures.flatMap(([id, figure]) => (figure === null ? [] : [[id, Number(figure)] as const]));
   const total = Math.round(stated.reduce((sum, [, share]) => sum + share, Number(others)) * 100) / 100;
   if (total < leastTotal || total > MOST_TOTAL)
     throw new InputError(
@@ -98,11 +97,10 @@ export function pollOf(given: Given, leastTotal: number, line: number): Poll {
       `the shares add up to ${total}, and must come to between ${leastTotal} and ${MOST_TOTAL}`,
       line,
     );
-  const figures = Object.entries(poll.figures).sort();
   const mark = hash('sha256', JSON.stringify([jurisdiction, figures, others, sample, margin, method])).slice(
     0,
     8,
   );
   const id = `${fold(pollster).replaceAll(' ', '-')}-${fieldEnd}-${mark}`;
-  return { id, ...poll, shares: Object.fromEntries(stated) };
+  return { id, ...poll, figures: Object.fromEntries(figures), shares: Object.fromEntries(stated) };
 }
