@@ -18,7 +18,7 @@ const ELISION = /\b[dl]['’]/gi;
 const folded = new WeakMap<Petition, string>();
 
 /** Both languages are searched, since a petition may not have been read in the reader's own. */
-function wordsOf(petition: Petition): string {
+export function wordsOf(petition: Petition): string {
   const { id, titleEn, titleFr, categoryEn, categoryFr, sponsor, askEn, askFr } = petition;
   const words =
     folded.get(petition) ??

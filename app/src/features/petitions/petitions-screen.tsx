@@ -21,6 +21,7 @@ import { PetitionFilters } from './petition-filters';
 import { PetitionRow } from './petition-row';
 import { petitionsText } from './text';
 import { useOpenPetitions } from './use-open-petitions';
+import { useSearchReady } from './use-search-ready';
 
 const UNFILTERED: PetitionFilter = { query: '', category: null, order: 'mostSigned' };
 
@@ -45,6 +46,7 @@ export function PetitionsScreen(): ReactNode {
   const text = useText(petitionsText);
   const petitions = useOpenPetitions();
   const list = useDocument(petitionListResource);
+  useSearchReady(petitions.data);
   const [filter, setFilter] = useState(UNFILTERED);
   // The field answers each key at once, and the list follows when it can.
   const applied = useDeferredValue(filter);

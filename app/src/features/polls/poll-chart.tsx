@@ -29,7 +29,7 @@ const FULL_SCALE = 50;
 const WIDEST_BAR = 40;
 
 /** The room that a figure needs under its bar: a digit is twice as wide as a point or a space. */
-const widthOf = (figure: string): number => 12 + figure.length * 4 + figure.replace(/\D/g, '').length * 4.6;
+const widthOf = (figure: string): number => 16 + figure.length * 4 + figure.replace(/\D/g, '').length * 4.6;
 
 function Columns({ bars, width }: Props): ReactNode {
   const scheme = useScheme();
