@@ -54,9 +54,11 @@ async function install(spec: string, where: 'global' | 'local'): Promise<string>
   return home;
 }
 
+const commandIn = (home: string): string =>
+  join(home, globSync('{bin,node_modules/.bin}/election-tracker', { cwd: home })[0]);
+
 async function listen(home: string, ...args: string[]): Promise<string> {
-  const [command] = globSync('{bin,node_modules/.bin}/election-tracker', { cwd: home });
-  const child = spawn(join(home, command), [...args, '--port', '0'], {
+  const child = spawn(commandIn(home), [...args, '--port', '0'], {
     cwd: home,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -89,6 +91,15 @@ async function expectWorking(home: string): Promise<void> {
     const { page } = await openApp(`${url}/r/${contest.id}`);
     await page.getByRole('heading', { name: contest.nameEn }).waitFor();
   }
+
+  // A coastline is read on a worker thread.
+  const corners = JSON.parse('[[-141,41],[-52,41],[-52,84],[-141,84],[-141,41]]');
+  const geometry = { type: 'Polygon', coordinates: [corners] };
+  const land = { type: 'FeatureCollection', features: [{ type: 'Feature', properties: {}, geometry }] };
+  await writeFile(join(home, 'land.json'), JSON.stringify(land));
+  expect(JSON.parse(await run(home, commandIn(home), 'read', 'coastline', 'land.json'))).toEqual({
+    data: [{ rings: 1 }],
+  });
 
   const production = await listen(home, 'serve', '--offline');
   expect(await (await fetch(production)).text()).toContain('<script src="/_expo/');

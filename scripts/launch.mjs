@@ -18,15 +18,14 @@ export function prepare(message, command, args, advice) {
 
 /** The folder of a new enough Node, which is installed when this one is too old. */
 export function nodeFolder() {
-  const [major, minor] = process.versions.node.split('.').map(Number);
-  if (major > 22 || (major === 22 && minor >= 18)) return dirname(process.execPath);
+  if (Number.parseInt(process.versions.node, 10) >= 24) return dirname(process.execPath);
   const prefix = join(root, '.node');
   if (!existsSync(join(prefix, 'bin', 'node'))) {
     prepare(
       `Node ${process.versions.node} is too old: installing Node 24 in .node/ …`,
       'micromamba',
       ['create', '-yq', '-p', prefix, '-c', 'conda-forge', 'nodejs=24'],
-      'Install Node 22.18 or later (or micromamba, which fetches it), then run this again.',
+      'Install Node 24 or later (or micromamba, which fetches it), then run this again.',
     );
   }
   return join(prefix, 'bin');
