@@ -60,6 +60,12 @@ test.each([
     '2025',
     'missingColumn',
   ],
+  [
+    'two posts under one id',
+    fileOf(OLD_HEADER).replace(',du Quai,"10,10"', ',du Port,"10,11"'),
+    '2025',
+    'badLayout',
+  ],
   ['an unknown status', fileOf(OLD_HEADER).replace('Égalité', 'En attente'), '2025', 'unknownWord'],
   ['a file cut off in a row', fileOf(OLD_HEADER).slice(0, -20), '2025', 'badRow'],
 ])('refuses %s', async (_name, file, year, code) => {

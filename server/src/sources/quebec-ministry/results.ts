@@ -49,6 +49,10 @@ const nameOf = (written: string): string | undefined => tidy(written).replaceAll
 
 function postOf(rows: readonly Line[]): PostReading {
   const { office, borough, ward, postId, line } = rows[0] as Line;
+  // Two posts under one id would be added up as one ballot, and every share of both would be wrong.
+  const other = rows.find((row) => row.office !== office || row.borough !== borough || row.ward !== ward);
+  if (other || postId === '')
+    throw new InputError('badLayout', `the id ${quote(postId)} is not that of one post`, other?.line ?? line);
   const candidates = rows.flatMap((row): CandidateReading[] => {
     const status = statusOf(row);
     if (status === 'vacant') return [];

@@ -5,7 +5,6 @@ import { describeStatus } from '../../cli/status.ts';
 import { municipalTable } from '../../municipal/table.ts';
 import { readArchived } from '../../store/archive.ts';
 import { openHarness } from '../../testing/harness.ts';
-import { REQUESTS_PER_RUN } from './feed.ts';
 import { BASE, type Keys } from './source.ts';
 
 const FEED = 'elections-quebec-municipal';
@@ -149,14 +148,13 @@ test("is published in place of an operator's copy of the same vote", async () =>
   expect(await server.votes()).toMatchObject([{ authority: FEED }]);
 });
 
-test('gives up the sweep, and says so, when no place answers at the expected address', async () => {
+test('stops asking for a kind of place that never answers, says so, and reads the rest', async () => {
   await using server = await open();
-  server.files.listeMunicipaliteMRC = Array.from({ length: 100 }, (_, codeGeo) => ({
-    type: 'VIL',
-    codeGeo,
-    nom: 'Val-Ombre',
-  }));
-  expect((await server.pollAfter(0)).faults[0]).toContain(`none of the ${REQUESTS_PER_RUN} places asked`);
+  const unknown = Array.from({ length: 100 }, (_, codeGeo) => ({ type: 'VIL', codeGeo, nom: 'Val-Ombre' }));
+  server.files.listeMunicipaliteMRC = [...unknown, { type: 'MUN', codeGeo: 1023, nom: 'Val-Ombre' }];
+  expect((await server.pollAfter(0)).faults[0]).toContain('the other VIL_ folders are skipped');
+  expect(server.asked.filter((name) => name.startsWith('VIL_'))).toHaveLength(30);
+  expect(await server.votes()).toHaveLength(1);
   await server.pollAfter(HOUR_MS);
-  expect(server.asked).toEqual([]);
+  expect(server.asked).toEqual(['MUN_1023/8']);
 });

@@ -8,7 +8,8 @@ import { parseEventIds, quebecPlaces } from './places.ts';
 import { BASE, quebecMunicipal } from './source.ts';
 
 /** A run ends within the minute at the default spacing, so that what it found is published at once. */
-export const REQUESTS_PER_RUN = 40;
+const REQUESTS_PER_RUN = 40;
+const MAX_MISSING_IN_A_ROW = 30;
 const MAX_FAILURES_IN_A_ROW = 3;
 /** Results are entered, and corrected, for some days after the vote. */
 const OPEN_DAYS = 14;
@@ -24,7 +25,7 @@ export function quebecMunicipalFeed(): Feed {
   /** Files to read, as `FOLDER/NAME`. */
   let queue: string[] = [];
   let [sweptMs, refreshedMs] = [Number.NEGATIVE_INFINITY, Number.NEGATIVE_INFINITY];
-  let [asked, missing] = [0, 0];
+  let [asked, missing, missingInARow] = [0, 0, 0];
 
   async function plan(run: FeedRun, nowMs: number): Promise<void> {
     if (queue.length === 0 && nowMs - sweptMs >= DAY_MS - MINUTE_MS) {
@@ -41,6 +42,20 @@ export function quebecMunicipalFeed(): Feed {
     queue = [...new Set([...open.map(([key]) => key), ...queue])];
   }
 
+  /** Refusal after refusal means that we are blocked, or that such places are elsewhere: asking on would be rude. */
+  function noteMissing(file: string): void {
+    missing += 1;
+    missingInARow += 1;
+    if (missingInARow < MAX_MISSING_IN_A_ROW) return;
+    const prefix = file.slice(0, file.indexOf('_') + 1);
+    queue = queue.filter((waiting) => !(waiting.startsWith(prefix) && waiting.endsWith(LIST)));
+    missingInARow = 0;
+    throw new InputError(
+      'badLayout',
+      `${MAX_MISSING_IN_A_ROW} places in a row have no list of votes: the other ${prefix} folders are skipped today`,
+    );
+  }
+
   async function read(run: FeedRun, file: string): Promise<void> {
     const [folder, name] = file.split('/');
     if (name !== LIST) return void (await fetchAndDeliver(run, quebecEvent, `${BASE}/${file}.json`));
@@ -50,10 +65,8 @@ export function quebecMunicipalFeed(): Feed {
       allow: [403, 404],
     });
     asked += 1;
-    if (status !== 200) {
-      missing += 1;
-      return;
-    }
+    if (status !== 200) return noteMissing(file);
+    missingInARow = 0;
     const held = await run.view.heads(eventFiles);
     const files = parseEventIds(bytes)
       .slice(-MAX_EVENTS_PER_PLACE)
@@ -80,14 +93,6 @@ export function quebecMunicipalFeed(): Feed {
             throw error;
           run.fault(`${BASE}/${file}.json`, error);
         }
-      }
-      if (asked >= REQUESTS_PER_RUN && missing === asked) {
-        // Every answer was a refusal: we are blocked or the addresses have moved, and asking on would be rude.
-        queue = [];
-        throw new InputError(
-          'badLayout',
-          `none of the ${asked} places asked has a list of votes at the expected address`,
-        );
       }
       if (queue.length > 0) run.note(`${queue.length} files are still to be read.`);
       if (missing > 0)
