@@ -18,8 +18,6 @@ export interface InventedDistrict extends SourceDistrict {
 const URBAN_SHARE = 0.6;
 const UNITS_PER_KM = UNITS_PER_DEGREE / 111;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-/** An edge that is straight in degrees is a curve on the map, and needs points along it. */
-const LONGEST_EDGE = UNITS_PER_DEGREE / 2;
 
 /** Like real ridings, most crowd into the cities and the rest thin out to the north. */
 function placeSeats(province: Province, count: number, land: number[][], random: Random): Point64[] {
@@ -49,17 +47,6 @@ function placeSeats(province: Province, count: number, land: number[][], random:
   return seats;
 }
 
-function densify(corners: readonly Point64[]): Point64[] {
-  return corners.slice(1).flatMap((to, at) => {
-    const from = corners[at] as Point64;
-    const steps = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y) / LONGEST_EDGE);
-    return Array.from({ length: steps }, (_, step) => ({
-      x: Math.round(from.x + ((to.x - from.x) * step) / steps),
-      y: Math.round(from.y + ((to.y - from.y) * step) / steps),
-    }));
-  });
-}
-
 /** Shares each province's real outline among its invented districts. The same map and districts give the same shapes. */
 export function inventShapes(mapId: string, districts: readonly District[]): InventedDistrict[] {
   const byCode = [...districts].sort((a, b) => (a.code < b.code ? -1 : 1));
@@ -76,7 +63,10 @@ export function inventShapes(mapId: string, districts: readonly District[]): Inv
       north + 1,
     ]);
     return own.map(({ code, nameEn, nameFr }, at) => {
-      const cell = densify(cells.cellPolygon(at).map(([x, y]) => ({ x: x / stretch, y })));
+      const cell = cells
+        .cellPolygon(at)
+        .slice(1)
+        .map(([x, y]) => ({ x: Math.round(x / stretch), y: Math.round(y) }));
       const { x, y } = seats[at] as Point64;
       return {
         code,

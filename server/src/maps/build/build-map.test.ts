@@ -170,3 +170,9 @@ test('a province far from the middle of Canada stands upright', () => {
   const [south, north] = build(column, 2).drawing.districts.map(({ box }) => (box[0] + box[2]) / 2);
   expect(south).toBeCloseTo(north ?? 0, -1);
 });
+
+test('a border along a parallel is drawn as a curve, however few points its file gives it', () => {
+  const { districts } = build(geoJson(['1', 'Strip', box(-110, 49, -100, 49.01)]), 1).drawing;
+  // The strip is 1 km thick, and bends by 12 km over its 730.
+  expect((districts[0]?.box[3] ?? 0) / 1000).toBeCloseTo(13, -1);
+});

@@ -8,7 +8,7 @@ import { CITIES } from './cities.ts';
 import { clipperFor, unclipped } from './land.ts';
 import { drawDistrict, LEVELS } from './levels.ts';
 import { boxOfPaths, flatten, simplifyRing } from './paths.ts';
-import { CANADA, uprightFor } from './projection.ts';
+import { CANADA, projectRing, uprightFor } from './projection.ts';
 
 /** A district as its file gives it, in millionths of a degree. */
 export interface SourceDistrict {
@@ -61,7 +61,7 @@ function drawingOf(
   const clip = landOnly ? unclipped : clipperFor(coast, project);
   const shapes = districts.map(({ rings, ...named }) => ({
     named,
-    clipped: clip(rings.map((ring) => ring.map(({ x, y }) => project(x, y)))),
+    clipped: clip(rings.map((ring) => projectRing(ring, project))),
   }));
   const [left, top, right, bottom] = boxOfPaths(shapes.flatMap(({ clipped }) => clipped.rings));
   const drawn = shapes.map(({ named, clipped }) => ({

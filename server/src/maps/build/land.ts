@@ -5,7 +5,7 @@ import { area, FillRule, intersect, type Path64, type Paths64, rectClip, union }
 import { InputError } from '../../input/problem.ts';
 import { outlineOf } from './outline.ts';
 import { boxOfPaths, flatten, pathOfRing, simplifyRing } from './paths.ts';
-import type { Project } from './projection.ts';
+import { type Project, projectRing } from './projection.ts';
 
 /** About 10 m, and islets of about 3 hectares, in millionths of a degree. */
 const COAST_TOLERANCE = 90;
@@ -54,7 +54,7 @@ const keyOf = (x: number, y: number): number => x * 2 ** 25 + y;
 /** Cuts projected districts to the coast. With no coastline, large ones are cut to a rough outline. */
 export function clipperFor(coast: string | null, project: Project): (district: Paths64) => Clipped {
   const land = (coast === null ? outlineOf().map(flatten) : decodeRings(coast)).map((ring) => {
-    const path = pathOfRing(ring, project);
+    const path = projectRing(pathOfRing(ring), project);
     return { path, box: boxOfPaths([path]), simplified: new Map<number, Path64>() };
   });
   function landWithin(box: Box, tolerance: number): Paths64 {

@@ -7,10 +7,9 @@ export const flatten = (path: Path64): number[] => {
   return ring;
 };
 
-/** `place` turns each point into whole numbers. */
-export function pathOfRing(ring: Ring, place = (x: number, y: number) => ({ x, y })): Path64 {
+export function pathOfRing(ring: Ring): Path64 {
   const path: Path64 = [];
-  for (let at = 0; at < ring.length; at += 2) path.push(place(ring[at] as number, ring[at + 1] as number));
+  for (let at = 0; at < ring.length; at += 2) path.push({ x: ring[at] as number, y: ring[at + 1] as number });
   return path;
 }
 

@@ -1,6 +1,6 @@
 import { UNITS_PER_DEGREE } from '@election-tracker/core/geometry/locator';
 import type { Box } from '@election-tracker/core/geometry/rings';
-import type { Point64 } from 'clipper2-ts';
+import type { Path64, Point64 } from 'clipper2-ts';
 
 /** From millionths of a degree to whole metres, with y going down. */
 export type Project = (lon: number, lat: number) => Point64;
@@ -32,4 +32,19 @@ export function uprightFor(box: Box): Project {
   const north = Math.min(top, NORTHERNMOST_LAND);
   const sixth = (north - south) / 6;
   return cone((west + east) / 2, south + sixth, north - sixth);
+}
+
+/** About 25 km of a parallel, over which a chord strays from it by 15 m. */
+const LONGEST_EDGE = UNITS_PER_DEGREE / 3;
+
+/** A border along a parallel may come as one edge, and must be drawn as the curve that it is. */
+export function projectRing(ring: Path64, project: Project): Path64 {
+  const path: Path64 = [];
+  for (const [at, { x, y }] of ring.entries()) {
+    const to = ring[(at + 1) % ring.length] as Point64;
+    const steps = Math.ceil(Math.abs(to.x - x) / LONGEST_EDGE) || 1;
+    for (let step = 0; step < steps; step += 1)
+      path.push(project(x + ((to.x - x) * step) / steps, y + ((to.y - y) * step) / steps));
+  }
+  return path;
 }
