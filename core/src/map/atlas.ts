@@ -15,8 +15,8 @@ export interface Shape {
   readonly borders: Figure;
 }
 
-/** How far, in points, a drawn line may stray from the true one. */
-const LOOSEST = 0.8;
+/** How far, in points, a drawn line may stray from the true one. Nobody sees the detail of a map that is moving. */
+const LOOSEST = { still: 0.7, moving: 2.8 };
 
 function shapeOf(encoded: string, step: number): Shape {
   const borders: number[][] = [];
@@ -49,9 +49,11 @@ export class Atlas {
     this.drawing = drawing;
   }
 
-  levelFor(scale: number): number {
+  levelFor(scale: number, moving = false): number {
     const { levels } = this.drawing;
-    const level = levels.findIndex(({ tolerance }) => tolerance * scale <= LOOSEST);
+    const level = levels.findIndex(
+      ({ tolerance }) => tolerance * scale <= LOOSEST[moving ? 'moving' : 'still'],
+    );
     return level < 0 ? levels.length - 1 : level;
   }
 

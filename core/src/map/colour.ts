@@ -20,8 +20,8 @@ export function inkOn(fill: string): string {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue > 0.18 ? '#000000' : '#FFFFFF';
 }
 
-/** Okabe and Ito's colours, which stay apart under each common kind of colour blindness. */
-const DISTINCT = ['#D55E00', '#0072B2', '#56B4E9', '#F0E442', '#009E73', '#CC79A7', '#E69F00'];
+/** Okabe and Ito's colours, which stay apart under each common kind of colour blindness. Their orange is left out: it is too near the vermilion for two large parties. */
+const DISTINCT = ['#D55E00', '#0072B2', '#56B4E9', '#F0E442', '#009E73', '#CC79A7'];
 
 /** Gives each party in turn the free colour nearest to its own, until none is left. */
 export function distinctColours(parties: readonly { id: string; colour: string }[]): Map<string, string> {

@@ -178,6 +178,11 @@ describe('a frame', () => {
   });
 });
 
+test('a moving map takes a coarser level than a still one', () => {
+  const atlas = new Atlas(drawing);
+  expect([atlas.levelFor(0.001), atlas.levelFor(0.02), atlas.levelFor(0.02, true)]).toEqual([0, 1, 0]);
+});
+
 describe('a tap', () => {
   const at = (scene: Scene, x: number, y: number) => {
     const picked = pick(scene, whole, view, toView(whole, view, x, y), 12);

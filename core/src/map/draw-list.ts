@@ -62,6 +62,8 @@ export const TINY = 14;
 const INSET_WIDTH = 160;
 /** The whole map on a phone has room for a name or two, which would only puzzle. */
 const NAMED_FROM = 520;
+/** From a point to the kilometre, borders are bolder and a name may spill further over its riding. */
+const CITY_SCALE = 1 / 1000;
 
 function stripesOf({ width, height }: Size, offset: Point): DrawList['stripes'] {
   const lines: [number, number, number, number][] = [];
@@ -122,7 +124,7 @@ function marksOf(seen: readonly Seen[], { atlas, palette, names, myCode }: Scene
     letters: look.letters,
   }));
   const size = names?.size ?? 0;
-  const placed = names ? placeCaptions(captions, size) : [];
+  const placed = names ? placeCaptions(captions, size, scale < CITY_SCALE ? 1.3 : 1.9) : [];
   const mine = seen.find(({ district }) => district.code === myCode);
   const myWords = placed.find(({ caption }) => caption.code === myCode);
   return [
@@ -138,10 +140,11 @@ function marksOf(seen: readonly Seen[], { atlas, palette, names, myCode }: Scene
   ];
 }
 
-export function drawList(scene: Scene, camera: Camera, view: Size): DrawList {
+/** A frame of a `moving` camera has coarser shapes and hairline borders, which paint in half the time. */
+export function drawList(scene: Scene, camera: Camera, view: Size, moving = false): DrawList {
   const { atlas, looks, palette } = scene;
   const { scale } = camera;
-  const level = atlas.levelFor(scale);
+  const level = atlas.levelFor(scale, moving);
   const inView = around(
     camera.x,
     camera.y,
@@ -166,7 +169,7 @@ export function drawList(scene: Scene, camera: Camera, view: Size): DrawList {
       .map(({ shape, look }) => ({ kind: 'fill', figure: shape.area, colour: look.fill }));
   const hatched = fills(true);
   const offset = toView(camera, view, 0, 0);
-  const widest = view.width < INSET_WIDTH || level < 2 ? 0.5 : 1;
+  const widest = moving || view.width < INSET_WIDTH || scale < CITY_SCALE ? 0.5 : 1;
   return {
     ...view,
     paper: palette.paper,

@@ -5,8 +5,6 @@ import type { Point } from './camera.ts';
 const LETTER_WIDTH = 0.58;
 const LINE_HEIGHT = 1.15;
 const LONGEST_LINE = 12;
-/** How far words may spill over the largest circle within their riding, which is seldom all the room that there is. */
-const SPILL = 1.9;
 const GAP = 2;
 
 const wrapped = new Map<string, string[]>();
@@ -42,20 +40,24 @@ export interface Placed<Wanted> {
   readonly lines: readonly { readonly text: string; readonly y: number }[];
 }
 
-/** The captions that fit without touching, the roomiest first. One with no room for its name may still get its letters. */
+/**
+ * The captions that fit without touching, the roomiest first. One with no room for its name may still get its letters.
+ * Words may reach `spill` times as far as their circle, which is seldom all the room that there is.
+ */
 export function placeCaptions<Wanted extends Caption>(
   captions: readonly Wanted[],
   size: number,
+  spill: number,
 ): Placed<Wanted>[] {
   const placed: Placed<Wanted>[] = [];
-  const roomy = captions.filter(({ room }) => room * SPILL > size).sort((a, b) => b.room - a.room);
+  const roomy = captions.filter(({ room }) => room * spill > size).sort((a, b) => b.room - a.room);
   for (const caption of roomy) {
     const { x, y, room, name, letters } = caption;
     const short = letters === undefined ? [] : [letters];
     for (const texts of [name === undefined ? [] : [...wrap(name), ...short], short]) {
       const halfWidth = (Math.max(0, ...texts.map(({ length }) => length)) * LETTER_WIDTH * size) / 2;
       const halfHeight = (texts.length * LINE_HEIGHT * size) / 2;
-      if (texts.length === 0 || Math.hypot(halfWidth, halfHeight) > room * SPILL) continue;
+      if (texts.length === 0 || Math.hypot(halfWidth, halfHeight) > room * spill) continue;
       const box = around(x, y, halfWidth + GAP, halfHeight + GAP);
       if (placed.some((other) => overlaps(other.box, box))) continue;
       const lines = texts.map((text, row) => ({

@@ -59,7 +59,17 @@ export function ElectionList({ reading, frame, note }: Props): ReactNode {
       <CompareControls reading={reading} />
       {all && (
         <Stack>
-          <RidingFilters contests={all} filter={choices} matches={items.length} onChange={choose} />
+          <View style={styles.order}>
+            <Segmented
+              label={text.order}
+              value={choices.order}
+              onChange={(order) => choose({ order })}
+              options={[
+                { value: 'name', label: text.byName },
+                { value: 'margin', label: text.byMargin },
+              ]}
+            />
+          </View>
           {(hasStages || comparing.data) && (
             <ChipRow>
               {comparing.data && (
@@ -79,17 +89,7 @@ export function ElectionList({ reading, frame, note }: Props): ReactNode {
               ))}
             </ChipRow>
           )}
-          <View style={styles.order}>
-            <Segmented
-              label={text.order}
-              value={choices.order}
-              onChange={(order) => choose({ order })}
-              options={[
-                { value: 'name', label: text.byName },
-                { value: 'margin', label: text.byMargin },
-              ]}
-            />
-          </View>
+          <RidingFilters contests={all} filter={choices} matches={items.length} onChange={choose} />
         </Stack>
       )}
     </>

@@ -4,7 +4,7 @@ import { FADED, NEUTRALS } from '@election-tracker/core/map/looks';
 import { countText } from '@election-tracker/core/text/count';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { makeStyles, useColours } from '../../design/theme';
+import { makeStyles } from '../../design/theme';
 import { radius, space } from '../../design/tokens';
 import { useText } from '../../preferences/language';
 import { Hatch } from '../../ui/bar';
@@ -14,7 +14,8 @@ import type { Reading } from './use-reading';
 
 interface Key {
   readonly label: string;
-  readonly style: ViewStyle;
+  readonly colours: readonly string[];
+  readonly style?: ViewStyle;
   readonly hatched?: boolean;
 }
 
@@ -23,51 +24,53 @@ export function Legend({ scene, reading }: { readonly scene: Scene; readonly rea
   const styles = useStyles();
   const text = useText(mapText);
   const { stage } = useText(countText);
-  const { muted } = useColours();
   const { palette, myCode } = scene;
+  const { election, summary, comparing, partyOf } = reading;
   const looks = [...scene.looks.values()];
-  const compared = new Set([...(reading.comparing.data?.values() ?? [])].map(({ kind }) => kind));
-  const faded = { backgroundColor: mix(muted, palette.paper, FADED) };
+  const compared = new Set([...(comparing.data?.values() ?? [])].map(({ kind }) => kind));
+  // A style that any colour can take is shown in several, since a grey sample would read as one of the neutrals.
+  const parties = (summary?.parties ?? [])
+    .map(({ partyId }) => partyOf(partyId))
+    .filter(({ independent }) => !independent);
+  const colours =
+    parties.length > 0 ? [...new Set(parties.slice(0, 3).map(({ colour }) => colour))] : [palette.noParties];
+  const { changed } = text.comparison;
   const keys: (Key | false)[] = [
     compared.has('changed') && {
-      label: reading.comparing.baseline?.estimate
-        ? text.estimated(text.comparison.changed)
-        : text.comparison.changed,
+      label: comparing.baseline?.estimate ? text.estimated(changed) : changed,
+      colours,
       style: styles.changed,
     },
     (compared.has('same') || compared.has('pending')) && {
-      label: compared.has('pending') ? text.fadedOrPending : text.faded,
-      style: faded,
+      label: compared.has('pending') ? text.fadedOrPending : text.comparison.same,
+      colours: colours.map((colour) => mix(colour, palette.paper, FADED)),
     },
-    looks.some(({ hatched }) => hatched) && { label: stage.counting, style: styles.solid, hatched: true },
+    looks.some(({ hatched }) => hatched) && { label: stage.counting, colours, hatched: true },
     compared.size === 0 &&
-      looks.some(({ hatched, kind }) => !hatched && kind === 'party') && {
-        label: text.solid,
-        style: styles.solid,
-      },
+      looks.some(({ hatched, kind }) => !hatched && kind === 'party') && { label: text.solid, colours },
     ...NEUTRALS.map(
       (kind) =>
         kind !== 'aside' &&
-        looks.some((look) => look.kind === kind) && {
-          label: text.neutral[kind],
-          style: { backgroundColor: palette[kind] },
-        },
+        looks.some((look) => look.kind === kind) && { label: text.neutral[kind], colours: [palette[kind]] },
     ),
-    reading.election.kind === 'by' && { label: text.notVoting, style: { backgroundColor: palette.aside } },
-    myCode !== undefined && { label: text.myRiding, style: styles.mine },
+    election.kind === 'by' && { label: text.notVoting, colours: [palette.aside] },
+    myCode !== undefined && { label: text.myRiding, colours: [], style: styles.mine },
   ];
   return (
     <View style={styles.legend}>
       <View style={styles.keys}>
         {keys
           .filter((key) => key !== false)
-          .map(({ label, style, hatched }) => (
-            <View key={label} style={styles.key}>
-              <View aria-hidden style={[styles.sample, style]}>
-                {hatched && <Hatch />}
+          .map((key) => (
+            <View key={key.label} style={styles.key}>
+              <View aria-hidden style={[styles.sample, key.style]}>
+                {[...new Set(key.colours)].map((backgroundColor) => (
+                  <View key={backgroundColor} style={[styles.band, { backgroundColor }]} />
+                ))}
+                {key.hatched && <Hatch />}
               </View>
               <Text variant="caption" style={styles.label}>
-                {label}
+                {key.label}
               </Text>
             </View>
           ))}
@@ -84,8 +87,8 @@ const useStyles = makeStyles((colours) => ({
   keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
   key: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   label: { flexShrink: 1 },
-  sample: { width: 14, height: 14, borderRadius: 3, overflow: 'hidden' },
-  solid: { backgroundColor: colours.muted },
-  changed: { backgroundColor: colours.edge, borderWidth: 2, borderColor: colours.ink },
-  mine: { borderRadius: radius.pill, borderWidth: 4.5, borderColor: colours.ink },
+  sample: { flexDirection: 'row', width: 21, height: 13, borderRadius: 3, overflow: 'hidden' },
+  band: { flex: 1 },
+  changed: { borderWidth: 1.5, borderColor: colours.ink },
+  mine: { width: 13, borderRadius: radius.pill, borderWidth: 4, borderColor: colours.ink },
 }));

@@ -68,11 +68,7 @@ function Sized({
   const frames = useMemo<SurfaceProps['frames']>(
     () => (paint) => {
       pilot.frame(drawing, view);
-      let painted: unknown;
-      const draw = () => {
-        if (painted !== pilot.camera) paint(drawList({ ...scene, pointedCode }, pilot.camera, view));
-        painted = pilot.camera;
-      };
+      const draw = () => paint(drawList({ ...scene, pointedCode }, pilot.camera, view, pilot.moving));
       draw();
       return pilot.listen(draw);
     },

@@ -15,6 +15,8 @@ const STEP_MS = 280;
 const FLIGHT_MS = 650;
 /** A flung map has lost two thirds of its speed after this long. */
 const GLIDE_MS = 260;
+/** Longer than the gap between two turns of a wheel. */
+const REST_MS = 120;
 
 /** Moves the camera of one map, and tells its listeners once a frame at most. It lives outside React's renders. */
 export class Pilot {
@@ -22,10 +24,13 @@ export class Pilot {
   view: Size = { width: 1, height: 1 };
   /** Set when the reader has asked for less motion: the camera then jumps. */
   still = false;
+  /** From the camera's first move until it has rested a moment. */
+  moving = false;
   #map: Size = { width: 1, height: 1 };
   #listeners = new Set<() => void>();
   #motion: ((nowMs: number) => boolean) | undefined;
   #frame: number | undefined;
+  #rest: ReturnType<typeof setTimeout> | undefined;
 
   /** How many times closer than the whole map. */
   get zoom(): number {
@@ -38,7 +43,9 @@ export class Pilot {
     if (isSameMap && view.width === this.view.width && view.height === this.view.height) return;
     const kept = isSameMap && this.zoom > 1.01;
     [this.#map, this.view] = [map, view];
-    this.#jump(kept ? this.camera : wholeMap(map, view));
+    this.#halt();
+    this.camera = confine(kept ? this.camera : wholeMap(map, view), map, view);
+    this.#tell(false);
   }
 
   listen(listener: () => void): () => void {
@@ -46,7 +53,7 @@ export class Pilot {
     return () => this.#listeners.delete(listener);
   }
 
-  halt(): void {
+  #halt(): void {
     this.#motion = undefined;
   }
 
@@ -96,7 +103,7 @@ export class Pilot {
   }
 
   #jump(camera: Camera): void {
-    this.halt();
+    this.#halt();
     this.camera = confine(camera, this.#map, this.view);
     this.#schedule();
   }
@@ -105,8 +112,15 @@ export class Pilot {
     this.#frame ??= requestAnimationFrame((nowMs) => {
       this.#frame = undefined;
       if (this.#motion?.(nowMs)) this.#schedule();
-      else this.halt();
-      for (const listener of this.#listeners) listener();
+      else this.#halt();
+      this.#tell(true);
+      clearTimeout(this.#rest);
+      this.#rest = setTimeout(() => this.#frame ?? this.#tell(false), REST_MS);
     });
+  }
+
+  #tell(moving: boolean): void {
+    this.moving = moving;
+    for (const listener of this.#listeners) listener();
   }
 }

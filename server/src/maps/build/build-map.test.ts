@@ -154,7 +154,7 @@ describe('the coast', () => {
       [-76.2, 45.05],
     ];
     const { drawing } = build(shore, 2, land(box(-141, 41, -52, 83), inlet));
-    const { area, borders } = new Atlas(drawing).shape(drawing.districts[0] as DrawnDistrict, 3);
+    const { area, borders } = new Atlas(drawing).shape(drawing.districts[0] as DrawnDistrict, 4);
     const edges = borders.lines.reduce((sum, line) => sum + line.length / 2 - 1, 0);
     expect([(area.lines[0]?.length ?? 0) / 2, edges]).toEqual([5, 3]);
   });

@@ -8,6 +8,7 @@ import { boxOfPaths } from './paths.ts';
 
 /** From the whole country on a phone to a few streets. */
 export const LEVELS: Drawing['levels'] = [
+  { tolerance: 15_000, step: 800 },
   { tolerance: 3500, step: 250 },
   { tolerance: 700, step: 60 },
   { tolerance: 120, step: 15 },
