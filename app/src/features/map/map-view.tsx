@@ -134,6 +134,7 @@ export function MapView({ style, ...rest }: Props): ReactNode {
   const [view, setView] = useState<Size>();
   return (
     <View
+      testID="map"
       style={style}
       onLayout={({ nativeEvent: { layout } }) => {
         const [width, height] = [Math.floor(layout.width), Math.floor(layout.height)];
