@@ -248,7 +248,7 @@ describe.skipIf(!hasBrowser || !SAVED_FOLDER)('the map of the 2025 general elect
   test('acceptance check 6: 11 of 57 comparable ridings changed hands, and 58 differ from the transposition', async ({
     onTestFinished,
   }) => {
-    const server = await startSaved(['10', '50', '52']);
+    const server = await startSaved(['10', '50-federal', '52']);
     onTestFinished(() => server.close());
     const { page } = await openApp(`${server.url}/map`, WIDE);
     await page.getByRole('switch', { name: /^Compare with 2021/ }).click();

@@ -1,4 +1,4 @@
-import { savedMap } from '../boundaries.ts';
+import { federal2013, savedMap } from '../boundaries.ts';
 import type { SavedStep } from '../saved-step.ts';
 
 /** These files have no codes, so a riding that has since been renamed must take its new name. */
@@ -21,6 +21,7 @@ const standIn = (mapId: string): SavedStep =>
 
 /** Maps that are only drawn. */
 export const steps: SavedStep[] = [
+  federal2013,
   savedMap(['provincial/qc-2017/electoral-districts.geojson'], {
     mapId: 'qc-2017',
     code: undefined,

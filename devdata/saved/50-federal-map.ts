@@ -3,10 +3,10 @@ import { importFile } from '@election-tracker/server/ingest/import-file';
 import { COASTLINE_URL } from '@election-tracker/server/maps/declared';
 import { coastlineFormat } from '@election-tracker/server/maps/formats';
 import { parseDbf } from 'shpjs';
-import { asServed, federal2013, savedMap, shapefile } from '../boundaries.ts';
+import { asServed, savedMap, shapefile } from '../boundaries.ts';
 import type { SavedStep } from '../saved-step.ts';
 
-/** The maps that answer lookups, and the earlier federal one. */
+/** The coastline, which the maps after it are cut to, and the current federal map. */
 export const steps: SavedStep[] = [
   {
     files: shapefile('geography/land/province_territory_simplified_sp'),
@@ -21,8 +21,4 @@ export const steps: SavedStep[] = [
       return ({ FED_NUM }) => rows.find((row) => row?.FED_NUM === FED_NUM) ?? undefined;
     },
   }),
-  federal2013,
-  savedMap(['provincial/on/electoral-districts-2022.zip'], { mapId: 'on-2018' }),
-  savedMap(['provincial/bc/ridings.geojson.gz'], { mapId: 'bc-2023' }),
-  savedMap(shapefile('provincial/nb/geonb_2024_ped_cep'), { mapId: 'nb-2024' }),
 ];
