@@ -105,4 +105,23 @@ const quebec: SavedAddresses = {
     ),
 };
 
+/** Elections Canada's offices of 2025. They are never imported, so they show what an unknown address is answered with. */
+export const offices: Omit<SavedAddresses, 'credit'> = {
+  name: 'offices that the index lacks',
+  file: 'geography/addresses/elections_canada_offices_2025.geojson',
+  async read(path) {
+    const { features }: { features: { properties: Record<string, string> }[] } = JSON.parse(await readFile(path, 'utf8'));
+    return placed(
+      features.map(({ properties: office }) => ({
+        street: office.addressE ?? '',
+        town: office.cityE ?? '',
+        province: office.prov as Province,
+        postalCode: readPostalCode(office.pstl ?? ''),
+        latitude: Number(office.lat),
+        longitude: Number(office.lng),
+      })),
+    );
+  },
+};
+
 export const savedAddresses: readonly SavedAddresses[] = [kingston, ontario, quebec];

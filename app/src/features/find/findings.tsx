@@ -25,6 +25,11 @@ interface Props {
   readonly postalCode?: string;
 }
 
+function doubtOf({ ridings, approximate }: Finding, byCode: boolean) {
+  if (ridings.length > 1) return !byCode ? 'nearBoundary' : approximate ? 'roughlySplit' : 'splitCode';
+  return approximate && (byCode ? 'approximateCode' : 'approximatePoint');
+}
+
 /** The ridings of one place, level by level, each with how sure we are and who to check with. */
 export function Findings({ title, detail, located: { findings, gaps }, postalCode }: Props): ReactNode {
   const text = useText(findText);
@@ -49,18 +54,14 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
       </View>
       {findings.map((finding) => {
         const { jurisdiction, ridings, approximate, credit } = finding;
+        const doubt = doubtOf(finding, postalCode !== undefined);
         return (
           <Section
             key={jurisdiction}
             title={text[levelOf(jurisdiction)]}
             action={approximate && <Tag label={text.approximate} />}
           >
-            {ridings.length > 1 && (
-              <Note icon={Split} message={postalCode ? text.splitCode : text.nearBoundary} />
-            )}
-            {approximate && ridings.length === 1 && (
-              <Note icon={Info} message={postalCode ? text.approximateCode : text.approximatePoint} />
-            )}
+            {doubt && <Note icon={ridings.length > 1 ? Split : Info} message={text[doubt]} />}
             <Card rows>
               {ridings.map((riding) => (
                 <RidingChoice

@@ -2,12 +2,12 @@ import type { AddressMatch } from '@election-tracker/core/lookup/answer';
 import { nameSearch } from '@election-tracker/core/lookup/names';
 import type { Query } from '@election-tracker/core/lookup/query';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useRidings } from '../../data/hooks';
 import { useLanguage } from '../../preferences/language';
 import { LoadingState, Pending } from '../../ui/states';
 import { AnswerView } from './answer-view';
 import { type Asked, ask } from './ask';
 import { NameResults } from './name-results';
+import { useKnownRidings } from './use-known-ridings';
 import { useResult } from './use-result';
 
 const TYPING_PAUSE_MS = 300;
@@ -26,7 +26,7 @@ const isAList = (answer: Asked | undefined): boolean =>
 
 /** A riding's name is searched on the device. Anything else goes to the server. */
 export function QueryResults({ typed, query, settled, onChoose }: Props): ReactNode {
-  const ridings = useRidings();
+  const ridings = useKnownRidings();
   const language = useLanguage();
   const search = useMemo(() => nameSearch(ridings.data ?? []), [ridings.data]);
   const isName = query.kind === 'words';

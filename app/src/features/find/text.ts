@@ -47,10 +47,12 @@ export const findText = defineText(
     approximatePoint:
       'This spot is just outside the boundaries that we hold. Check that the riding is yours before you confirm it.',
     splitCode: 'This postal code spans more than one riding. Choose yours, or enter your street address.',
+    roughlySplit:
+      'We know only roughly where this postal code lies, and it may be in any of these ridings. Check which is yours.',
     nearBoundary: 'This spot is too close to a boundary for us to tell. Choose your riding.',
     noRiding: 'This spot is in no Canadian riding.',
     codeNotPlaced: 'We cannot place this postal code. Try your street address.',
-    noMap: 'We do not have the boundaries to answer this. You can search for the riding by name.',
+    noMap: 'The boundaries needed to answer are not available. You can search for the riding by name.',
     noPoint: 'We cannot tell from this. Try your street address or your location, or search by name.',
     checkWith: (authority: string) => `Check with ${authority}`,
     electionsCanada: 'Elections Canada',
@@ -113,11 +115,13 @@ export const findText = defineText(
       'Ce point est tout juste hors des limites que nous avons. Vérifiez que la circonscription est bien la vôtre avant de la confirmer.',
     splitCode:
       'Ce code postal chevauche plus d’une circonscription. Choisissez la vôtre, ou entrez votre adresse.',
+    roughlySplit:
+      'Nous ne situons ce code postal qu’à peu près; il peut se trouver dans l’une ou l’autre de ces circonscriptions. Vérifiez laquelle est la vôtre.',
     nearBoundary: 'Ce point est trop près d’une limite pour trancher. Choisissez votre circonscription.',
     noRiding: 'Ce point ne se trouve dans aucune circonscription canadienne.',
     codeNotPlaced: 'Nous ne pouvons pas situer ce code postal. Essayez votre adresse.',
     noMap:
-      'Nous n’avons pas les limites nécessaires pour répondre. Vous pouvez chercher la circonscription par son nom.',
+      'Les limites nécessaires pour répondre ne sont pas disponibles. Vous pouvez chercher la circonscription par son nom.',
     noPoint:
       'Cela ne suffit pas pour répondre. Essayez votre adresse ou votre position, ou cherchez par nom.',
     checkWith: (authority) => `Vérifier à la source\u00a0: ${authority}`,

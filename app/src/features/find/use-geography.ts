@@ -1,9 +1,11 @@
+import { mapsResource } from '@election-tracker/core/api/maps';
 import { Locator } from '@election-tracker/core/geometry/locator';
 import type { Geography } from '@election-tracker/core/lookup/locate';
 import type { MapInfo } from '@election-tracker/core/map/model';
 import { useMemo } from 'react';
-import { useRidings } from '../../data/hooks';
+import { useDocument } from '../../data/use-document';
 import { loadBoundaries, useMaps } from '../map/use-shapes';
+import { useKnownRidings } from './use-known-ridings';
 
 const locators = new Map<string, Promise<Locator | undefined>>();
 
@@ -23,11 +25,12 @@ export interface DeviceGeography extends Geography {
   openAll(): void;
 }
 
-/** Undefined while the list of ridings is on its way. */
+/** Undefined while the lists of ridings and maps are on their way. */
 export function useGeography(): DeviceGeography | undefined {
-  const { data: ridings, state } = useRidings();
+  const { data: ridings, state } = useKnownRidings();
   const maps = useMaps();
-  const loading = state === 'loading';
+  const mapsState = useDocument(mapsResource).state;
+  const loading = state === 'loading' || (maps === undefined && mapsState === 'loading');
   return useMemo(() => {
     if (loading) return undefined;
     const usable = maps?.filter(({ answersLookups }) => answersLookups) ?? [];

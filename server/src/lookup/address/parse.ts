@@ -39,6 +39,7 @@ const HALF_A_CODE = /[ ,][a-z]\d[a-z]?(?: ?\d[a-z]?)? ?$/i;
 /** The marks of "Highway #7" and "#12 Main St" name no unit. */
 const ROAD_NUMBER = /\b(highway|hwy|route|concession|rang|line)\.? ?(?:#|no\.?) ?(?=\d)/gi;
 const MARKED_CIVIC = /^ ?(?:#|no\.?) ?(?=\d+[a-z]?,? [a-z])/i;
+const BUILDING_NAME = /^[^\d,]{3,},\s*(?=\d+[a-z]?,? )/i;
 const NUMBER = /^(\d{1,7})(?!\d|(?:st|nd|rd|th|er|[eè]?re|i?[eè]me)\b)(.*)$/i;
 const SUFFIX = /^(?:[\s-]*(1\/2|[a-z])|\s*([a-f]{2,6}(?=,)))(?![\p{L}\d'’])(.*)$/iu;
 const LEADING_UNIT = /^(?:[a-z]{0,2}\d+[a-z]?|[a-z]|ph)\s*(?:[-,/ ]|et |and )\s*(?=\d)/i;
@@ -66,7 +67,10 @@ function numbered(text: string, doubtful: boolean): Civic[] {
 
 function withoutUnits(text: string): string {
   const bare = text.replace(MAIL_ONLY, ' ').replace(ROAD_NUMBER, '$1 ').replace(MARKED_CIVIC, '');
-  return bare.replace(UNIT, ' ').replace(/^[\s,.()-]+/, '');
+  return bare
+    .replace(UNIT, ' ')
+    .replace(BUILDING_NAME, '')
+    .replace(/^[\s,.()-]+/, '');
 }
 
 /** Takes units and mail-only parts out of a line, and lists each way to read its civic number. */

@@ -84,6 +84,7 @@ const TYPED: Record<string, string[]> = {
     '12 Linden St, 2nd floor, Fernwold',
     '12 Linden St, RR 2, Fernwold',
     '12B Linden St, Fernwold',
+    'Town Hall, 12 Linden St, Fernwold',
     '12 Linden St k9z1a1',
     '12 Linden St, Old Town K9Z 1A1',
     '12 Linden St, Fernwold K9Z 9Z9',
@@ -94,7 +95,7 @@ const TYPED: Record<string, string[]> = {
   '16 1/2 Linden St': ['16 1/2 Linden St Fernwold', '16½ Linden St, Fernwold'],
   '100 King St W': [
     '100 King Street West, Fernwold',
-    '100 W King St Fernwold',
+    '100 W King St Fernwold', '100 King West Street, Fernwold',
     '100, rue King Ouest, Fernwold',
     '100 King St K9Z 2B2',
   ],

@@ -68,16 +68,16 @@ function addressesOf(row: TableRow<keyof typeof ADDRESS>): Entry[] {
 export const addressTable: LookupFormat = {
   id: 'address-table',
   summary: 'Our own table of addresses with their points, as CSV or XLSX',
-  async *read(part) {
-    for await (const row of tableRows(part, ADDRESS)) yield* addressesOf(row);
+  async *read(part, _options, note) {
+    for await (const row of tableRows(part, ADDRESS, note)) yield* addressesOf(row);
   },
 };
 
 export const postalTable: LookupFormat = {
   id: 'postal-table',
   summary: 'Our own table of postal codes with their ridings or points, as CSV or XLSX',
-  async *read(part, { mapId }) {
-    for await (const row of tableRows(part, POSTAL)) {
+  async *read(part, { mapId }, note) {
+    for await (const row of tableRows(part, POSTAL, note)) {
       const code = row.required('postalCode', asPostalCode);
       const [spot, riding] = [spotOf(row), row.optional('riding', asText)];
       if (!spot && !riding)

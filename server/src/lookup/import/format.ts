@@ -53,6 +53,9 @@ export interface ReadOptions {
   readonly ridings: readonly Riding[];
 }
 
+/** Tells the operator something about a file that is accepted. */
+export type Note = (text: string | undefined) => void;
+
 export interface LookupFormat {
   readonly id: string;
   readonly summary: string;
@@ -65,5 +68,5 @@ export interface LookupFormat {
   /** Picks the members of a zip file. A format with none reads the file as it is. */
   readonly members?: RegExp;
   /** Yields the same entries each time, since an import resumes by counting them. */
-  read(part: Part, options: ReadOptions): AsyncIterable<Entry>;
+  read(part: Part, options: ReadOptions, note: Note): AsyncIterable<Entry>;
 }

@@ -10,8 +10,8 @@ import { report } from '../report.ts';
 import { ask, building, openLookup } from '../testing.ts';
 import type { LookupFormat } from './format.ts';
 import { importContent } from './import-content.ts';
-import { type ImportJob, importSet } from './import-set.ts';
-import { jobFor } from './job.ts';
+import { importSet } from './import-set.ts';
+import { type ImportJob, jobFor } from './job.ts';
 
 const street = (name: string, count = 10): Uint8Array =>
   registerZip(Array.from({ length: count }, (_, index) => building(index + 1, [name, 'ST'])));

@@ -1,32 +1,17 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
-import { basename } from 'node:path';
-import type { Credit } from '@election-tracker/core/lookup/answer';
 import { formatCount } from '@election-tracker/core/text/numbers';
-import { describeProblem, InputError } from '../../input/problem.ts';
+import { InputError } from '../../input/problem.ts';
 import { requireLookupFormat } from '../formats/formats.ts';
 import { type About, type Counts, fileOf, folderOf, LAYOUT_VERSION } from '../index/layout.ts';
 import { LookupIndex } from '../index/lookup-index.ts';
 import { build } from './build.ts';
 import { doubtAbout } from './check-ridings.ts';
-import type { LookupFormat, NamedRiding, ReadOptions } from './format.ts';
-import { openParts, type Part } from './parts.ts';
+import type { NamedRiding } from './format.ts';
+import type { ImportJob } from './job.ts';
+import { type OnProgress, stage } from './stage.ts';
 import { Staging } from './staging.ts';
-
-/** Plain data, so that it can be handed to a worker thread. */
-export interface ImportJob extends ReadOptions {
-  readonly dataDir: string;
-  readonly format: string;
-  readonly path: string;
-  /** The data set that it replaces. */
-  readonly name: string;
-  readonly credit: Credit;
-  readonly nowMs: number;
-  readonly allowFewer?: boolean | undefined;
-  /** In entries. */
-  readonly checkpointEvery?: number;
-}
 
 export interface Imported {
   readonly changed: boolean;
@@ -34,10 +19,6 @@ export interface Imported {
   readonly notes: readonly string[];
 }
 
-/** `share` is of the file that has been read, from 0 to 1. */
-export type OnProgress = (doing: string, share?: number) => void;
-
-const ENTRIES_PER_CHECKPOINT = 100_000;
 /** A register does not lose a fifth of its rows from one issue to the next, but a cut-off file does. */
 const LEAST_KEPT = 0.8;
 
@@ -54,57 +35,6 @@ async function fingerprintOf({ path, format, credit, mapId, ridings }: ImportJob
 export function heldAbout({ dataDir, name }: Pick<ImportJob, 'dataDir' | 'name'>): About | undefined {
   using index = new LookupIndex(dataDir);
   return index.files().find((file) => file.name === name)?.set?.about;
-}
-
-async function stagePart(
-  staging: Staging,
-  format: LookupFormat,
-  part: Part,
-  job: ImportJob,
-  onCheckpoint: () => void,
-): Promise<void> {
-  const before = staging.progressOf(part.name);
-  let [entries, skipped] = [0, 0];
-  for await (const entry of format.read(part, job)) {
-    entries += 1;
-    if (entry.kind === 'skipped') skipped += 1;
-    if (entries <= before.entries) continue;
-    staging.add(entry);
-    if (entries % (job.checkpointEvery ?? ENTRIES_PER_CHECKPOINT) !== 0) continue;
-    staging.checkpoint(part.name, { entries, skipped, whole: 0 });
-    onCheckpoint();
-  }
-  staging.checkpoint(part.name, { entries, skipped, whole: 1 });
-}
-
-/** Returns how many rows were left out. */
-async function stage(
-  staging: Staging,
-  format: LookupFormat,
-  job: ImportJob,
-  onProgress: OnProgress,
-): Promise<number> {
-  let read = 0;
-  using parts = await openParts(job.path, format.members, (bytes) => {
-    read += bytes;
-  });
-  if (parts.list.length === 0) throw new InputError('noMember', `the archive holds no file of ${format.id}`);
-  const total = parts.list.reduce((sum, { size }) => sum + size, 0);
-  let done = 0;
-  for (const part of parts.list) {
-    read = done;
-    done += part.size;
-    const { whole, entries } = staging.progressOf(part.name);
-    if (whole) continue;
-    const report = (): void =>
-      onProgress(`${entries > 0 ? 'Resuming' : 'Reading'} ${part.name}`, Math.min(read / total, 1));
-    report();
-    await stagePart(staging, format, part, job, report).catch((error: unknown) => {
-      const inArchive = error instanceof InputError && part.name !== basename(job.path);
-      throw inArchive ? new InputError(error.code, describeProblem(part.name, error)) : error;
-    });
-  }
-  return parts.list.reduce((sum, { name }) => sum + staging.progressOf(name).skipped, 0);
 }
 
 function checkCounts(counts: Counts, held: Counts | undefined): void {
@@ -134,7 +64,7 @@ export async function importSet(job: ImportJob, onProgress: OnProgress = () => u
   let resumable = false;
   try {
     await rm(builtFile, { force: true });
-    const skipped = await stage(staging, format, job, onProgress);
+    const notes = await stage(staging, format, job, onProgress);
     const named = staging.db.prepare('SELECT id, name FROM newRidings').all() as NamedRiding[];
     const doubt = doubtAbout(named, job);
     if (doubt !== undefined && !format.complete) throw new InputError('anotherMap', doubt);
@@ -152,12 +82,8 @@ export async function importSet(job: ImportJob, onProgress: OnProgress = () => u
     });
     checkCounts(counts, job.allowFewer ? undefined : held?.counts);
     await rename(builtFile, file);
-    const notes = [
-      ...(skipped > 0
-        ? [`Rows left out, for want of a number, a name or a place: ${formatCount(skipped, 'en')}.`]
-        : []),
-      ...(doubt === undefined ? [] : [`Its points are used and its riding codes are not, because ${doubt}.`]),
-    ];
+    if (doubt !== undefined)
+      notes.push(`Its points are used and its riding codes are not, because ${doubt}.`);
     return { changed: true, counts, notes };
   } catch (error) {
     // A full disk can be mended and the import resumed. A refused file would only be refused again.

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { InputError } from '../../input/problem.ts';
-import type { Imported, ImportJob } from './import-set.ts';
+import type { Imported } from './import-set.ts';
+import type { ImportJob } from './job.ts';
 import type { Report } from './worker.ts';
 
 /** Imports on another thread, so that the server goes on answering. */

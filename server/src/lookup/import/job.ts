@@ -5,8 +5,21 @@ import { InputError, quote } from '../../input/problem.ts';
 import { ridingsOf } from '../../results/ridings.ts';
 import { View } from '../../store/view.ts';
 import type { Tracker } from '../../tracker.ts';
-import type { LookupFormat } from './format.ts';
-import type { ImportJob } from './import-set.ts';
+import type { LookupFormat, ReadOptions } from './format.ts';
+
+/** Plain data, so that it can be handed to a worker thread. */
+export interface ImportJob extends ReadOptions {
+  readonly dataDir: string;
+  readonly format: string;
+  readonly path: string;
+  /** The data set that it replaces. */
+  readonly name: string;
+  readonly credit: Credit;
+  readonly nowMs: number;
+  readonly allowFewer?: boolean | undefined;
+  /** In entries. */
+  readonly checkpointEvery?: number;
+}
 
 export interface JobOptions {
   readonly name?: string | undefined;

@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 import { MEGABYTE } from '../../ingest/format.ts';
 import { InputError } from '../../input/problem.ts';
-import { type ColumnSpec, readTable, TableRow } from '../../input/table.ts';
+import { type ColumnSpec, ignoredNote, readTable, TableRow } from '../../input/table.ts';
 import { refuseWebPage } from '../../input/text.ts';
+import type { Note } from './format.ts';
 import type { Part } from './parts.ts';
 
 const MAX_ROW_CHARACTERS = 16_384;
@@ -96,6 +97,7 @@ async function positionsOf<Column extends string>(
 export async function* tableRows<Column extends string>(
   part: Part,
   columns: Columns<Column>,
+  note: Note,
 ): AsyncIterable<TableRow<Column>> {
   const head: Buffer[] = [];
   let size = 0;
@@ -104,6 +106,8 @@ export async function* tableRows<Column extends string>(
     size += chunk.length;
     if (size > SMALL_TABLE_BYTES) break;
   }
-  if (size <= SMALL_TABLE_BYTES) return yield* (await readTable(Buffer.concat(head), columns)).rows;
-  yield* streamRows(part, columns, /[,;\t]/.exec(String(head[0]))?.[0]);
+  if (size > SMALL_TABLE_BYTES) return yield* streamRows(part, columns, /[,;\t]/.exec(String(head[0]))?.[0]);
+  const { rows, ignored } = await readTable(Buffer.concat(head), columns);
+  note(ignoredNote(ignored));
+  yield* rows;
 }

@@ -1,0 +1,26 @@
+import { ridingsOfBoundaries } from '@election-tracker/core/lookup/map-ridings';
+import type { Riding } from '@election-tracker/core/model/riding';
+import { useMemo } from 'react';
+import { useRidings } from '../../data/hooks';
+import type { Loadable } from '../../data/use-document';
+import { loadBoundaries, useMaps } from '../map/use-shapes';
+import { useResult } from './use-result';
+
+/** The server's ridings. On a first launch with no connection, those of the federal map that came with the app. */
+export function useKnownRidings(): Pick<Loadable<Riding[]>, 'data' | 'state' | 'retry'> {
+  const ridings = useRidings();
+  const federal = useMaps()?.find(
+    ({ jurisdiction, answersLookups }) => jurisdiction === 'federal' && answersLookups,
+  );
+  const map = ridings.state === 'ready' || ridings.state === 'loading' ? undefined : federal;
+  const fromMap = useResult(
+    useMemo(
+      () =>
+        map &&
+        (() =>
+          loadBoundaries(map).then((boundaries) => boundaries && ridingsOfBoundaries(map.id, boundaries))),
+      [map],
+    ),
+  );
+  return fromMap ? { data: fromMap, state: 'ready', retry: ridings.retry } : ridings;
+}
