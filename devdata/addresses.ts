@@ -110,7 +110,9 @@ export const offices: Omit<SavedAddresses, 'credit'> = {
   name: 'offices that the index lacks',
   file: 'geography/addresses/elections_canada_offices_2025.geojson',
   async read(path) {
-    const { features }: { features: { properties: Record<string, string> }[] } = JSON.parse(await readFile(path, 'utf8'));
+    const { features }: { features: { properties: Record<string, string> }[] } = JSON.parse(
+      await readFile(path, 'utf8'),
+    );
     return placed(
       features.map(({ properties: office }) => ({
         street: office.addressE ?? '',

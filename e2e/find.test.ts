@@ -88,7 +88,7 @@ describe.skipIf(!hasBrowser)('Find riding', () => {
     for (const [query, message] of [
       ['K1A OA6', 'That is not a postal code'],
       ['V1B 2C3', 'V1B 2C3 is not in our table'],
-      ['K1A 9Z9', 'Only the area K1A (Ottawa) is known'],
+      ['K1A 9Z9', 'Only the area is known: K1A, Ottawa'],
       ['13 Linden St, Ottawa', 'Address not found; try postal code.'],
       ['Toronto', 'A place name does not settle the riding (Toronto, ON)'],
     ] as const) {

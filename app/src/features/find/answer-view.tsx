@@ -75,7 +75,7 @@ export function AnswerView({ answer, settled, onChoose, onRetry }: Props): React
       return (
         <>
           <NoAnswer
-            message={text.areaOnly(areaName ? `${area.code} (${areaName})` : area.code)}
+            message={text.areaOnly(areaName ? `${area.code}, ${areaName}` : area.code)}
             postalCode={code}
           />
           <AreaRidings area={area} />

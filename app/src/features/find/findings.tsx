@@ -41,6 +41,10 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
     findings.some(
       (finding) => isFederal(finding) === federal && finding.ridings.some(({ id }) => isMine(id)),
     );
+  const doubts = findings.map((finding) => doubtOf(finding, postalCode !== undefined));
+  const credits = new Map(
+    findings.flatMap(({ credit }) => (credit ? [[credit.nameEn, credit] as const] : [])),
+  );
   const nowhere = postalCode ? text.codeNotPlaced : text.noRiding;
   return (
     <>
@@ -52,9 +56,10 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
           </Text>
         ) : null}
       </View>
-      {findings.map((finding) => {
-        const { jurisdiction, ridings, approximate, credit } = finding;
-        const doubt = doubtOf(finding, postalCode !== undefined);
+      {findings.map((finding, index) => {
+        const { jurisdiction, ridings, approximate } = finding;
+        // A doubt that the level above has told is not repeated.
+        const doubt = doubts.indexOf(doubts[index] ?? false) === index && doubts[index];
         return (
           <Section
             key={jurisdiction}
@@ -75,7 +80,6 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
               ))}
             </Card>
             <Links>
-              {credit && <CreditLine credit={credit} />}
               <AuthorityLink jurisdiction={jurisdiction} postalCode={postalCode} />
             </Links>
           </Section>
@@ -92,6 +96,13 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
           </Links>
         </Section>
       ))}
+      {credits.size > 0 && (
+        <Links>
+          {[...credits].map(([name, credit]) => (
+            <CreditLine key={name} credit={credit} />
+          ))}
+        </Links>
+      )}
     </>
   );
 }

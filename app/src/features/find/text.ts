@@ -34,7 +34,7 @@ export const findText = defineText(
     malformed:
       'That is not a postal code. One has six characters, letters and digits in turn, as in A1A 1A1.',
     unknownCode: (code: string) => `${code} is not in our table. It may be new, or mistyped.`,
-    areaOnly: (area: string) => `Only the area ${area} is known, and an area can span several ridings.`,
+    areaOnly: (area: string) => `Only the area is known: ${area}. An area can span several ridings.`,
     areaRidings: 'Some ridings in this area',
     tooMany: 'Too many searches in a short time. Wait a minute, then try again.',
     unreachable:
@@ -49,7 +49,8 @@ export const findText = defineText(
     splitCode: 'This postal code spans more than one riding. Choose yours, or enter your street address.',
     roughlySplit:
       'We know only roughly where this postal code lies, and it may be in any of these ridings. Check which is yours.',
-    nearBoundary: 'This spot is too close to a boundary for us to tell. Choose your riding.',
+    nearBoundary:
+      'This spot is too close to a boundary, or too uncertain, for us to tell. Choose your riding.',
     noRiding: 'This spot is in no Canadian riding.',
     codeNotPlaced: 'We cannot place this postal code. Try your street address.',
     noMap: 'The boundaries needed to answer are not available. You can search for the riding by name.',
@@ -101,7 +102,7 @@ export const findText = defineText(
       'Ce n’est pas un code postal. Il faut six caractères, lettres et chiffres en alternance, comme A1A\u00a01A1.',
     unknownCode: (code) => `${code} ne figure pas dans notre table. Il est peut-être nouveau, ou mal saisi.`,
     areaOnly: (area) =>
-      `Seul le secteur ${area} est connu, et un secteur peut chevaucher plusieurs circonscriptions.`,
+      `Seul le secteur est connu\u00a0: ${area}. Un secteur peut chevaucher plusieurs circonscriptions.`,
     areaRidings: 'Quelques circonscriptions du secteur',
     tooMany: 'Trop de recherches en peu de temps. Attendez une minute, puis réessayez.',
     unreachable:
@@ -117,7 +118,8 @@ export const findText = defineText(
       'Ce code postal chevauche plus d’une circonscription. Choisissez la vôtre, ou entrez votre adresse.',
     roughlySplit:
       'Nous ne situons ce code postal qu’à peu près; il peut se trouver dans l’une ou l’autre de ces circonscriptions. Vérifiez laquelle est la vôtre.',
-    nearBoundary: 'Ce point est trop près d’une limite pour trancher. Choisissez votre circonscription.',
+    nearBoundary:
+      'Ce point est trop près d’une limite, ou trop incertain, pour trancher. Choisissez votre circonscription.',
     noRiding: 'Ce point ne se trouve dans aucune circonscription canadienne.',
     codeNotPlaced: 'Nous ne pouvons pas situer ce code postal. Essayez votre adresse.',
     noMap:

@@ -81,9 +81,9 @@ export function civicsOf(line: string): Civic[] {
   if (unit === undefined || /^\d+ 1\/2/.test(text)) return first;
   const joined = /[-/]|\bet |\band /.test(unit);
   // In "3202 32 Avenue" and "10, 8e Rue", the second figure is the street.
-  const second = numbered(text.slice(unit.length), false).filter(
-    ({ suffix, rest }) =>
-      (joined && suffix !== 'E') || typeOf(wordsOf(rest).find((word) => word !== 'e')) === undefined,
+  const afterUnit = text.slice(unit.length);
+  const second = numbered(/^\d+e\b/.test(afterUnit) ? '' : afterUnit, false).filter(
+    ({ rest }) => joined || typeOf(wordsOf(rest).find((word) => word !== 'e')) === undefined,
   );
   const number = Number.parseInt(unit, 10);
   const range =

@@ -31,6 +31,8 @@ beforeAll(async () => {
     building(7, ['St. Héron', 'AVE'], { mailTown: 'Pebblecombe' }),
     building(30, ['Pine Grove', 'RD']),
     building(9, ['Avenue', 'RD']),
+    building(61, ['Sorrel', 'RD']),
+    building(61, ['Sorrel', 'RD'], { town: 'Ottermere', lat: 45.45 }),
     building(40, ['Lake Shore', 'BLVD']),
     building(3594, ['144', 'HWY']),
     building(8505, ['County Road 10', '']),
@@ -95,7 +97,8 @@ const TYPED: Record<string, string[]> = {
   '16 1/2 Linden St': ['16 1/2 Linden St Fernwold', '16½ Linden St, Fernwold'],
   '100 King St W': [
     '100 King Street West, Fernwold',
-    '100 W King St Fernwold', '100 King West Street, Fernwold',
+    '100 W King St Fernwold',
+    '100 King West Street, Fernwold',
     '100, rue King Ouest, Fernwold',
     '100 King St K9Z 2B2',
   ],
@@ -166,6 +169,7 @@ test.each([
   '13 Linden St, Fernwold',
   '14 Linden St, Ottermere',
   '14 Linden St, Alberta',
+  '50, 8e Lefrançois',
   '14 Linden St V9Z 9Z9',
   '11, 8e Avenue Lefrançois, Sainte-Ombre-du-Lac',
   "12 '; DROP TABLE addresses; --",
@@ -180,6 +184,12 @@ test('falls back on the postal code of an address that it lacks', async () => {
     postal: { code: 'K9Z1A1' },
   });
   expect(await found('PO Box 12, Fernwold ON K9Z 1A1')).toBe('postalCode');
+});
+
+test('gives both points of an address that a file holds twice', async () => {
+  expect(await ask(harness, '61 Sorrel Rd, Ottermere')).toMatchObject({
+    matches: [{ spots: [{ lat: 45.4 }, { lat: 45.45 }] }],
+  });
 });
 
 test('lists eight of many matches, and says that there are more', async () => {

@@ -51,6 +51,12 @@ const similarNames: Names = (line, set) => {
   return new Map([...names, ...similar.slice(0, MAX_SIMILAR_NAMES)]);
 };
 
+const sameStreet = (a: AddressRow, b: AddressRow): boolean =>
+  a.name === b.name && a.type === b.type && a.direction === b.direction;
+
+const sameByCode = (a: AddressRow, b: AddressRow): boolean =>
+  a.postalCode !== '' && a.postalCode === b.postalCode && sameStreet(a, b);
+
 function candidatesOf(
   lines: readonly Line[],
   sets: readonly DataSet[],
@@ -61,26 +67,28 @@ function candidatesOf(
     sets.flatMap((set) => {
       const { civic } = line;
       const names = namesOf(line, set);
-      return set.addresses(civic.number, [...names.keys()]).flatMap((row) => {
+      const judged = set.addresses(civic.number, [...names.keys()]).map((row) => {
         const best = Math.max(...(names.get(row.name) ?? []).map((reading) => fitOf(reading, row, context)));
         const fit = Math.min(best, civic.doubtful ? Fit.similar : best) as Fit;
-        return fit > Fit.none ? [{ civic, row, fit, credit: set.about.credit }] : [];
+        return { civic, row, fit, credit: set.about.credit };
       });
+      // A file may hold one address twice, under two towns and far apart. Neither point may hide the other.
+      const settled = judged.filter(({ fit }) => fit > Fit.agrees);
+      return judged
+        .map((one) => ({ ...one, fit: settled.find(({ row }) => sameByCode(row, one.row))?.fit ?? one.fit }))
+        .filter(({ fit }) => fit > Fit.none);
     }),
   );
 }
 
 const spotOfRow = ({ lat, lon, metres }: AddressRow) => spotOf([lat, lon, metres]);
 
-const sameAddress = (a: Candidate, b: Candidate): boolean =>
-  a.civic.number === b.civic.number &&
-  ((a.row.label === b.row.label &&
-    a.row.townKeys === b.row.townKeys &&
-    a.row.postalCode === b.row.postalCode) ||
-    (a.row.name === b.row.name &&
-      a.row.type === b.row.type &&
-      a.row.direction === b.row.direction &&
-      metresBetween(spotOfRow(a.row), spotOfRow(b.row)) < SAME_ADDRESS_METRES));
+const sameAddress = ({ civic, row: a }: Candidate, { civic: other, row: b }: Candidate): boolean =>
+  civic.number === other.number &&
+  sameStreet(a, b) &&
+  (sameByCode(a, b) ||
+    (a.townKeys === b.townKeys && a.postalCode === b.postalCode) ||
+    metresBetween(spotOfRow(a), spotOfRow(b)) < SAME_ADDRESS_METRES);
 
 function matchOf(group: readonly Candidate[]): AddressMatch {
   // A letter that the index lacks is a unit of the building.

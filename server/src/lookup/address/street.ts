@@ -22,7 +22,9 @@ function cutDirection(words: readonly string[]): Cut[] {
     { part: '', words },
     ...cut(directionOf(words.slice(0, 1)), words.slice(1)),
     // "Eglinton East Avenue"
-    ...(words.length > 2 && typeOf(words.at(-1)) ? cut(directionOf(words.slice(-2, -1)), words.toSpliced(-2, 1)) : []),
+    ...(words.length > 2 && typeOf(words.at(-1))
+      ? cut(directionOf(words.slice(-2, -1)), words.toSpliced(-2, 1))
+      : []),
   ];
 }
 
