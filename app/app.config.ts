@@ -5,7 +5,9 @@ import { readBuildSettings } from './phone-build/settings.ts';
 import { systemText } from './phone-build/text.ts';
 import { galleryStrings, widgets } from './phone-build/widgets.ts';
 
-const { isRelease, appId, linkHost, appleTeamId, googleServicesFile } = readBuildSettings(process.env);
+const { isRelease, isForStores, appId, linkHost, appleTeamId, googleServicesFile } = readBuildSettings(
+  process.env,
+);
 
 /** Libraries ask for these on their own. */
 const UNUSED_PERMISSIONS = [
@@ -79,6 +81,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
+    ...(isForStores ? ['./phone-build/with-federal-map.cjs'] : []),
     'expo-font',
     'expo-background-task',
     ['expo-localization', { supportedLocales: LANGUAGES }],

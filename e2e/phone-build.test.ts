@@ -18,6 +18,7 @@ describe('the generated projects', () => {
     folder = mkdtempSync(join(APP, '.expo', 'prebuild-'));
     for (const name of ['app.config.ts', 'package.json', 'index.ts', 'phone-build', 'assets'])
       cpSync(join(APP, name), join(folder, name), { recursive: true });
+    rmSync(join(folder, 'assets/federal-map.json'), { force: true });
     await expo(folder, ['prebuild', '--no-install'], RELEASE);
   });
   afterAll(() => rmSync(folder, { recursive: true, force: true }));
@@ -127,6 +128,13 @@ describe('the generated projects', () => {
     ]);
     expect(own).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
     expect(own.match(/<receiver/g)).toHaveLength(4);
+  });
+
+  test('are refused for the stores without the federal map', async () => {
+    const forStores = { ...RELEASE, APP_PROFILE: 'production' };
+    await expect(expo(folder, ['prebuild', '--no-install', '-p', 'android'], forStores)).rejects.toThrow(
+      'assets/federal-map.json is missing',
+    );
   });
 });
 

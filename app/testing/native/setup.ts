@@ -11,6 +11,8 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// Skia cannot load here. Its painter is tested with CanvasKit.
+jest.mock('../../src/features/map/surface', () => ({ Surface: () => null }));
 jest.mock('expo-notifications', () => require('./notifications').notificationsModule);
 jest.mock('expo-widgets', () => require('./widgets').widgetsModule);
 jest.mock('expo-application', () => ({
