@@ -1,4 +1,4 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
+import { createPrivateKey, type KeyObject, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { HttpsUrl } from '@election-tracker/core/model/basics';
@@ -50,7 +50,10 @@ export function loadAccounts({ config, dataDir }: Pick<Tracker, 'config' | 'data
   }
 
   const { apns, fcm, caFile } = pushSettings.read(config);
-  const ca = caFile === undefined ? undefined : load(caFile, 'a certificate', (pem) => Buffer.from(pem));
+  const ca =
+    caFile === undefined
+      ? undefined
+      : load(caFile, 'a certificate', (pem) => new X509Certificate(pem) && pem);
   const accounts: { -readonly [Name in Service]?: Accounts[Name] } = {};
   for (const [service, entry] of [
     ['apns', apns?.production],
@@ -58,7 +61,7 @@ export function loadAccounts({ config, dataDir }: Pick<Tracker, 'config' | 'data
   ] as const) {
     if (!apns || !entry) continue;
     const key = load(entry.keyFile, 'a .p8 key from Apple', (pem) =>
-      Buffer.from(privateKey(pem, 'ec').export({ type: 'pkcs8', format: 'pem' })),
+      privateKey(pem, 'ec').export({ type: 'pkcs8', format: 'pem' }).toString(),
     );
     const { teamId, bundleId } = apns;
     const origin = entry.origin ?? ORIGINS[service];

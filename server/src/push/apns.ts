@@ -12,8 +12,8 @@ export interface ApnsAccount {
   readonly teamId: string;
   readonly bundleId: string;
   readonly keyId: string;
-  readonly key: Buffer;
-  readonly ca: Buffer | undefined;
+  readonly key: string;
+  readonly ca: string | undefined;
 }
 
 export function providerOptions({ origin, teamId, keyId, key, ca }: ApnsAccount): ProviderOptions {

@@ -1,15 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { MINUTE_MS } from '@election-tracker/core/time/instant';
 import type { Tracker } from '../tracker.ts';
-import { loadAccounts } from './accounts.ts';
-import { ApnsGateway } from './apns.ts';
-import { FcmGateway } from './fcm.ts';
-import type { Gateway, Push, Verdict } from './gateway.ts';
+import type { Gateways, Push, Verdict } from './gateway.ts';
 import type { Service } from './settings.ts';
 import { type PushTables, pushTables, timeOf } from './tables.ts';
-
-/** Requests begun in one turn of the event loop, which the API shares. */
-const REQUESTS_PER_TURN = 50;
 
 /** Bad tokens are judged against the good ones of this long, and must be this many before they halt a service. */
 const EVIDENCE_MS = 10 * MINUTE_MS;
@@ -28,24 +21,15 @@ export interface Answer<Recipient> {
   readonly verdict: Verdict;
 }
 
-export function openGateways(tracker: Pick<Tracker, 'config' | 'dataDir'>): Map<Service, Gateway> {
-  const { fcm, ...apple } = loadAccounts(tracker);
-  const gateways = new Map<Service, Gateway>();
-  for (const [service, account] of Object.entries(apple))
-    gateways.set(service as Service, new ApnsGateway(account));
-  if (fcm) gateways.set('fcm', new FcmGateway(fcm));
-  return gateways;
-}
-
 /** Sends through the services, and keeps track of whether each can be trusted. */
-export class Courier implements AsyncDisposable {
+export class Courier {
   readonly #tracker: Tracker;
-  readonly #gateways: Map<Service, Gateway>;
+  readonly #gateways: Gateways;
   readonly #evidence = new Map<Service, { untilMs: number; sent: number; suspect: number }>();
 
-  constructor(tracker: Tracker) {
+  constructor(tracker: Tracker, gateways: Gateways) {
     this.#tracker = tracker;
-    this.#gateways = openGateways(tracker);
+    this.#gateways = gateways;
   }
 
   /** Those with credentials that no process has halted. */
@@ -56,7 +40,7 @@ export class Courier implements AsyncDisposable {
       .select('id')
       .where('halted_until', '>', timeOf(clock.now()))
       .execute();
-    return [...this.#gateways.keys()].filter((service) => !halted.some(({ id }) => id === service));
+    return this.#gateways.services.filter((service) => !halted.some(({ id }) => id === service));
   }
 
   /** A token still `suspect` in the answers could not be judged, and must be kept. */
@@ -65,26 +49,11 @@ export class Courier implements AsyncDisposable {
     parcels: Iterable<Parcel<Recipient>>,
     tokenOf: (recipient: Recipient) => string,
   ): Promise<Answer<Recipient>[]> {
-    const gateway = this.#gateways.get(service) as Gateway;
-    const pending: Promise<Answer<Recipient>[]>[] = [];
-    let begun = 0;
-    for (const { push, recipients } of parcels) {
-      for (let start = 0; start < recipients.length; start += REQUESTS_PER_TURN) {
-        const some = recipients.slice(start, start + REQUESTS_PER_TURN);
-        const paired = (verdicts: Verdict[]): Answer<Recipient>[] =>
-          some.map((recipient, place) => ({ recipient, verdict: verdicts[place] as Verdict }));
-        pending.push(gateway.send(push, some.map(tokenOf)).then(paired));
-        begun += some.length;
-        if (begun < REQUESTS_PER_TURN) continue;
-        begun = 0;
-        await setImmediate();
-      }
-    }
+    const pending = [...parcels].map(async ({ push, recipients }) => {
+      const verdicts = await this.#gateways.send({ service, push, tokens: recipients.map(tokenOf) });
+      return recipients.map((recipient, place) => ({ recipient, verdict: verdicts[place] as Verdict }));
+    });
     return this.#judge(service, (await Promise.all(pending)).flat());
-  }
-
-  async [Symbol.asyncDispose](): Promise<void> {
-    await Promise.all([...this.#gateways.values()].map((gateway) => gateway.close()));
   }
 
   /** A wrong environment or bundle id makes every token look bad, so one is dead only while most others work. */

@@ -22,7 +22,7 @@ export interface FcmAccount {
   readonly email: string;
   readonly key: KeyObject;
   readonly tokenUrl: string;
-  readonly ca: Buffer | undefined;
+  readonly ca: string | undefined;
 }
 
 interface Bearer {

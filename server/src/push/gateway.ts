@@ -1,4 +1,5 @@
 import type { NoticeData, Words } from '@election-tracker/core/alerts/notice';
+import type { Service } from './settings.ts';
 
 export interface NoticePush {
   readonly kind: 'notice';
@@ -40,6 +41,12 @@ export interface Gateway {
   /** One verdict for each token, in their order. It never throws. */
   send(push: Push, tokens: readonly string[]): Promise<Verdict[]>;
   close(): Promise<void>;
+}
+
+export interface Gateways extends AsyncDisposable {
+  /** Those with credentials. */
+  readonly services: readonly Service[];
+  send(delivery: { service: Service; push: Push; tokens: readonly string[] }): Promise<Verdict[]>;
 }
 
 export const seconds = (epochMs: number): number => Math.floor(epochMs / 1000);

@@ -6,7 +6,7 @@ import { Argument, type Command, Option } from 'commander';
 import { InputError } from '../input/problem.ts';
 import { validate } from '../input/validate.ts';
 import type { Tracker } from '../tracker.ts';
-import { openGateways } from './courier.ts';
+import { loadAccounts } from './accounts.ts';
 import { pushSettings, serviceOf, servicesOf } from './settings.ts';
 import { countRows } from './subscriptions.ts';
 import { pushTables, timeOf } from './tables.ts';
@@ -52,22 +52,18 @@ export async function sendTest(
 ): Promise<string> {
   const { platform, token } = validate(Device, device, 'the device');
   const service = serviceOf(platform, sandbox);
-  const gateways = openGateways(tracker);
-  try {
-    const gateway = gateways.get(service);
-    if (!gateway) throw new InputError('pushOff', `the push setting holds no credentials for ${service}`);
-    const nowMs = tracker.clock.now();
-    const { data, [language]: words } = testNotice;
-    const [verdict] = await gateway.send(
-      { kind: 'notice', subject: 'test', words, data, nowMs, expiresMs: nowMs + HOUR_MS },
-      [token],
-    );
-    if (verdict && verdict.kind !== 'sent')
-      throw new InputError('pushRefused', `${service} did not take the test: ${verdict.reason}`);
-    return `${service} accepted the test.`;
-  } finally {
-    await Promise.all([...gateways.values()].map((gateway) => gateway.close()));
-  }
+  // Loaded late: no other command needs the services' libraries in its own thread.
+  const { openGateways } = await import('./gateways.ts');
+  await using gateways = openGateways(loadAccounts(tracker));
+  if (!gateways.services.includes(service))
+    throw new InputError('pushOff', `the push setting holds no credentials for ${service}`);
+  const nowMs = tracker.clock.now();
+  const { data, [language]: words } = testNotice;
+  const push = { kind: 'notice', subject: 'test', words, data, nowMs, expiresMs: nowMs + HOUR_MS } as const;
+  const [verdict] = await gateways.send({ service, push, tokens: [token] });
+  if (verdict && verdict.kind !== 'sent')
+    throw new InputError('pushRefused', `${service} did not take the test: ${verdict.reason}`);
+  return `${service} accepted the test.`;
 }
 
 export function addPushCommands(program: Command, open: (command: Command) => Promise<Tracker>): void {

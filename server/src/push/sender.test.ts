@@ -263,6 +263,7 @@ test('a sender that is killed in mid-send loses no alert', async () => {
 
 test('replicas share the outbox, and send nothing twice', async () => {
   await using night = await waiting(3000);
+  await night.subscribe({ platform: 'android', token: googleToken(1), topics: stageTopics(0) });
   const child = await night.forkSender();
   onTestFinished(() => void child.kill('SIGKILL'));
   const stopper = new AbortController();
@@ -273,6 +274,7 @@ test('replicas share the outbox, and send nothing twice', async () => {
   child.send('stop');
   await Promise.all([running, once(child, 'exit')]);
   expect([reached(night).length, new Set(reached(night)).size]).toEqual([3000, 3000]);
+  expect(night.fcm.accepted).toHaveLength(1);
 });
 
 describe('the operator', () => {

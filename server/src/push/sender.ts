@@ -2,14 +2,18 @@ import { setImmediate } from 'node:timers/promises';
 import type { Notice } from '@election-tracker/core/alerts/notice';
 import { sleep } from '../time/clock.ts';
 import type { Tracker } from '../tracker.ts';
+import { loadAccounts } from './accounts.ts';
 import { startActivities, updateActivities } from './activities.ts';
 import { type Answer, Courier, waitAfter } from './courier.ts';
 import { type Batch, claim, settle } from './outbox.ts';
 import { pushSettings, type Service } from './settings.ts';
 import { eraseSubscriptions, type Subscriber, subscribersOf } from './subscriptions.ts';
 import { pushTables, timeOf } from './tables.ts';
+import { openThreads } from './threads.ts';
 
 const IDLE_MS = 500;
+/** One is on the wire while the other is at the store. */
+const BATCHES_PER_SENDER = 2;
 
 async function sendNotice(
   { store, clock }: Tracker,
@@ -66,7 +70,9 @@ export async function sendNext(tracker: Tracker, courier: Courier): Promise<bool
 
 /** Any number of processes may run this on one store. Batches in flight are finished when the signal aborts. */
 export async function runSenders(tracker: Tracker, signal: AbortSignal): Promise<void> {
-  await using courier = new Courier(tracker);
+  const { senders } = pushSettings.read(tracker.config);
+  await using gateways = openThreads(loadAccounts(tracker), senders);
+  const courier = new Courier(tracker, gateways);
   async function loop(): Promise<void> {
     while (!signal.aborted) {
       const isBusy = await sendNext(tracker, courier).catch((error: unknown) => {
@@ -79,5 +85,5 @@ export async function runSenders(tracker: Tracker, signal: AbortSignal): Promise
       await (isBusy ? setImmediate() : sleep(IDLE_MS, signal));
     }
   }
-  await Promise.all(Array.from({ length: pushSettings.read(tracker.config).senders }, loop));
+  await Promise.all(Array.from({ length: senders * BATCHES_PER_SENDER }, loop));
 }

@@ -21,8 +21,8 @@ const Push = type({
   'fcm?': { serviceAccountFile: 'string > 0', 'origin?': Origin },
   /** The only certificates to trust, for a stand-in or a proxy. */
   'caFile?': 'string > 0',
-  /** How many batches one process has in flight. */
-  senders: '1 <= number.integer <= 16 = 2',
+  /** How many threads send, in each process. */
+  senders: '1 <= number.integer <= 16 = 1',
   maxSubscriptions: 'number.integer >= 0 = 1000000',
   /** From one address. Phone carriers put many people behind each. */
   requestsPerMinute: 'number.integer >= 1 = 60',

@@ -7,7 +7,9 @@ import { inBatches } from '../../store/batches.ts';
 import { type Harness, type HarnessOptions, openHarness } from '../../testing/harness.ts';
 import { testDatabaseUrl } from '../../testing/postgres.ts';
 import type { Tracker } from '../../tracker.ts';
+import { loadAccounts } from '../accounts.ts';
 import { Courier } from '../courier.ts';
+import { openGateways } from '../gateways.ts';
 import { sendNext } from '../sender.ts';
 import { audiencesOf, subscriberOf } from '../subscriptions.ts';
 import { type PushDatabase, pushTables } from '../tables.ts';
@@ -48,7 +50,9 @@ export async function openPushHarness(
   const push = amend(await writePushSetting(folder, await keys, origins));
   const databaseUrl = await testDatabaseUrl();
   const harness = await openHarness({ ...options, databaseUrl, settings: { ...options.settings, push } });
-  const courier = new Courier(harness.tracker);
+  // In this thread, which saves each test the start of another. The tests of `runSenders` use real ones.
+  const gateways = openGateways(loadAccounts(harness.tracker));
+  const courier = new Courier(harness.tracker, gateways);
   return {
     ...harness,
     apns,
@@ -69,7 +73,7 @@ export async function openPushHarness(
       while (await sendNext(harness.tracker, courier));
     },
     async [Symbol.asyncDispose]() {
-      for (const part of [courier, harness, apns, sandbox, fcm]) await part[Symbol.asyncDispose]();
+      for (const part of [gateways, harness, apns, sandbox, fcm]) await part[Symbol.asyncDispose]();
       await rm(folder, { recursive: true });
     },
   };

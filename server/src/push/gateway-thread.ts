@@ -1,0 +1,4 @@
+import { workerData } from 'piscina';
+import { openGateways } from './gateways.ts';
+
+export default openGateways(workerData).send;
