@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { describeProblem, InputError } from '../input/problem.ts';
 import { archive, type Origin } from '../store/archive.ts';
 import type { Change } from '../store/change.ts';
@@ -40,6 +41,8 @@ export async function prepare<Parsed>(
 
 export async function storeDelivery(change: Change, delivery: Delivery): Promise<Outcome> {
   const { format, context, origin } = delivery;
+  // Parsing, or the delivery before this one, has just held the thread: requests go first.
+  await setImmediate();
   let { error } = delivery;
   if (error === undefined) {
     const before = change.written.length;

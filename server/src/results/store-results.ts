@@ -70,7 +70,7 @@ export async function storeResults(results: Results, vote: Vote, context: StoreC
   );
   let stale = 0;
   for (const [position, reading] of inOrder.entries()) {
-    if (position % CONTESTS_PER_TURN === CONTESTS_PER_TURN - 1) await setImmediate();
+    if (inOrder.length > CONTESTS_PER_TURN && position % CONTESTS_PER_TURN === 0) await setImmediate();
     const { ridingCode, nameEn, nameFr, province } = reading;
     await learnRiding(change, vote, ridingCode, { nameEn, nameFr, province }, origin);
     if (await storeContest(reading, results, vote, parties, context)) stale += 1;

@@ -10,9 +10,9 @@ import { tidy } from '../../input/cells.ts';
 import { InputError, quote } from '../../input/problem.ts';
 import { decodeText } from '../../input/text.ts';
 import { parseJson, validate } from '../../input/validate.ts';
+import { checkTotal, sum } from '../../results/file-checks.ts';
 import type { Results } from '../../results/reading.ts';
 import { defineResultsFormat, type ResultsFormat } from '../../results/results-format.ts';
-import { checkTotal, sum } from '../provincial/checks.ts';
 import { givenFirst, ridingCodeOf } from '../provincial/names.ts';
 import { divisionName } from './divisions.ts';
 

@@ -1,7 +1,7 @@
 import { unofficialStage } from '@election-tracker/core/count/stage';
 import { InputError, quote } from '../../input/problem.ts';
+import { sum } from '../../results/file-checks.ts';
 import type { ContestReading } from '../../results/reading.ts';
-import { sum } from '../provincial/checks.ts';
 
 export const REJECTED_ROW = /^rejected ballots/i;
 

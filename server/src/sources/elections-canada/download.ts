@@ -5,11 +5,11 @@ import { MEGABYTE } from '../../ingest/format.ts';
 import { parseCount } from '../../input/cells.ts';
 import { InputError, quote } from '../../input/problem.ts';
 import { decodeText, refuseWebPage } from '../../input/text.ts';
+import { checkShare } from '../../results/file-checks.ts';
 import type { CandidateReading, ContestReading, PartyLabel, Results } from '../../results/reading.ts';
 import { defineResultsFormat } from '../../results/results-format.ts';
 import { localTime } from '../../time/zones.ts';
 import { personName, provinceOf, ridingName } from './riding.ts';
-import { checkShare } from './share-check.ts';
 
 const HEADER = [
   'Electoral district number',
@@ -171,7 +171,8 @@ function readingOf({ first, line, candidates }: RowSet): ContestReading {
       line,
     );
   }
-  for (const candidate of candidates) checkShare(candidate.share, candidate.votes, valid, candidate.line);
+  for (const candidate of candidates)
+    checkShare(candidate.share, candidate.votes, [valid], candidate.line, 1);
   const preliminary = stage === 'preliminary';
   return {
     ridingCode,

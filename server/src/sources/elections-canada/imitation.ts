@@ -4,6 +4,7 @@ import { formatCount } from '@election-tracker/core/text/numbers';
 import { wallClock } from '@election-tracker/core/time/instant';
 import { encodeXML } from 'entities';
 import type { Site } from '../../rehearsal/stand-in.ts';
+import { sum } from '../../results/file-checks.ts';
 import { instantIn } from '../../time/zones.ts';
 import { CONTROL } from './page.ts';
 
@@ -39,7 +40,6 @@ export interface RowSet {
   readonly rejected: number;
 }
 
-const sum = (votes: readonly number[]): number => votes.reduce((total, count) => total + count, 0);
 const share = (votes: number, total: number): string =>
   String((shareTenths(votes, total) ?? 0) / 10).replace(/^0\./, '.');
 const dashed = (name: string): string => name.replaceAll('—', '--');

@@ -5,13 +5,13 @@ import { parseCount, tidy } from '../../input/cells.ts';
 import { readCsv } from '../../input/csv.ts';
 import { InputError, quote } from '../../input/problem.ts';
 import { decodeText } from '../../input/text.ts';
+import { checkShare } from '../../results/file-checks.ts';
 import type { CandidateReading, ContestReading, Results } from '../../results/reading.ts';
 import { type ContestFacts, factsTopic } from '../../results/records.ts';
 import { defineResultsFormat } from '../../results/results-format.ts';
 import { learnRiding } from '../../results/ridings.ts';
 import { placeResults } from '../../results/store-results.ts';
 import { provinceOf, ridingNames } from './riding.ts';
-import { checkShare } from './share-check.ts';
 
 const RIDING = {
   'the riding number': /^electoral district number/,
@@ -73,7 +73,7 @@ function parseTable12(bytes: Uint8Array, { catalogue }: ReadContext): Results[] 
         if (seen.has(candidate + votes))
           throw new InputError('repeatedRow', `the row of ${quote(candidate)} is repeated`, line);
         seen.add(candidate + votes);
-        checkShare(share, candidates[index]?.votes ?? 0, valid, line);
+        checkShare(share, candidates[index]?.votes ?? 0, [valid], line, 1);
       }
       const { line, 'the riding name': name } = group[0] as (typeof group)[number];
       return {
@@ -122,7 +122,7 @@ export const table11: Format<Table11Row[]> = {
       seen.add(ridingCode);
       if (count('valid') + count('rejected') !== count('cast'))
         throw new InputError('wrongTotal', 'valid and rejected ballots do not add up to those cast', line);
-      checkShare(row.turnout, count('cast'), count('electors'), line);
+      checkShare(row.turnout, count('cast'), [count('electors')], line, 1);
       return {
         ridingCode,
         ...ridingNames(row['the riding name']),

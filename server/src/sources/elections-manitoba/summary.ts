@@ -3,9 +3,9 @@ import { MEGABYTE } from '../../ingest/format.ts';
 import { parseCount, tidy } from '../../input/cells.ts';
 import { InputError, quote } from '../../input/problem.ts';
 import type { Sheet } from '../../input/workbook.ts';
+import { checkDistinct, checkTotal, type Group } from '../../results/file-checks.ts';
 import type { ContestReading } from '../../results/reading.ts';
 import { defineResultsFormat } from '../../results/results-format.ts';
-import { checkDistinct, checkTotal, type Group } from '../provincial/checks.ts';
 import { bothLanguages, codeOfName, givenFirst } from '../provincial/names.ts';
 import { readSheets } from '../provincial/sheets.ts';
 

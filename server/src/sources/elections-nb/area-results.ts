@@ -7,9 +7,9 @@ import { InputError, quote } from '../../input/problem.ts';
 import { asMoment } from '../../input/table-cells.ts';
 import { decodeText } from '../../input/text.ts';
 import { parseJson, validate } from '../../input/validate.ts';
+import { checkDistinct, checkShare, checkTotal, sum } from '../../results/file-checks.ts';
 import type { ContestReading, Results } from '../../results/reading.ts';
 import { defineResultsFormat } from '../../results/results-format.ts';
-import { checkDistinct, checkShare, checkTotal, sum } from '../provincial/checks.ts';
 import { bothLanguages, ridingCodeOf } from '../provincial/names.ts';
 import { authority } from './authority.ts';
 

@@ -7,9 +7,9 @@ import { tidy } from '../../input/cells.ts';
 import { InputError } from '../../input/problem.ts';
 import { decodeText } from '../../input/text.ts';
 import { parseJson, validate } from '../../input/validate.ts';
+import { checkDistinct, checkShare, groupsOf } from '../../results/file-checks.ts';
 import type { ContestReading, Results } from '../../results/reading.ts';
 import { defineResultsFormat } from '../../results/results-format.ts';
-import { checkDistinct, checkShare, groupsOf } from '../provincial/checks.ts';
 import { codeOfName, givenFirst } from '../provincial/names.ts';
 
 const ID = 'elections-nl-dashboard';

@@ -4,9 +4,9 @@ import { parseCount, tidy } from '../../input/cells.ts';
 import { type Row, readCsv } from '../../input/csv.ts';
 import { asDay, asYesNo } from '../../input/table-cells.ts';
 import { decodeText } from '../../input/text.ts';
+import { checkDistinct, checkShare, type Group, groupsOf } from '../../results/file-checks.ts';
 import type { ContestReading, Results } from '../../results/reading.ts';
 import { defineResultsFormat, type ResultsFormat } from '../../results/results-format.ts';
-import { checkDistinct, checkShare, type Group, groupsOf } from '../provincial/checks.ts';
 import { collectEveryElection } from '../provincial/collect.ts';
 import { ridingCodeOf } from '../provincial/names.ts';
 

@@ -1,5 +1,5 @@
+import { sum } from '../../results/file-checks.ts';
 import { instantIn } from '../../time/zones.ts';
-import { sum } from '../provincial/checks.ts';
 
 export interface ImitatedDistrict {
   readonly code: number;

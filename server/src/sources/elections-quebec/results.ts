@@ -8,10 +8,10 @@ import { tidy } from '../../input/cells.ts';
 import { InputError, quote } from '../../input/problem.ts';
 import { decodeText } from '../../input/text.ts';
 import { parseJson, validate } from '../../input/validate.ts';
+import { checkTotal, sum } from '../../results/file-checks.ts';
 import type { ContestReading, PartyLabel, Results } from '../../results/reading.ts';
 import { contestsTopic } from '../../results/records.ts';
 import { defineResultsFormat, type ResultsFormat } from '../../results/results-format.ts';
-import { checkTotal, sum } from '../provincial/checks.ts';
 import { bothLanguages } from '../provincial/names.ts';
 
 const District = type({

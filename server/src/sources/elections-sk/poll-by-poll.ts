@@ -5,9 +5,9 @@ import { parseCount, tidy } from '../../input/cells.ts';
 import { type Row, readCsv, splitRows } from '../../input/csv.ts';
 import { InputError, quote } from '../../input/problem.ts';
 import { refuseWebPage } from '../../input/text.ts';
+import { type Group, groupsOf, sum } from '../../results/file-checks.ts';
 import type { CandidateReading, ContestReading, Results } from '../../results/reading.ts';
 import { defineResultsFormat } from '../../results/results-format.ts';
-import { type Group, groupsOf, sum } from '../provincial/checks.ts';
 import { givenFirst, ridingCodeOf } from '../provincial/names.ts';
 
 const FIXED = {

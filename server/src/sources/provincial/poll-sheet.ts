@@ -2,8 +2,8 @@ import { fold } from '@election-tracker/core/text/fold';
 import { parseCount } from '../../input/cells.ts';
 import { InputError } from '../../input/problem.ts';
 import type { Sheet } from '../../input/workbook.ts';
+import { checkDistinct, checkTotal, sum } from '../../results/file-checks.ts';
 import type { CandidateReading } from '../../results/reading.ts';
-import { checkDistinct, checkTotal, sum } from './checks.ts';
 import { candidateOfTitle } from './names.ts';
 
 /** A sheet for one riding, with a row for each poll, a column for each candidate, and a row of totals. */

@@ -4,10 +4,10 @@ import { MEGABYTE, type ReadContext } from '../../ingest/format.ts';
 import { InputError, quote } from '../../input/problem.ts';
 import { ignoredNote, readTable } from '../../input/table.ts';
 import { asText } from '../../input/table-cells.ts';
+import { groupsOf } from '../../results/file-checks.ts';
 import { PartyFinder } from '../../results/parties.ts';
 import type { ContestReading, Results } from '../../results/reading.ts';
 import { defineResultsFormat } from '../../results/results-format.ts';
-import { groupsOf } from '../provincial/checks.ts';
 import { COLUMNS, type Row } from './columns.ts';
 import { readContest } from './contest.ts';
 

@@ -1,5 +1,5 @@
 import type { Jurisdiction } from '@election-tracker/core/model/basics';
-import { sum } from '../provincial/checks.ts';
+import { sum } from '../../results/file-checks.ts';
 import { codeOfName, isUnnumbered, ridingCodeOf } from '../provincial/names.ts';
 
 export interface SampleCandidate {

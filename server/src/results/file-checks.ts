@@ -1,4 +1,4 @@
-import { InputError, quote } from '../../input/problem.ts';
+import { InputError, quote } from '../input/problem.ts';
 
 export const sum = (counts: readonly number[]): number => counts.reduce((total, count) => total + count, 0);
 
@@ -12,11 +12,19 @@ export function checkTotal(what: string, added: number, stated: number, line?: n
  * Where a file has no totals, its printed shares do that work. `printed` is a percentage to any number of decimals,
  * and must agree with one of `wholes`.
  */
-export function checkShare(printed: string, votes: number, wholes: readonly number[], line?: number): void {
-  const [, figure, decimals = ''] = /^(\d+(?:\.(\d+))?) ?%?$/.exec(printed) ?? [];
-  const slack = 0.5 * 10 ** -decimals.length + 1e-6;
-  if (wholes.some((whole) => whole === 0 || Math.abs(Number(figure) - (100 * votes) / whole) <= slack))
-    return;
+export function checkShare(
+  printed: string,
+  votes: number,
+  wholes: readonly number[],
+  line?: number,
+  leastDecimals = 0,
+): void {
+  const figure = Number.parseFloat(printed);
+  const point = printed.indexOf('.');
+  // Elections Canada drops a trailing zero, so `leastDecimals` says how precise "36" is.
+  const decimals = Math.max(leastDecimals, point < 0 ? 0 : printed.replace(/ ?%$/, '').length - point - 1);
+  const slack = 0.5 / 10 ** decimals + 1e-6;
+  if (wholes.some((whole) => whole === 0 || Math.abs(figure - (100 * votes) / whole) <= slack)) return;
   throw new InputError(
     'wrongShare',
     `${votes} of ${wholes[0]} votes is not the ${quote(printed)} that the file says: a row is lost, repeated or wrong`,
