@@ -69,7 +69,7 @@ export const mapText = defineText(
     simplified: 'Shapes are simplified.',
     coastCredit:
       'Coastline adapted from Statistics Canada, 2016 boundary files. This does not constitute an endorsement by Statistics Canada of this product.',
-    boundaryFile: 'Source of the boundaries',
+    boundaryFile: 'Boundary file',
   },
   {
     map: 'Carte',
@@ -138,6 +138,6 @@ export const mapText = defineText(
     simplified: 'Les formes sont simplifiées.',
     coastCredit:
       'Littoral adapté de Statistique Canada, fichiers des limites de 2016. Cela ne constitue pas une approbation de ce produit par Statistique Canada.',
-    boundaryFile: 'Source des limites',
+    boundaryFile: 'Fichier des limites',
   },
 );
