@@ -41,7 +41,7 @@ function Outcome({
     <>
       <View style={[styles.figures, cramped && styles.stacked]}>
         {(['changed', 'same', 'pending', 'notComparable'] as const)
-          .filter((kind) => kind === 'changed' || counts[kind] > 0)
+          .filter((kind) => counts[kind] > 0 || (kind === 'changed' && counts.same > 0))
           .map((kind) => (
             <View key={kind} accessible style={!cramped && styles.figure}>
               <Text variant="title" figures>

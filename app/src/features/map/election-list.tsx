@@ -11,6 +11,7 @@ import { Stack } from '../../ui/line';
 import { Note } from '../../ui/note';
 import { ListScreen } from '../../ui/screen';
 import type { FrameProps } from '../../ui/screen-frame';
+import { Columns } from '../../ui/section';
 import { Segmented } from '../../ui/segmented';
 import { EmptyState, Pending, SkippedNote } from '../../ui/states';
 import { useSteady } from '../../ui/use-steady';
@@ -54,9 +55,15 @@ export function ElectionList({ reading, frame, note }: Props): ReactNode {
     <>
       {note && <Note icon={Info} message={note} />}
       <SkippedNote count={contests.skipped} />
-      <PartyChips reading={reading} />
-      <Progress reading={reading} />
-      <CompareControls reading={reading} />
+      <Columns
+        first={
+          <>
+            <PartyChips reading={reading} />
+            <Progress reading={reading} />
+          </>
+        }
+        second={<CompareControls reading={reading} />}
+      />
       {all && (
         <Stack>
           <View style={styles.order}>

@@ -30,6 +30,7 @@ export function Legend({ scene, reading }: { readonly scene: Scene; readonly rea
   const compared = new Set([...(comparing.data?.values() ?? [])].map(({ kind }) => kind));
   // A style that any colour can take is shown in several, since a grey sample would read as one of the neutrals.
   const parties = (summary?.parties ?? [])
+    .filter(({ ridings }) => ridings > 0)
     .map(({ partyId }) => partyOf(partyId))
     .filter(({ independent }) => !independent);
   const colours =

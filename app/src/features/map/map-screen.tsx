@@ -7,6 +7,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { useCounting, useElections } from '../../data/hooks';
 import { byRelevance } from '../../data/riding-elections';
+import { useLayout } from '../../design/layout';
 import type { ScreenProps } from '../../navigation/go';
 import { useLanguage, useText } from '../../preferences/language';
 import { IconButton } from '../../ui/button';
@@ -70,6 +71,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactNode 
   const results = useText(resultsText);
   const elections = useElections();
   const counting = useCounting();
+  const { wide } = useLayout();
   const federalMap = useMaps()?.find(({ jurisdiction }) => jurisdiction === 'federal');
   const [choosing, setChoosing] = useState(false);
   const [asList, setAsList] = useState(false);
@@ -85,7 +87,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactNode 
   const titleAction = { label: results.chooseElection, onPress: () => setChoosing(true) };
   const frame: FrameProps = election
     ? {
-        title: formatDay(election.date, language),
+        title: formatDay(election.date, language, { short: !wide }),
         eyebrow: countText[language].election(election),
         titleAction,
       }
