@@ -43,7 +43,11 @@ beforeAll(async () => {
     building(3202, ['32', 'AVE', 'NW'], west),
     building(5, ['Third', 'ST'], west),
     ...Array.from({ length: 10 }, (_, town) =>
-      building(1, ['Main', 'ST'], { town: `Town ${'ABCDEFGHJK'[town]}x`, lat: 44 + town }),
+      building(1, ['Main', 'ST'], {
+        town: `Town ${'ABCDEFGHJK'[town]}x`,
+        postalCode: `P9Z1A${town}`,
+        lat: 44 + town,
+      }),
     ),
   ];
   await importContent(harness.tracker, register, registerZip(buildings));

@@ -52,7 +52,7 @@ const similarNames: Names = (line, set) => {
 };
 
 const sameStreet = (a: AddressRow, b: AddressRow): boolean =>
-  a.name === b.name && a.type === b.type && a.direction === b.direction;
+  a.label === b.label || (a.name === b.name && a.type === b.type && a.direction === b.direction);
 
 const sameByCode = (a: AddressRow, b: AddressRow): boolean =>
   a.postalCode !== '' && a.postalCode === b.postalCode && sameStreet(a, b);

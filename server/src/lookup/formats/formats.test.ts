@@ -51,6 +51,7 @@ test('keeps only the populated places of the gazetteer', async () => {
   const rows = [
     'CGNDB ID,Geographical Name,Generic Category,Latitude,Longitude,Province - Territory',
     'AAAAA,"Fernwold, Upper",Populated Place,45.4,-75.7,Ontario',
+    'AAAAC,Bel\u009cil,Populated Place,45.5,-73.2,Quebec',
     'AAAAB,Otter Deep,Undersea Feature,44,-60,Undersea Feature',
   ];
   expect((await importContent(harness.tracker, gazetteer, gzipSync(rows.join('\r\n')))).counts.towns).toBe(1);
@@ -62,7 +63,7 @@ test.each([
   [
     'French CSV',
     async () =>
-      "\ufeffAdresses\n\nNuméro;Rue;Ville;Province;Code postal;Latitude;Longitude\r\n12;rue de l'Église;Fernwold;Québec;g9z1a1;46,8;-71,2\r\n",
+      "\ufeffAdresses\n\nNuméro;Rue;Ville;Province;Code postal;Latitude;Longitude\r\n12,00;rue de l'Église;Fernwold;Québec;g9z1a1;46,8;-71,2\r\n",
   ],
   [
     'a workbook',

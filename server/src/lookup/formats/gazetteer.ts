@@ -1,6 +1,6 @@
 import { asText } from '../../input/table-cells.ts';
 import type { LookupFormat } from '../import/format.ts';
-import { streamRows } from '../import/rows.ts';
+import { GARBLED, streamRows } from '../import/rows.ts';
 import { asDegrees, asProvince, spotIn } from './cells.ts';
 import { creditOf, naturalResources } from './sources.ts';
 
@@ -22,7 +22,7 @@ export const gazetteer: LookupFormat = {
     for await (const row of streamRows(part, COLUMNS)) {
       if ((row.optional('category', asText) ?? 'Populated Place') !== 'Populated Place') continue;
       const spot = spotIn(row.optional('latitude', asDegrees), row.optional('longitude', asDegrees), 0);
-      const name = row.optional('name', asText);
+      const name = row.optional('name', (cell) => (cell.includes(GARBLED) ? undefined : cell));
       yield spot && name
         ? { kind: 'town', name, spot, province: row.required('province', asProvince) }
         : { kind: 'skipped' };

@@ -7,7 +7,7 @@ import { inTitleCase } from '../address/label.ts';
 import { civicsOf } from '../address/parse.ts';
 import type { Entry, LookupFormat } from '../import/format.ts';
 import { tableRows } from '../import/rows.ts';
-import { asDegrees, asPostalCode, asProvince, BUILDING_METRES, spotIn } from './cells.ts';
+import { asCivicNumber, asDegrees, asPostalCode, asProvince, BUILDING_METRES, spotIn } from './cells.ts';
 
 const postalCode = { aka: ['code postal', 'postcode', 'postal'] };
 const latitude = { aka: ['lat'] };
@@ -45,7 +45,9 @@ function spotOf(row: Pick<TableRow<'latitude' | 'longitude'>, 'line' | 'optional
 
 function addressesOf(row: TableRow<keyof typeof ADDRESS>): Entry[] {
   const site = spotOf(row);
-  const line = [row.optional('number', asText), row.optional('street', asText)].filter(Boolean).join(', ');
+  const line = [row.optional('number', asCivicNumber), row.optional('street', asText)]
+    .filter(Boolean)
+    .join(', ');
   const civics = civicsOf(line);
   // A reading that leaves a figure and a space in front has taken a unit, or the start of a range, for the number.
   const civic = civics.find(({ rest }) => !/^\s*(?:[-/]|et |and )\s*\d/.test(rest));

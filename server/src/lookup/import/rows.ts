@@ -10,6 +10,9 @@ const MAX_ROW_CHARACTERS = 16_384;
 /** Up to this size, a table is read whole, and so may be a workbook or have a title. */
 const SMALL_TABLE_BYTES = 8 * MEGABYTE;
 
+/** Takes the place of a control character: a name that its publisher mis-encoded must not cost the whole file. */
+export const GARBLED = '\ufffd';
+
 async function* textOf(part: Part, encoding: string): AsyncIterable<string> {
   const decoder = new TextDecoder(encoding, { fatal: true });
   const decode = (chunk?: Buffer): string => {
@@ -24,7 +27,7 @@ async function* textOf(part: Part, encoding: string): AsyncIterable<string> {
     const text = decode(chunk);
     if (first) refuseWebPage(text);
     first = false;
-    yield text;
+    yield text.replace(/[^\P{Cc}\t\r\n]/gu, GARBLED);
   }
   yield `${decode()}\n`;
 }
