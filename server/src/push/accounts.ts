@@ -17,7 +17,7 @@ const ORIGINS: Record<Service, string> = {
 };
 
 const ServiceAccount = type({
-  project_id: /^[\w.:-]+$/,
+  project_id: /^[\w.:-]*\w$/,
   client_email: 'string',
   private_key: 'string',
   token_uri: HttpsUrl,

@@ -1,10 +1,12 @@
 import { petitionsResource } from '@election-tracker/core/api/house';
+import { historyResource } from '@election-tracker/core/api/results';
 import { scheduledVotesResource } from '@election-tracker/core/api/scheduled';
 import type { Petition } from '@election-tracker/core/model/petition';
 import type { ScheduledVote } from '@election-tracker/core/model/scheduled';
 import { MINUTE_MS } from '@election-tracker/core/time/instant';
 import { describe, expect, test } from 'vitest';
 import type { Feature } from '../feature.ts';
+import { withdraw } from '../operations/actions.ts';
 import { draft } from '../publish/publisher.ts';
 import { republish, write } from '../publish/write.ts';
 import { results } from '../results/feature.ts';
@@ -85,6 +87,18 @@ describe('stages', () => {
     night.clock.advance(20 * MINUTE_MS);
     await night.drain();
     expect(told(night)).toEqual(['complete']);
+  });
+
+  test('an alert that is still waiting is dropped when the operator withdraws its figures', async () => {
+    await using night = await openSmallNight();
+    await night.subscribe(follower);
+    night.show(0, 1, [9000, 7, 1]);
+    night.show(1, 1, [9, 7, 1]);
+    await night.tick();
+    const history = await night.get(historyResource, 'tonight-35001');
+    await withdraw(night.tracker, history.at(-1)?.revision ?? 0);
+    await night.drain();
+    expect(night.apns.accepted.map(({ payload }) => payload.body?.contestId)).toEqual(['tonight-35002']);
   });
 
   test('a write that fails leaves nothing in the outbox', async () => {

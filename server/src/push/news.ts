@@ -48,8 +48,8 @@ async function stageNews(
       from: levelOf(writes[0]?.before),
       to: levelOf(writes.at(-1)?.after),
     }))
-    .filter(({ from, to }) => from !== to || change.cause === 'operator');
-  // An alert that is still waiting must not arrive after its stage has passed, or its figures were withdrawn.
+    .filter(({ from, to }) => from !== to);
+  // An alert that is still waiting must not arrive after its stage has passed.
   await recall(
     db,
     moves.map(({ id }) => id),
@@ -77,6 +77,19 @@ async function stageNews(
       if (stage !== 'counting') return [alert];
       return [alert, { subject, lifeMs, audience: activityAudience(ridingId), message: { kind: 'start' } }];
     });
+}
+
+/** The contests whose figures the operator has taken down in this write. */
+async function withdrawnContests({ db, nowMs }: Change, votes: readonly Vote[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('revisions')
+    .select(['topic', 'key'])
+    .where('withdrawn_at', 'is not', null)
+    .where('withdrawn_at', '=', timeOf(nowMs))
+    .execute();
+  return rows.flatMap(({ topic, key }) =>
+    votes.filter(({ id }) => contestsTopic(id).name === topic).map(({ id }) => contestIdOf(id, key)),
+  );
 }
 
 /** A vote is scheduled by a new entry in the catalogue, so this alone is news without a poll. */
@@ -143,6 +156,8 @@ export async function queueNews(
     .map(({ id }) => `election ${id}`);
   const watched = await watch(pushTables(db), [SCHEDULE, ...feeds, ...awaited]);
   const isCaughtUp = isPoll && feeds.every((feed) => watched.has(feed));
+
+  if (cause === 'operator') await recall(pushTables(db), await withdrawnContests(change, elections));
 
   const letters: Letter[] = [];
   for (const vote of elections.filter(({ pollsCloseMs }) => nowMs - pollsCloseMs < LONGEST_NEWS_MS)) {
