@@ -9,8 +9,8 @@ import { useText } from '../../preferences/language';
 import { Card } from '../../ui/card';
 import { Tag } from '../../ui/chip';
 import { Note } from '../../ui/note';
+import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { useFollows } from '../follow/use-follows';
 import { levelOf } from './level';
 import { AuthorityLink, CreditLine, Links } from './links';
@@ -48,13 +48,8 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
   const nowhere = postalCode ? text.codeNotPlaced : text.noRiding;
   return (
     <>
-      <View role="status" style={styles.place}>
-        <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+      <View role="status">
+        <Row title={title} detail={detail} style={styles.place} />
       </View>
       {findings.map((finding, index) => {
         const { jurisdiction, ridings, approximate } = finding;
@@ -107,4 +102,4 @@ export function Findings({ title, detail, located: { findings, gaps }, postalCod
   );
 }
 
-const styles = StyleSheet.create({ place: { paddingTop: space.xs } });
+const styles = StyleSheet.create({ place: { minHeight: 0, paddingVertical: 0, marginTop: space.xs } });
