@@ -92,6 +92,7 @@ describe.skipIf(!hasBrowser)('the House and the polls', () => {
     await expect.poll(() => idsOf(page)).toBe('e-998,e-12343');
     await page.getByRole('textbox').fill('lighthouses');
     await page.getByRole('button', { name: 'Afficher toutes les pétitions' }).click();
+    await expect.poll(() => page.getByRole('textbox').inputValue()).toBe('');
     await page.getByRole('textbox').fill('998');
     await expect.poll(() => idsOf(page)).toBe('e-998');
     await rowsOf(page).click();

@@ -2,7 +2,7 @@ import type { Petition } from '@election-tracker/core/model/petition';
 import { categoriesOf, type PetitionFilter } from '@election-tracker/core/petitions/search';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, startTransition, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../design/theme';
 import { radius, space } from '../../design/tokens';
@@ -23,7 +23,17 @@ const ORDERS = ['mostSigned', 'closingSoon'] as const;
 interface Props {
   readonly petitions: readonly Petition[];
   readonly filter: PetitionFilter;
-  readonly onChange: (filter: PetitionFilter) => void;
+  readonly onChange: (change: Partial<PetitionFilter>) => void;
+}
+
+/** It holds what is typed, so that a key redraws the field at once and the list when there is time. */
+function QueryField({ onQuery }: { readonly onQuery: (query: string) => void }): ReactNode {
+  const [typed, setTyped] = useState('');
+  const onChangeText = (query: string) => {
+    setTyped(query);
+    startTransition(() => onQuery(query));
+  };
+  return <SearchField label={useText(petitionsText).search} value={typed} onChangeText={onChangeText} />;
 }
 
 export function PetitionFilters({ petitions, filter, onChange }: Props): ReactNode {
@@ -37,11 +47,7 @@ export function PetitionFilters({ petitions, filter, onChange }: Props): ReactNo
     <Stack>
       <View style={styles.line}>
         <View style={styles.field}>
-          <SearchField
-            label={text.search}
-            value={filter.query}
-            onChangeText={(query) => onChange({ ...filter, query })}
-          />
+          <QueryField onQuery={(query) => onChange({ query })} />
         </View>
         <IconButton
           icon={ListFilter}
@@ -54,7 +60,7 @@ export function PetitionFilters({ petitions, filter, onChange }: Props): ReactNo
         label={text.order}
         options={ORDERS.map((value) => ({ value, label: text[value] }))}
         value={filter.order}
-        onChange={(order) => onChange({ ...filter, order })}
+        onChange={(order) => onChange({ order })}
       />
       {chosen !== null && (
         <ChipRow>
@@ -62,7 +68,7 @@ export function PetitionFilters({ petitions, filter, onChange }: Props): ReactNo
             selected
             label={chosen}
             leading={<Icon icon={X} tone="onInk" small />}
-            onPress={() => onChange({ ...filter, category: null })}
+            onPress={() => onChange({ category: null })}
           />
         </ChipRow>
       )}
@@ -77,7 +83,7 @@ export function PetitionFilters({ petitions, filter, onChange }: Props): ReactNo
                   detail={text.count(count)}
                   selected={key === filter.category}
                   onPress={() => {
-                    onChange({ ...filter, category: key });
+                    onChange({ category: key });
                     setChoosing(false);
                   }}
                 />

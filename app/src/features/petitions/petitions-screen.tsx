@@ -5,7 +5,7 @@ import { formatDay } from '@election-tracker/core/text/dates';
 import Info from 'lucide-react-native/icons/info';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useDocument } from '../../data/use-document';
 import { useLanguage, useText } from '../../preferences/language';
 import { Line } from '../../ui/line';
@@ -48,9 +48,12 @@ export function PetitionsScreen(): ReactNode {
   const list = useDocument(petitionListResource);
   useSearchReady(petitions.data);
   const [filter, setFilter] = useState(UNFILTERED);
-  // The field answers each key at once, and the list follows when it can.
-  const applied = useDeferredValue(filter);
-  const shown = useMemo(() => filterPetitions(petitions.data ?? [], applied), [petitions.data, applied]);
+  const [resets, setResets] = useState(0);
+  const reset = () => {
+    setFilter(UNFILTERED);
+    setResets(resets + 1);
+  };
+  const shown = useMemo(() => filterPetitions(petitions.data ?? [], filter), [petitions.data, filter]);
 
   // Without the list's own document, a partial list would pass for a whole one.
   if (!petitions.data || !list.document) {
@@ -88,7 +91,12 @@ export function PetitionsScreen(): ReactNode {
         <>
           <ListNote list={about} saved={mode === 'saved'} />
           <SkippedNote count={petitions.skipped} />
-          <PetitionFilters petitions={petitions.data} filter={filter} onChange={setFilter} />
+          <PetitionFilters
+            key={resets}
+            petitions={petitions.data}
+            filter={filter}
+            onChange={(change) => setFilter((before) => ({ ...before, ...change }))}
+          />
           <Line>
             <Text role="status" variant="small" tone="muted">
               {text.countAsOf(shown.length, phoneMoment(Date.parse(countedAt), language))}
@@ -101,11 +109,7 @@ export function PetitionsScreen(): ReactNode {
         </>
       }
       empty={
-        <EmptyState
-          icon={Search}
-          message={text.noMatch}
-          action={{ label: text.showAll, onPress: () => setFilter(UNFILTERED) }}
-        />
+        <EmptyState icon={Search} message={text.noMatch} action={{ label: text.showAll, onPress: reset }} />
       }
       footer={<SourceNotice sourceId={sources[0] ?? ''} />}
     />
