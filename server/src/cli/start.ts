@@ -8,6 +8,7 @@ import { type ServeOptions, type Server, serve } from '../serve.ts';
 import type { Tracker } from '../tracker.ts';
 import { numberBetween } from './arguments.ts';
 import type { Checkout } from './checkout.ts';
+import { keepHeapSmall } from './memory.ts';
 import type { Session } from './session.ts';
 import { describeStatus } from './status.ts';
 
@@ -48,7 +49,8 @@ function listening(program: Command, name: string, description: string): Command
     .description(description)
     .option('--port <number>', 'the port; 0 picks a free one', numberBetween(0, 65_535), DEFAULT_PORT)
     .option('--host <address>', 'the address to listen on', '127.0.0.1')
-    .option('--no-web', 'serve the API alone, without the web app');
+    .option('--no-web', 'serve the API alone, without the web app')
+    .hook('preAction', keepHeapSmall);
 }
 
 async function untilStopped(server: Server): Promise<void> {
@@ -104,7 +106,13 @@ async function start(
   if (!options.live && folder !== undefined) {
     console.log(`Saved mode: the files in ${folder}. No source is contacted.`);
     const tracker = await session.open(command, 'saved', { log });
-    await savedFiles(checkout).importAll(tracker, folder);
+    await savedFiles(checkout)
+      .importAll(tracker, folder)
+      .catch((error: unknown) => {
+        // One bad file must not keep the rest from being served.
+        if (!(error instanceof InputError && error.code === 'savedFileRefused')) throw error;
+        console.error(error.message);
+      });
     return serve({ ...tracker, webDir: await building }, { ...options, offline: true });
   }
 

@@ -7,6 +7,18 @@ import type { Draft } from './publisher.ts';
 import { noteSavedTimes } from './saved-times.ts';
 import { statusDraft } from './status.ts';
 
+const lastWrites = new WeakMap<Database, Promise<unknown>>();
+
+/** Writers wait here, and not on the database's lock, where each would hold a connection that readers need. */
+function inTurn<Result>(db: Database, work: (transaction: Database) => Promise<Result>): Promise<Result> {
+  const done = (lastWrites.get(db) ?? Promise.resolve()).then(() => db.transaction().execute(work));
+  lastWrites.set(
+    db,
+    done.catch(() => undefined),
+  );
+  return done;
+}
+
 /**
  * The one way to change the store. Revisions, documents and whatever features add (the outbox) commit together,
  * so a reader never sees one without the others. An `operator` write rebuilds every document.
@@ -16,7 +28,7 @@ export async function write<Result>(
   cause: Cause,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
-  const result = await tracker.store.db.transaction().execute(async (db) => {
+  const result = await inTurn(tracker.store.db, async (db) => {
     const { revision } = await db
       .updateTable('store')
       .set((eb) => ({ revision: eb('revision', '+', 1) }))

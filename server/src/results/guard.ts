@@ -76,6 +76,28 @@ export async function guardResults(
     );
   }
   if (firstFigures) await guardAgainstEarlier(results, contests, total, vote, context);
+  if (compared === 0) await guardUnnamed(results, vote, context);
+}
+
+/**
+ * A settled file of a few ridings may hold no date and no total. Its address vouches for it, but one that is
+ * imported by hand can be told from another vote's only by figures that are already held.
+ */
+async function guardUnnamed(
+  { role, partial, date, electionId }: Results,
+  vote: Vote,
+  { catalogue, change, url }: StoreContext,
+): Promise<void> {
+  const vouched = change.cause === 'poll' || vote.addresses.some((address) => address.url === url);
+  if (role !== 'official' || !partial || date !== undefined || electionId !== undefined || vouched) return;
+  const general = catalogue.elections.find(
+    ({ kind, mapId, date: day }) => kind === 'general' && mapId === vote.mapId && day <= vote.date,
+  );
+  if (general !== vote && general && (await change.heads(contestsTopic(general.id))).size > 0) return;
+  throw new InputError(
+    'unknownElection',
+    `the file does not say which election it is of: import the results of ${general?.id ?? 'the general election'} first, so that it can be checked against them`,
+  );
 }
 
 function guardTimes(

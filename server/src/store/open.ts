@@ -33,7 +33,7 @@ async function postgres(connectionString: string): Promise<KyselyDialect> {
   // The time limits keep a database that hangs, or a replica that froze in a write, from stopping the others.
   const pool = new Pool({
     connectionString,
-    connectionTimeoutMillis: 3000,
+    connectionTimeoutMillis: 10_000,
     query_timeout: 60_000,
     idle_in_transaction_session_timeout: 30_000,
     keepAlive: true,
@@ -46,10 +46,10 @@ async function postgres(connectionString: string): Promise<KyselyDialect> {
 
 function nameOf(location: Location): string {
   if ('file' in location) return location.file;
-  const url = URL.parse(location.url);
-  if (url === null || !/^postgres(?:ql)?:$/.test(url.protocol))
+  const [, place] = /^postgres(?:ql)?:\/\/(?:[^?]*@)?([^?]*)/.exec(location.url) ?? [];
+  if (place === undefined)
     throw new InputError('badConfig', 'DATABASE_URL must look like postgres://USER:PASSWORD@HOST/DATABASE');
-  return `postgres://${url.host}${url.pathname}`;
+  return `postgres://${place}`;
 }
 
 /** Opens or creates a store. `mode` is recorded only in a new one. */

@@ -143,6 +143,7 @@ function parseDownload(bytes: Uint8Array): Results[] {
 
 function readingOf({ first, line, candidates }: RowSet): ContestReading {
   const [ridingCode, nameEn, nameFr, type] = first;
+  if (nameEn.trim() === '') throw new InputError('badName', `riding ${ridingCode} has no name`, line);
   const stage = STAGES.get(type.toLowerCase());
   if (stage === undefined)
     throw new InputError('badStage', `${quote(type)} is not a known type of results`, line);

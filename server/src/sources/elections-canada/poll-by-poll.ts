@@ -22,6 +22,7 @@ const COLUMNS = {
   partyEn: /^political affiliation name english/,
   partyFr: /^political affiliation name french/,
   incumbent: /^incumbent indicator/,
+  returned: /^elected candidate indicator/,
   votes: /^candidate (?:poll )?votes? count/,
 };
 type PollRow = Row<keyof typeof COLUMNS>;
@@ -57,6 +58,8 @@ function sumRiding(ridingCode: string, rows: PollRow[]): ContestReading {
       rows.at(-1)?.line,
     );
   }
+  // The file has no totals. Its mark is read only to see that the rows of the candidate with the most votes are there.
+  const marked = [...byCandidate.values()].findIndex(([row]) => row?.returned.toUpperCase() === 'Y');
   const candidates = [...byCandidate.values()].map((own) => {
     const { given, middle, surname, partyEn, partyFr, incumbent } = own[0] as PollRow;
     const votes = own.reduce((sum, row) => sum + parseCount(row.votes, 'the count of votes', row.line), 0);
@@ -67,6 +70,13 @@ function sumRiding(ridingCode: string, rows: PollRow[]): ContestReading {
       votes,
     };
   });
+  if (candidates[marked]?.votes !== Math.max(...candidates.map(({ votes }) => votes))) {
+    throw new InputError(
+      'rowLost',
+      `the most votes in riding ${ridingCode} are not those of the candidate that the file marks: rows are lost`,
+      first.line,
+    );
+  }
   return {
     ridingCode,
     nameEn: ridingName(first.nameEn),
@@ -87,7 +97,15 @@ export const pollByPoll = defineResultsFormat({
   maxBytes: 32 * MEGABYTE,
   parse(bytes) {
     // The authority has published this file in both encodings.
-    const rows = readCsv(decodeText(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252'), COLUMNS);
+    const text = decodeText(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+    const rows = readCsv(text, COLUMNS);
+    // Votes are the last column, so a cut inside them would leave a smaller number.
+    if (!/[\r\n]$/.test(text))
+      throw new InputError(
+        'cutOff',
+        'the last row has no line end: the file may be cut off inside its votes',
+        rows.at(-1)?.line,
+      );
     return [
       {
         role: 'official',

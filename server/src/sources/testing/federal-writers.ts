@@ -51,7 +51,7 @@ export const writeFederalTable = losingOneLine(({ ridings }) =>
 );
 
 const POLL_COLUMNS =
-  "Electoral District Number,Electoral District Name_English,Electoral District Name_French,Polling Station Number,Rejected Ballots for Polling Station,Electors for Polling Station,Candidate's Family Name,Candidate's Middle Name,Candidate's First Name,Political Affiliation Name_English,Political Affiliation Name_French,Incumbent Indicator,Candidate Poll Votes Count";
+  "Electoral District Number,Electoral District Name_English,Electoral District Name_French,Polling Station Number,Rejected Ballots for Polling Station,Electors for Polling Station,Candidate's Family Name,Candidate's Middle Name,Candidate's First Name,Political Affiliation Name_English,Political Affiliation Name_French,Incumbent Indicator,Elected Candidate Indicator,Candidate Poll Votes Count";
 
 export const writeFederalPolls = losingOneLine(({ ridings }) =>
   csvOf([
@@ -67,7 +67,16 @@ export const writeFederalPolls = losingOneLine(({ ridings }) =>
             halves(riding.rejected)[poll],
             45_000,
           ],
-          ...[surname, '', given, party, party, 'N', halves(votesOf(riding)[place] ?? 0)[poll]],
+          ...[
+            surname,
+            '',
+            given,
+            party,
+            party,
+            'N',
+            votesOf(riding)[place] === Math.max(...votesOf(riding)) ? 'Y' : 'N',
+            halves(votesOf(riding)[place] ?? 0)[poll],
+          ],
         ]),
       ),
     ),
