@@ -100,6 +100,10 @@ describe.each(Object.entries(CASES))('%s', (id, { place, write, stage, oneRiding
       election: {
         ...(oneRiding && { kind: 'by', ridingCodes: ['01'] }),
         ...(needsTotal && { validVotes: sum(VOTES.flat()) }),
+        // This file never says which election it is of, so it must come from that election's own address.
+        ...(id.endsWith('poll-by-poll') && {
+          addresses: [{ format: id, url: 'file:test', when: 'lasting' }],
+        }),
       },
     });
   });

@@ -41,7 +41,10 @@ test('serves the notices that the authorities require, and asks nothing of those
   );
   expect(sources.get('elections-bc')?.noticeEn).toContain('Elections BC Open Data Licence');
   expect(sources.get('elections-alberta')?.noticeEn).toContain('not the official version');
-  const polled = new Set(harness.tracker.feeds.map(({ source }) => source));
+  // Yukon's boundaries come from its government's open-data site, which does not.
+  const polled = new Set(
+    harness.tracker.feeds.filter(({ id }) => !id.startsWith('maps/')).map(({ source }) => source),
+  );
   expect(['elections-pei', 'elections-yukon', 'elections-quebec'].map((id) => polled.has(id))).toEqual([
     false,
     false,

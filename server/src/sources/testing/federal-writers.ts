@@ -51,6 +51,7 @@ export const writeFederalTable = losingOneLine(({ ridings }) =>
 );
 
 const POLL_COLUMNS =
+  // Authority's word: one of its columns.
   "Electoral District Number,Electoral District Name_English,Electoral District Name_French,Polling Station Number,Rejected Ballots for Polling Station,Electors for Polling Station,Candidate's Family Name,Candidate's Middle Name,Candidate's First Name,Political Affiliation Name_English,Political Affiliation Name_French,Incumbent Indicator,Elected Candidate Indicator,Candidate Poll Votes Count";
 
 export const writeFederalPolls = losingOneLine(({ ridings }) =>
