@@ -1,8 +1,7 @@
 import { setMaxListeners } from 'node:events';
-import { buildApi } from './api/api.ts';
 import { ingestWhileLeader } from './ingest/leader.ts';
 import { InputError } from './input/problem.ts';
-import { type MetricsAddress, serveMetrics } from './operations/metrics.ts';
+import type { MetricsAddress } from './operations/metrics.ts';
 import { republish } from './publish/write.ts';
 import { sleep } from './time/clock.ts';
 import type { Tracker } from './tracker.ts';
@@ -33,6 +32,11 @@ export async function serve(
   { host = '127.0.0.1', port = 0, offline = false, metrics }: ServeOptions = {},
 ): Promise<Server> {
   await republish(tracker);
+  // Loaded here, so that a command that serves nothing starts sooner.
+  const [{ buildApi }, { serveMetrics }] = await Promise.all([
+    import('./api/api.ts'),
+    import('./operations/metrics.ts'),
+  ]);
   const api = await buildApi(tracker);
   const stopMetrics =
     metrics && (await serveMetrics(tracker, api, metrics, () => ingestion?.isLeader() ?? false));

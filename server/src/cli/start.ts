@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { type Command, Option } from 'commander';
 import { type Logger, pino } from 'pino';
 import { InputError } from '../input/problem.ts';
+import { keepHeapSmall } from '../memory.ts';
 import { rehearsal } from '../rehearsal/rehearsal.ts';
 import { openScenario, type Scenario } from '../scenario.ts';
 import { type ServeOptions, type Server, serve } from '../serve.ts';
 import type { Tracker } from '../tracker.ts';
 import { numberBetween } from './arguments.ts';
 import type { Checkout } from './checkout.ts';
-import { keepHeapSmall } from './memory.ts';
 import type { Session } from './session.ts';
 import { describeStatus } from './status.ts';
 

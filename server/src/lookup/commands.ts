@@ -4,6 +4,7 @@ import type { Command } from 'commander';
 import { Fetcher } from '../ingest/fetcher.ts';
 import { MEGABYTE } from '../ingest/format.ts';
 import { describeProblem, InputError } from '../input/problem.ts';
+import { keepHeapSmall } from '../memory.ts';
 import type { Tracker } from '../tracker.ts';
 import { lookupFormats, requireLookupFormat } from './formats/formats.ts';
 import { download } from './import/download.ts';
@@ -102,6 +103,7 @@ export function commands(program: Command, open: (command: Command) => Promise<T
       'after',
       `\nFormats:\n${lookupFormats.map(({ id, summary }) => `  ${id.padEnd(width)}  ${summary}`).join('\n')}`,
     )
+    .hook('preAction', keepHeapSmall)
     .action(async (formatId: string, file: string | undefined, options: ImportOptions, command: Command) => {
       const format = requireLookupFormat(formatId);
       if (options.url !== undefined && !HttpsUrl.allows(options.url))

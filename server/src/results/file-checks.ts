@@ -8,6 +8,12 @@ export function checkTotal(what: string, added: number, stated: number, line?: n
     throw new InputError('wrongTotal', `${what} add up to ${added}, but the file says ${stated}`, line);
 }
 
+function digitsAfter(text: string, position: number): number {
+  let end = position + 1;
+  while (text.charCodeAt(end) >= 48 && text.charCodeAt(end) <= 57) end += 1;
+  return end - position - 1;
+}
+
 /**
  * Where a file has no totals, its printed shares do that work. `printed` is a percentage to any number of decimals,
  * and must agree with one of `wholes`.
@@ -22,9 +28,9 @@ export function checkShare(
   const figure = Number.parseFloat(printed);
   const point = printed.indexOf('.');
   // Elections Canada drops a trailing zero, so `leastDecimals` says how precise "36" is.
-  const decimals = Math.max(leastDecimals, point < 0 ? 0 : printed.replace(/ ?%$/, '').length - point - 1);
+  const decimals = Math.max(leastDecimals, point < 0 ? 0 : digitsAfter(printed, point));
   const slack = 0.5 / 10 ** decimals + 1e-6;
-  if (wholes.some((whole) => whole === 0 || Math.abs(figure - (100 * votes) / whole) <= slack)) return;
+  for (const whole of wholes) if (whole === 0 || Math.abs(figure - (100 * votes) / whole) <= slack) return;
   throw new InputError(
     'wrongShare',
     `${votes} of ${wholes[0]} votes is not the ${quote(printed)} that the file says: a row is lost, repeated or wrong`,
