@@ -1,4 +1,5 @@
 import type { Contest } from '@election-tracker/core/model/contest';
+import type { Election } from '@election-tracker/core/model/election';
 import type { Source } from '@election-tracker/core/model/source';
 import type { Status } from '@election-tracker/core/model/status';
 import { TestClock } from '@election-tracker/server/testing/harness';
@@ -129,6 +130,36 @@ describe.skipIf(!hasBrowser)('results during a count', () => {
       /ne reçoit plus de mises à jour.*Polls stay open late.*nomme cette étape « Initial count ».*ont été recopiés/,
     );
   });
+
+  test.each([
+    ['en', /later vote here Federal by-election, January 18, 2027: this app has no figures for it/],
+    [
+      'fr',
+      /plus récent a eu lieu ici Élection partielle fédérale, 18 janvier 2027 : l’application n’en a pas/,
+    ],
+  ] as const)(
+    'Home and Riding detail name a later vote whose figures are not held (%s)',
+    async (language, words) => {
+      const { ridingId: id, ridingCode, nameEn, nameFr } = contest;
+      const { page } = await openApp(server.url, {
+        language,
+        preferences: { follows: { federal: { id, nameEn, nameFr }, provincial: null, followed: [] } },
+        prepare: (page) =>
+          editAnswer(page, 'elections', (elections: Election[]) =>
+            Object.assign(elections.find((one) => one.id === TONIGHT) ?? {}, {
+              kind: 'by',
+              ridingCodes: [ridingCode],
+              status: 'scheduled',
+              contestCount: 0,
+            }),
+          ),
+      });
+      await expect.poll(() => shown(page), { timeout: 10_000 }).toMatch(words);
+      await page.goto(`${server.url}/riding/${id}`);
+      await title(page, language === 'en' ? nameEn : nameFr).waitFor();
+      await expect.poll(() => shown(page), { timeout: 10_000 }).toMatch(words);
+    },
+  );
 
   test('a contest that this version cannot read leaves the other ridings and takes away the totals', async () => {
     const { page } = await openApp(`${server.url}/elections/${TONIGHT}`, {

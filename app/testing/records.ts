@@ -21,6 +21,7 @@ export function contestOf(code: string, votes: readonly number[], changes: Parti
     electors: null,
     turnout: null,
     updatedAt: '2030-10-21T21:45:00-04:00',
+    dated: true,
     sourceUrl: 'https://authority.example/results',
     entered: false,
     candidates: votes.map((count, index) => ({

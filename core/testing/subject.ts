@@ -41,6 +41,7 @@ export function subjectOf(
       electors: null,
       turnout: null,
       updatedAt: '2027-10-18T21:05:00-02:30',
+      dated: true,
       sourceUrl: `${url}/7`,
       entered: false,
       candidates: votes.map((count, place) => ({

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { electionOf } from '../../testing/records';
 import { featuredOf } from '../features/home/featured';
-import { electionOfRiding, electionsOfMap } from './riding-elections';
+import { electionOfRiding, electionsOfMap, laterVoteOf } from './riding-elections';
 
 const ELECTIONS = [
   electionOf('next', '2033-10-17', { status: 'scheduled', contestCount: 0 }),
@@ -31,6 +31,21 @@ test('a result never lands on the riding that has its number on another map', ()
   expect(shownFor('ca-2013-35002')).toBe('old-map');
   expect(shownFor('ca-2023-35001', ['old-map'])).toBe('general');
   expect(shownFor('ca-2033-35001')).toBeUndefined();
+});
+
+test('a later vote with no figures is named once its polls have closed, in its own ridings alone', () => {
+  const later = (ridingId: string, now: string) =>
+    laterVoteOf(ridingId, electionOf('general', '2030-10-21'), ELECTIONS, Date.parse(now))?.id;
+  expect(later('ca-2023-35003', '2032-09-13T20:29:00-02:30')).toBeUndefined();
+  expect(later('ca-2023-35003', '2032-09-13T20:30:00-02:30')).toBe('by-listed');
+  expect(later('ca-2023-35002', '2033-01-01')).toBeUndefined();
+  expect(later('ca-2023-35003', '2034-01-01')).toBe('next');
+  expect(later('ca-2013-35003', '2034-01-01')).toBeUndefined();
+});
+
+test('a vote with no figures that came before the one shown is not named', () => {
+  const shown = electionOf('by-last', '2033-03-07', { ridingCodes: ['35003'] });
+  expect(laterVoteOf('ca-2023-35003', shown, ELECTIONS, Date.parse('2033-04-01'))).toBeUndefined();
 });
 
 test('a map needs its latest general election and the by-elections since, whatever is followed', () => {

@@ -40,6 +40,19 @@ export function electionOfRiding(
   );
 }
 
+/** The riding's latest vote since `shown` whose polls have closed, and of which no figures are held. */
+export function laterVoteOf(
+  ridingId: string,
+  shown: Election,
+  elections: readonly Election[],
+  nowMs: number,
+): Election | undefined {
+  return elections
+    .filter((election) => election.date > shown.date && Date.parse(election.pollsCloseAt) <= nowMs)
+    .filter((election) => !hasFigures(election) && isHeldIn(election, ridingId))
+    .sort((a, b) => Date.parse(b.date) - Date.parse(a.date))[0];
+}
+
 /** A code is read on the election's own map: the same number means another riding on the next one. */
 export function isHeldIn({ mapId, ridingCodes }: Election, ridingId: string): boolean {
   const { parentId, code } = splitId(ridingId);

@@ -5,6 +5,7 @@ import type { Contest } from '../model/contest.ts';
 import { NEUTRAL_COLOUR, type Party } from '../model/party.ts';
 import { countText } from '../text/count.ts';
 import { formatDateTime } from '../text/dates.ts';
+import { figuresTime } from '../text/figures-time.ts';
 import { formatCount, formatShare } from '../text/numbers.ts';
 import { either, nameOf } from '../text/text.ts';
 import { alertText } from './text.ts';
@@ -63,8 +64,11 @@ export function badgeOf(
   };
 }
 
+const moment = (instant: string, language: Language): string =>
+  formatDateTime(instant, language, { short: true });
+
 export const asOf = (instant: string, language: Language): string =>
-  alertText[language].asOf(formatDateTime(instant, language, { short: true }));
+  alertText[language].asOf(moment(instant, language));
 
 export const sourceLine = (source: Named, language: Language): string =>
   countText[language].source(clip(nameOf(source, language), 60));
@@ -93,7 +97,7 @@ export function glanceOf(
       share: formatShare(votes, total, language),
       tenths: shareTenths(votes, total) ?? 0,
     })),
-    asOf: asOf(contest.updatedAt, language),
+    asOf: figuresTime(contest, language, { asOf: alertText[language].asOf, moment, short: true }),
     source: contest.entered
       ? alertText[language].entered(clip(nameOf(source, language), 60))
       : sourceLine(source, language),

@@ -4,7 +4,7 @@ import { leadOf, ranked, shortlist } from './lead.ts';
 import { shareTenths } from './share.ts';
 import { unofficialStage } from './stage.ts';
 import { smallestMargins, summarize } from './summary.ts';
-import { applyTallies, talliesOf } from './tallies.ts';
+import { applyTallies, rosterOf, talliesOf } from './tallies.ts';
 
 const ballot = (votes, parties = ['a', 'b', 'ind', 'ind']) =>
   votes.map((count, place) => ({
@@ -19,6 +19,7 @@ const contest = (id, stage, votes, pollsReported = null, pollsTotal = null) => (
   pollsReported,
   pollsTotal,
   updatedAt: '2027-10-18T21:31:00-02:30',
+  dated: true,
   candidates: ranked(ballot(votes)),
 });
 
@@ -108,6 +109,7 @@ describe('tallies', () => {
         const later = after.map((votes, index) => ({
           ...contest(`${index}`, 'complete', votes, polls, 9),
           updatedAt: `2027-10-19T0${index}:05:00-02:30`,
+          dated: index !== 1,
         }));
         expect(
           applyTallies(
@@ -118,6 +120,13 @@ describe('tallies', () => {
       }),
       { seed: 2 },
     );
+  });
+
+  test('carry whether a time is the source’s, so that a first stamp costs no new download of the contests', () => {
+    const stamped = [contest('1', 'counting', [1, 2])];
+    const read = stamped.map((one) => ({ ...one, dated: false }));
+    expect(rosterOf(read)).toEqual(rosterOf(stamped));
+    expect(applyTallies(read, talliesOf(stamped))).toEqual(stamped);
   });
 
   test('that do not fit are refused whole', () => {

@@ -11,6 +11,7 @@ const Column = Count.or('null').array();
 export const Tallies = type({
   latest: Count.describe('the latest updatedAt, in seconds since 1970'),
   age: Count.array().describe("the seconds from each contest's updatedAt to latest"),
+  dated: type('(0 | 1)[]').describe('0 where that time is only the time of reading'),
   stage: Count.array().describe(`positions in: ${STAGES.join(', ')}`),
   pollsReported: Column,
   pollsTotal: Column,
@@ -27,7 +28,7 @@ const secondsOf = ({ updatedAt }: Contest): number => Math.floor(Date.parse(upda
 
 /** All that tallies do not carry. When it changes, a client needs the contests document again. */
 export function rosterOf(contests: readonly Contest[]): unknown[] {
-  return contests.map(({ stage, pollsReported, pollsTotal, updatedAt, candidates, ...rest }) => [
+  return contests.map(({ stage, pollsReported, pollsTotal, updatedAt, dated, candidates, ...rest }) => [
     Object.values(rest),
     offsetOf(updatedAt),
     inRosterOrder(candidates).map(({ name, partyId, incumbent }) => [name, partyId, incumbent]),
@@ -40,6 +41,7 @@ export function talliesOf(contests: readonly Contest[]): Tallies {
   return {
     latest,
     age: seconds.map((second) => latest - second),
+    dated: contests.map(({ dated }) => (dated ? 1 : 0)),
     stage: contests.map(({ stage }) => stageOrder(stage)),
     pollsReported: contests.map(({ pollsReported }) => pollsReported),
     pollsTotal: contests.map(({ pollsTotal }) => pollsTotal),
@@ -52,7 +54,7 @@ export function talliesOf(contests: readonly Contest[]): Tallies {
  * Null when the tallies do not fit: the caller then fetches the contests.
  */
 export function applyTallies(contests: readonly Contest[], tallies: Tallies): Contest[] | null {
-  const columns = [tallies.age, tallies.stage, tallies.pollsReported, tallies.pollsTotal];
+  const columns = [tallies.age, tallies.dated, tallies.stage, tallies.pollsReported, tallies.pollsTotal];
   if (columns.some(({ length }) => length !== contests.length)) return null;
   const updated: Contest[] = [];
   let cursor = 0;
@@ -67,7 +69,9 @@ export function applyTallies(contests: readonly Contest[], tallies: Tallies): Co
     const pollsReported = tallies.pollsReported[index] ?? null;
     const pollsTotal = tallies.pollsTotal[index] ?? null;
     const seconds = tallies.latest - (tallies.age[index] ?? 0);
+    const dated = tallies.dated[index] === 1;
     const same =
+      dated === contest.dated &&
       stage === contest.stage &&
       pollsReported === contest.pollsReported &&
       pollsTotal === contest.pollsTotal &&
@@ -78,7 +82,15 @@ export function applyTallies(contests: readonly Contest[], tallies: Tallies): Co
       continue;
     }
     const updatedAt = withOffset(seconds * 1000, offsetOf(contest.updatedAt));
-    updated.push({ ...contest, stage, pollsReported, pollsTotal, updatedAt, candidates: ranked(after) });
+    updated.push({
+      ...contest,
+      stage,
+      pollsReported,
+      pollsTotal,
+      updatedAt,
+      dated,
+      candidates: ranked(after),
+    });
   }
   return cursor === tallies.votes.length ? updated : null;
 }

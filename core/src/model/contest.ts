@@ -40,6 +40,7 @@ export const Contest = type({
   electors: Count.or('null'),
   turnout: type('number | null').describe('a percentage, as published for a finished count'),
   updatedAt: Instant.describe("the source's time for these figures, else when they were read"),
+  dated: type('boolean').describe('false when updatedAt is only the time of reading'),
   sourceUrl: HttpsUrl,
   entered: type('boolean').describe(
     "true when the figures were copied into a table, not read from the authority's own file",
@@ -57,6 +58,7 @@ export const HistoryEntry = Contest.pick(
   'pollsReported',
   'pollsTotal',
   'updatedAt',
+  'dated',
   'candidates',
 ).and({
   revision: Count,

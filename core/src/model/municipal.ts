@@ -46,6 +46,7 @@ export const MunicipalVote = type({
   ),
   sourceUrl: HttpsUrl,
   updatedAt: Instant.describe("the source's time for its figures, else when they were first read"),
+  'dated?': type('false').describe('present when updatedAt is only the time of reading'),
 });
 export type MunicipalVote = typeof MunicipalVote.infer;
 

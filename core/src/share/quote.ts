@@ -41,6 +41,8 @@ export function textOf(report: Report, link: string, language: Language): string
   );
 }
 
+export const sentence = (words: string): string => (words.endsWith('.') ? words : `${words}.`);
+
 /** One paragraph for a footnote. It credits the authority first, and us as the way there. */
 export function citationOf(subject: Subject, link: string): string {
   const { source, contest, language } = subject;
@@ -55,7 +57,7 @@ export function citationOf(subject: Subject, link: string): string {
     report.asOf,
     report.ownTerm,
     report.entered,
-  ].flatMap((sentence) => (sentence ? [sentence.endsWith('.') ? sentence : `${sentence}.`] : []));
+  ].flatMap((words) => (words ? [sentence(words)] : []));
   // A full stop after an address would be taken for part of it.
   return [...sentences, `<${contest.sourceUrl}>`, text.through(productText[language].name, `<${link}>`)].join(
     ' ',

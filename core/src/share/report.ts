@@ -6,6 +6,7 @@ import { NEUTRAL_COLOUR, type Party } from '../model/party.ts';
 import type { Source } from '../model/source.ts';
 import { countText } from '../text/count.ts';
 import { formatDateTime, formatDay, formatOffset } from '../text/dates.ts';
+import { figuresTime, type Timed } from '../text/figures-time.ts';
 import { formatCount, formatShare } from '../text/numbers.ts';
 import { placeNames } from '../text/places.ts';
 import { either, nameOf } from '../text/text.ts';
@@ -58,6 +59,9 @@ export const joined = (parts: readonly (string | false | undefined)[], separator
 export const quotedTime = (instant: string, language: Language): string =>
   `${formatDateTime(instant, language)} (${formatOffset(instant)})`;
 
+export const quotedFiguresTime = (figures: Timed, language: Language): string =>
+  figuresTime(figures, language, { asOf: reportText[language].asOf, moment: quotedTime });
+
 export const electionTitle = (election: Election, language: Language): string =>
   `${countText[language].election(election)}, ${formatDay(election.date, language)}`;
 
@@ -109,7 +113,7 @@ export function reportOf(subject: Subject, room = Number.POSITIVE_INFINITY): Rep
     })),
     leftOut: others > 0 ? text.leftOut(others, othersKnown ? otherVotes : null) : '',
     total: total > 0 ? text.validVotes(total) : '',
-    asOf: text.asOf(quotedTime(contest.updatedAt, language)),
+    asOf: quotedFiguresTime(contest, language),
     source: words.source(nameOf(source, language)),
     entered: contest.entered ? text.entered : '',
     notice: either(language, source.noticeEn, source.noticeFr),

@@ -28,6 +28,12 @@ export const countText = defineText(
         'The returning officer has checked these figures. A judicial recount can still change a close result.',
       recounted: 'A judge has recounted the ballots and certified these figures.',
     } satisfies Record<Stage, string>,
+    pastMeaning: {
+      notStarted: 'We hold no figures for this vote.',
+      unofficial: 'These figures are unofficial. We do not hold the official ones, which may differ.',
+      validated: 'The returning officer checked these figures.',
+    },
+    readOn: (moment: string): string => `Read on ${moment}`,
     outcome: {
       acclaimed: 'Acclamation: no vote was held',
       annulled: 'Election annulled',
@@ -76,6 +82,13 @@ export const countText = defineText(
         'La direction du scrutin a vérifié ces résultats. Un dépouillement judiciaire peut encore modifier un résultat serré.',
       recounted: 'Les bulletins ont été recomptés devant un juge, qui a certifié ces résultats.',
     },
+    pastMeaning: {
+      notStarted: 'Nous n’avons aucun chiffre pour ce scrutin.',
+      unofficial:
+        'Ces résultats ne sont pas officiels. Nous n’avons pas les résultats officiels, qui peuvent être différents.',
+      validated: 'La direction du scrutin a vérifié ces résultats.',
+    },
+    readOn: (moment) => `Consulté le ${moment}`,
     outcome: {
       acclaimed: `Par acclamation${NBSP}: aucun scrutin n’a eu lieu`,
       annulled: 'Élection annulée',
@@ -103,7 +116,7 @@ export const countText = defineText(
             ? ''
             : `Écart${NBSP}: ${countFr(lead.margin, 'vote')}`,
     others: (count, votes) => `${countFr(count, 'autre')}, ${countFr(votes, 'vote')}`,
-    incumbent: 'Mandat sortant',
+    incumbent: 'Sortant(e)',
     source: (name) => `Source${NBSP}: ${name}`,
   },
 );

@@ -156,5 +156,6 @@ export function voteOf(reading: VoteReading, fetchedAtMs: number): MunicipalVote
     authority,
     sourceUrl,
     updatedAt: instantIn(province, reading.stampMs ?? fetchedAtMs),
+    ...(reading.stampMs === undefined && { dated: false }),
   };
 }

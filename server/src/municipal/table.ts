@@ -98,7 +98,7 @@ export const municipalTable: Format<Parsed> = {
   },
   // The time of reading is left out, so that the same file always prints the same.
   records: ({ votes }) =>
-    votes.toSorted((a, b) => (a.id < b.id ? -1 : 1)).map(({ updatedAt, ...vote }) => vote),
+    votes.toSorted((a, b) => (a.id < b.id ? -1 : 1)).map(({ updatedAt, dated, ...vote }) => vote),
   async store({ votes, removed, ignored }, context) {
     for (const vote of votes) await storeVote(vote, context);
     for (const id of removed) await context.change.remove(enteredVotes, id, context.origin);

@@ -52,6 +52,7 @@ export async function contestsOf(view: View, vote: Vote): Promise<Contest[]> {
         electors: facts?.electors ?? body.electors,
         turnout: facts?.turnout ?? body.turnout,
         updatedAt: body.updatedAt,
+        dated: body.dated ?? true,
         sourceUrl: body.sourceUrl ?? vote.sourceUrl,
         entered: body.role === 'entered',
         candidates: withIncumbents(body.candidates, incumbents.get(code)?.body),

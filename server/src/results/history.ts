@@ -14,8 +14,8 @@ export async function historyOf(db: Database, electionId: string, code: string):
     .execute();
   return rows.flatMap(({ id, body, withdrawn_at, format, url, fetched_at, sha256 }) => {
     if (body === null) return [];
-    const { stage, pollsReported, pollsTotal, updatedAt, candidates, correction, province }: StoredContest =
-      JSON.parse(body);
+    const stored: StoredContest = JSON.parse(body);
+    const { stage, pollsReported, pollsTotal, updatedAt, candidates, correction, province } = stored;
     const receipt = { format, url, fetchedAt: instantIn(province, Date.parse(fetched_at)), sha256 };
     return [
       {
@@ -24,6 +24,7 @@ export async function historyOf(db: Database, electionId: string, code: string):
         pollsReported,
         pollsTotal,
         updatedAt,
+        dated: stored.dated ?? true,
         candidates,
         correction,
         withdrawn: withdrawn_at !== null,

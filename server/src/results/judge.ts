@@ -33,8 +33,8 @@ const samePolls = (a: StoredContest, b: StoredContest): boolean =>
 
 /** All but the time and the mark of a correction. */
 export const sameFigures = (a: StoredContest, b: StoredContest): boolean =>
-  JSON.stringify({ ...a, updatedAt: '', correction: false }) ===
-  JSON.stringify({ ...b, updatedAt: '', correction: false });
+  JSON.stringify({ ...a, updatedAt: '', dated: undefined, correction: false }) ===
+  JSON.stringify({ ...b, updatedAt: '', dated: undefined, correction: false });
 
 /** Decides whether figures replace those held. Two sources of one riding must never take turns. */
 export function judge(

@@ -48,6 +48,7 @@ describe('a count', () => {
       'validated*',
       'recounted*',
     ]);
+    expect(history.map(({ dated }) => dated).slice(1)).toEqual([false, true, true, true, true]);
     expect(history[2].updatedAt).toBe('2027-10-18T21:31:00-02:30');
     expect(String(await readArchived(night.tracker.store.db, history[2].receipt.sha256))).toContain(
       '1 of 10',

@@ -5,7 +5,9 @@ import { type Topic, topic } from '../store/view.ts';
 import type { Role } from './reading.ts';
 
 export interface StoredContest
-  extends Omit<Contest, 'id' | 'electionId' | 'ridingId' | 'ridingCode' | 'sourceUrl' | 'entered'> {
+  extends Omit<Contest, 'id' | 'electionId' | 'ridingId' | 'ridingCode' | 'sourceUrl' | 'entered' | 'dated'> {
+  /** Left out when the time is the source's. */
+  readonly dated?: false;
   readonly sourceUrl: string | null;
   readonly role: Role;
   readonly correction: boolean;

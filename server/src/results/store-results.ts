@@ -91,7 +91,10 @@ async function storeContest(
 ): Promise<boolean> {
   const { change, origin, fetchedAtMs } = context;
   const { ridingCode: code, nameEn, nameFr, province } = reading;
-  const stampMs = reading.stampMs ?? fileStampMs ?? fetchedAtMs;
+  const givenMs = reading.stampMs ?? fileStampMs;
+  const stampMs = givenMs ?? fetchedAtMs;
+  // Before a count, a source's stamp may be the hour at which polls will close.
+  const dated = givenMs !== undefined && !(role === 'live' && reading.stage === 'notStarted');
   const topic = contestsTopic(vote.id);
   const { body: held, marks = { stamps: {} } } = (await change.heads(topic)).get(code) ?? {};
   let next: StoredContest = {
@@ -108,8 +111,8 @@ async function storeContest(
     rejected: reading.rejected ?? null,
     electors: reading.electors ?? null,
     turnout: reading.turnout ?? null,
-    // Before a count, a source's stamp may be the hour at which polls will close.
-    updatedAt: instantIn(province, role === 'live' && reading.stage === 'notStarted' ? fetchedAtMs : stampMs),
+    updatedAt: instantIn(province, dated ? stampMs : fetchedAtMs),
+    ...(!dated && { dated }),
     sourceUrl: reading.sourceUrl ?? null,
     candidates: candidatesOf(reading.candidates, parties),
     role,

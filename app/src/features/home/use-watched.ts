@@ -3,8 +3,9 @@ import type { Contest } from '@election-tracker/core/model/contest';
 import type { Election } from '@election-tracker/core/model/election';
 import { type Riding, splitId } from '@election-tracker/core/model/riding';
 import { useAtomValue } from 'jotai';
+import { countNow } from '../../data/client';
 import { useCounting, useElections, useRidings } from '../../data/hooks';
-import { byRelevance, electionOfRiding, electionsOfMap } from '../../data/riding-elections';
+import { byRelevance, electionOfRiding, electionsOfMap, laterVoteOf } from '../../data/riding-elections';
 import { type Loadable, useDocuments } from '../../data/use-document';
 import { watchedRidingsAtom } from '../follow/follows-atom';
 
@@ -13,6 +14,7 @@ export type Watched =
       readonly kind: 'contest';
       readonly contest: Contest;
       readonly election: Election;
+      readonly later: Election | undefined;
       readonly onOldMap: boolean;
     }
   | { readonly kind: 'oldMap' }
@@ -41,7 +43,10 @@ export function useWatched(): ReadonlyMap<string, Watched> {
     const election = electionOfRiding(ridingId, all, counting);
     const contests = loaded[electionIds.indexOf(election?.id ?? '')];
     const contest = contests?.data?.find((one) => one.ridingId === ridingId);
-    if (election && contest) return { kind: 'contest', contest, election, onOldMap };
+    if (election && contest) {
+      const later = laterVoteOf(ridingId, election, all, countNow());
+      return { kind: 'contest', contest, election, later, onOldMap };
+    }
     if (onOldMap) return { kind: 'oldMap' };
     if (contests && !contests.data && contests.state !== 'missing') return { kind: 'pending', of: contests };
     return { kind: 'noResults', riding, skipped: elections.skipped + (contests?.skipped ?? 0) };

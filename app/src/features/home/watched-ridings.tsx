@@ -123,6 +123,7 @@ export function WatchedRidings(): ReactNode {
           partyOf={partyOf}
           room={room}
           news={newsSince(lastLook[riding.id], contest, language)}
+          later={one.later}
           canFollow
         />
       </Stack>

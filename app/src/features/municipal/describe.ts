@@ -1,7 +1,8 @@
 import type { Language, Province } from '@election-tracker/core/model/basics';
 import type { MunicipalPost, MunicipalVote } from '@election-tracker/core/model/municipal';
 import { hasFigures, isStanding, knownOffice, needsVote } from '@election-tracker/core/municipal/posts';
-import { formatDay } from '@election-tracker/core/text/dates';
+import { formatDateTime, formatDay } from '@election-tracker/core/text/dates';
+import { figuresTime } from '@election-tracker/core/text/figures-time';
 import { daysBetween } from '@election-tracker/core/time/day';
 import { dotted } from '../results/describe';
 import type { CalendarEvent } from '../scheduled/calendar-event';
@@ -51,6 +52,18 @@ export const advanceDaysOf = ({ advanceDays }: MunicipalVote, language: Language
     : municipalText[language].advanceFrom(
         advanceDays.map((day) => formatDay(day, language, { short: true, year: false })).join(', '),
       );
+
+export function timeOf(
+  { updatedAt, dated, posts }: Pick<MunicipalVote, 'updatedAt' | 'dated' | 'posts'>,
+  language: Language,
+): string {
+  const stage = posts.find((post) => post.stage === 'counting')?.stage;
+  return figuresTime({ updatedAt, dated: dated ?? true, stage }, language, {
+    asOf: voteText[language].asOf,
+    moment: (instant) => formatDateTime(instant, language, { short: true }),
+    short: true,
+  });
+}
 
 /** A municipal count takes one night. */
 const COUNT_DAYS = 2;

@@ -1,7 +1,7 @@
 import { municipalVotesResource } from '@election-tracker/core/api/municipal';
 import type { MunicipalVote } from '@election-tracker/core/model/municipal';
 import { ballotsOf, hasFigures, needsVote } from '@election-tracker/core/municipal/posts';
-import { formatDateTime, formatDay } from '@election-tracker/core/text/dates';
+import { formatDay } from '@election-tracker/core/text/dates';
 import { placeNames } from '@election-tracker/core/text/places';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useMemo } from 'react';
@@ -22,7 +22,7 @@ import { CalendarButton } from '../scheduled/calendar-button';
 import { DayBlock } from '../scheduled/day-block';
 import { countdown, currentDay } from '../scheduled/today';
 import { BallotCard } from './ballot-card';
-import { advanceDaysOf, eventOf, noticeOf } from './describe';
+import { advanceDaysOf, eventOf, noticeOf, timeOf } from './describe';
 import { municipalText, voteText } from './text';
 
 function Fact({ label, children }: { readonly label: string; readonly children: string }): ReactNode {
@@ -78,7 +78,7 @@ function Heading({ vote }: { readonly vote: MunicipalVote }): ReactNode {
         <Line apart>
           <SourceLink sourceId={vote.authority ?? undefined} url={vote.sourceUrl} />
           <Text variant="small" tone="muted">
-            {text.asOf(formatDateTime(vote.updatedAt, language, { short: true }))}
+            {timeOf(vote, language)}
           </Text>
         </Line>
         {remarks !== '' && (

@@ -2,10 +2,12 @@ import type { Contest, Outcome } from '@election-tracker/core/model/contest';
 import type { Election } from '@election-tracker/core/model/election';
 import { countText } from '@election-tracker/core/text/count';
 import { formatDay } from '@election-tracker/core/text/dates';
+import { stageMeaning } from '@election-tracker/core/text/stage-meaning';
 import { either, nameOf } from '@election-tracker/core/text/text';
 import type { ReactNode } from 'react';
 import { countNow } from '../../data/client';
-import { useSource } from '../../data/hooks';
+import { useElections, useSource } from '../../data/hooks';
+import { laterVoteOf } from '../../data/riding-elections';
 import { useLanguage, useText } from '../../preferences/language';
 import { Tag } from '../../ui/chip';
 import { Line, Stack } from '../../ui/line';
@@ -13,6 +15,7 @@ import { SourceLink, TextLink } from '../../ui/link';
 import { Note } from '../../ui/note';
 import { Text } from '../../ui/text';
 import { hasCount, marginLine, progressLine } from './describe';
+import { LaterVote } from './later-vote';
 import { StageOrOutcome } from './stage-or-outcome';
 import { contestText } from './text';
 
@@ -44,11 +47,12 @@ export function ContestHeader({
   const language = useLanguage();
   const text = useText(contestText);
   const source = useSource(election.authority);
+  const later = laterVoteOf(contest.ridingId, election, useElections().data ?? [], countNow());
   const { stage, outcome } = contest;
   const margin = marginLine(contest, language);
   const term = stage === 'notStarted' ? undefined : source?.stageTerms?.[stage];
   const meaning = [
-    hasCount(contest) && countText[language].stageMeaning[stage],
+    hasCount(contest) && stageMeaning(stage, election.date, countNow(), language),
     hasCount(contest) &&
       source &&
       term &&
@@ -58,6 +62,7 @@ export function ContestHeader({
 
   return (
     <Stack gap="md">
+      {later && <LaterVote election={later} />}
       <Line>
         <StageOrOutcome contest={contest} />
         {margin !== '' && stage !== 'notStarted' && <Tag label={margin} />}

@@ -2,7 +2,7 @@ import type { HistoryEntry } from '@election-tracker/core/model/contest';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { contestOf } from '../../../testing/records';
 import { keyed, marginLine, pollsLine, progressLine, voteMoment } from './describe';
-import { milestones, reaches } from './milestones';
+import { hasOwnTime, milestones, reaches } from './milestones';
 import { searchContests } from './riding-search';
 import { latestUpdate } from './totals';
 
@@ -35,6 +35,20 @@ describe('times, read in Toronto', () => {
     );
   });
 
+  test('that the source never gave are named as our reading, with the hour only during a count', () => {
+    const read = contestOf('1', [1], { dated: false, updatedAt: '2027-01-18T09:00:00-05:00' });
+    const lines = (changes: Partial<typeof read>) =>
+      (['en', 'fr'] as const).map((language) => plain(progressLine({ ...read, ...changes }, now, language)));
+    expect(lines({ stage: 'validated', pollsReported: null })).toEqual([
+      'Read on Jan. 18, 2027',
+      'Consulté le 18 janv. 2027',
+    ]);
+    expect(lines({})).toEqual([
+      '10 of 200 polls · read on Jan. 18, 2027 at 9:00 a.m.',
+      '10 bureaux sur 200 · consulté le 18 janv. 2027 à 9 h',
+    ]);
+  });
+
   test('gain their date once midnight has passed where the vote is', () => {
     expect(plain(voteMoment('2027-01-18T23:35:00-03:30', now + 25 * 60_000, 'en'))).toBe(
       'Jan. 18, 2027 at 11:35 p.m. local time',
@@ -43,7 +57,7 @@ describe('times, read in Toronto', () => {
 
   test('of a vote across zones are compared as moments, and put on the reader’s clock', () => {
     const at = (updatedAt: string) => contestOf('1', [], { updatedAt });
-    expect(latestUpdate([at('2027-01-18T23:35:00-03:30'), at('2027-01-18T20:06:00-07:00')])).toBe(
+    expect(latestUpdate([at('2027-01-18T23:35:00-03:30'), at('2027-01-18T20:06:00-07:00')])?.updatedAt).toBe(
       '2027-01-18T22:06:00-05:00',
     );
   });
@@ -96,6 +110,15 @@ describe('history', () => {
   test('of a long night is cut to the end of each stage and the corrections', () => {
     const history = [...night, entry(7, { stage: 'complete' }), entry(8, { stage: 'validated' })];
     expect(milestones(history).map(({ revision }) => revision)).toEqual([3, 6, 7, 8]);
+  });
+
+  test('gives a download’s time to the last of its entries alone', () => {
+    const history = ['a', 'b', 'b', 'b'].map((sha256, revision) =>
+      entry(revision, {
+        receipt: { format: 'test', url: 'file:test', fetchedAt: '2030-11-01T09:00:00Z', sha256 },
+      }),
+    );
+    expect(history.map((one) => hasOwnTime(one, history))).toEqual([true, false, false, true]);
   });
 
   test('is behind once the contest has other figures', () => {

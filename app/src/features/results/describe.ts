@@ -6,6 +6,7 @@ import type { Election } from '@election-tracker/core/model/election';
 import { joined } from '@election-tracker/core/share/report';
 import { countText } from '@election-tracker/core/text/count';
 import { formatDateTime, formatDay, formatMoment } from '@election-tracker/core/text/dates';
+import { figuresTime, type Timed, type TimeStyle } from '@election-tracker/core/text/figures-time';
 import { NBSP } from '@election-tracker/core/text/numbers';
 import { offsetOf } from '@election-tracker/core/time/instant';
 import { contestText } from './text';
@@ -36,15 +37,25 @@ type Polls = Pick<Contest, 'pollsReported' | 'pollsTotal'>;
 export const pollsLine = ({ pollsReported, pollsTotal }: Polls, language: Language): string =>
   pollsReported === null || pollsTotal === null ? '' : countText[language].polls(pollsReported, pollsTotal);
 
-type Figures = Polls & Pick<Contest, 'stage' | 'updatedAt'> & { readonly entered?: boolean };
+type Figures = Polls & Pick<Contest, 'stage' | 'updatedAt' | 'dated'> & { readonly entered?: boolean };
 
-/** Settled figures may have been read today. A bare time would pass them off as tonight's. */
+/** Settled figures may have been stamped today. A bare time would pass them off as tonight's. */
 export const isSettled = ({ stage, entered }: Figures): boolean => isOfficial(stage) || entered === true;
 
-export function progressLine(figures: Figures, nowMs: number, language: Language): string {
-  const moment = voteMoment(figures.updatedAt, isSettled(figures) ? null : nowMs, language);
-  return dotted(pollsLine(figures, language), contestText[language].asOf(moment));
+/** The time of figures, as a part of a `dotted` line. With no `nowMs`, it always has its day. */
+export function timePart(
+  figures: Timed,
+  nowMs: number | null,
+  language: Language,
+  asOf: TimeStyle['asOf'] = contestText[language].asOf,
+): string {
+  const moment = (instant: string): string => voteMoment(instant, figures.dated ? nowMs : null, language);
+  const time = figuresTime(figures, language, { asOf, moment, short: true });
+  return figures.dated ? time : time.charAt(0).toLowerCase() + time.slice(1);
 }
+
+export const progressLine = (figures: Figures, nowMs: number, language: Language): string =>
+  dotted(pollsLine(figures, language), timePart(figures, isSettled(figures) ? null : nowMs, language));
 
 /** An acclaimed or postponed contest has no count, so neither a stage nor a margin. */
 export const hasCount = ({ outcome }: Pick<Contest, 'outcome'>): boolean =>

@@ -7,7 +7,7 @@ import { countNow } from '../../data/client';
 import { useLanguage, useText } from '../../preferences/language';
 import { Stack } from '../../ui/line';
 import { Text } from '../../ui/text';
-import { dotted, isSettled, voteMoment } from './describe';
+import { dotted, isSettled, timePart } from './describe';
 import { contestText, resultsText } from './text';
 import { latestUpdate, stagesLine } from './totals';
 
@@ -21,15 +21,15 @@ interface Props {
 export function ElectionProgress({ election, contests, summary: { stages, polls } }: Props): ReactNode {
   const language = useLanguage();
   const text = useText(resultsText);
-  const { asOf, entered } = useText(contestText);
+  const { entered } = useText(contestText);
   const count = useText(countText);
-  const updatedAt = latestUpdate(contests);
+  const latest = latestUpdate(contests);
   const reporting = polls ? count.polls(polls.reported, polls.total) : '';
   const lines = [
     dotted(count.ridings(election.ridingCount), stagesLine(stages, language)),
     dotted(
       polls && polls.ridings < election.ridingCount ? text.pollsIn(reporting, polls.ridings) : reporting,
-      updatedAt && asOf(voteMoment(updatedAt, contests.every(isSettled) ? null : countNow(), language)),
+      latest && timePart(latest, contests.every(isSettled) ? null : countNow(), language),
     ),
 
     contests.length < election.ridingCount && text.partial(contests.length, election.ridingCount),

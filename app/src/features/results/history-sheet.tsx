@@ -13,16 +13,18 @@ import { Note } from '../../ui/note';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { keyed, progressLine } from './describe';
+import { keyed, pollsLine, progressLine } from './describe';
 import { titleOf } from './milestones';
 import { contestText } from './text';
 
 /** One update of a count: its figures, and the file that they were read from. */
 export function HistorySheet({
   entry,
+  isTimed,
   onClose,
 }: {
   readonly entry: HistoryEntry;
+  readonly isTimed: boolean;
   readonly onClose: () => void;
 }): ReactNode {
   const language = useLanguage();
@@ -30,15 +32,18 @@ export function HistorySheet({
   const partyOf = usePartyOf();
   const { stage, candidates, withdrawn, receipt } = entry;
   const total = validVotes(candidates);
+  const progress = isTimed ? progressLine(entry, countNow(), language) : pollsLine(entry, language);
   return (
     <Sheet open title={titleOf(entry, language)} onClose={onClose}>
       {withdrawn ? (
         <Note message={text.withdrawnMeaning} />
       ) : (
         <>
-          <Text variant="small" tone="muted">
-            {progressLine(entry, countNow(), language)}
-          </Text>
+          {progress !== '' && (
+            <Text variant="small" tone="muted">
+              {progress}
+            </Text>
+          )}
           {entry.correction && <Note title={text.correction} message={text.correctionMeaning} />}
           {keyed(ranked(candidates)).map(({ key, candidate }) => (
             <CandidateRow

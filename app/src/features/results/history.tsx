@@ -18,19 +18,20 @@ import { LoadingState, SkippedNote } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { uiText } from '../../ui/ui-text';
-import { dotted, isSettled, pollsLine, voteMoment } from './describe';
+import { dotted, isSettled, pollsLine, timePart } from './describe';
 import { HistorySheet } from './history-sheet';
-import { milestones, reaches, titleOf } from './milestones';
+import { hasOwnTime, milestones, reaches, titleOf } from './milestones';
 import { contestText } from './text';
 
 interface StepProps {
   readonly entry: HistoryEntry;
+  readonly isTimed: boolean;
   readonly isLatest: boolean;
   readonly isEarliest: boolean;
   readonly onOpen: (entry: HistoryEntry) => void;
 }
 
-const Step = memo(function Step({ entry, isLatest, isEarliest, onOpen }: StepProps): ReactNode {
+const Step = memo(function Step({ entry, isTimed, isLatest, isEarliest, onOpen }: StepProps): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
   const text = useText(contestText);
@@ -38,6 +39,10 @@ const Step = memo(function Step({ entry, isLatest, isEarliest, onOpen }: StepPro
   const lead = leadOf(entry.candidates);
   const margin = !entry.withdrawn && lead.kind === 'leading' ? lead.margin : null;
   const summary = lead.kind === 'leading' ? text.hadMostVotes(lead.candidate.name) : count.margin(lead);
+  const caption = dotted(
+    !entry.withdrawn && pollsLine(entry, language),
+    isTimed && timePart(entry, isSettled(entry) ? null : countNow(), language, (moment) => moment),
+  );
   return (
     <Touchable onPress={() => onOpen(entry)} style={styles.step}>
       <View style={styles.rail}>
@@ -52,12 +57,11 @@ const Step = memo(function Step({ entry, isLatest, isEarliest, onOpen }: StepPro
         <Text variant="small" tone="muted">
           {entry.withdrawn ? text.withdrawnMeaning : summary}
         </Text>
-        <Text variant="caption" tone="muted">
-          {dotted(
-            !entry.withdrawn && pollsLine(entry, language),
-            voteMoment(entry.updatedAt, isSettled(entry) ? null : countNow(), language),
-          )}
-        </Text>
+        {caption !== '' && (
+          <Text variant="caption" tone="muted">
+            {caption}
+          </Text>
+        )}
       </View>
       {margin !== null && (
         <Text figures accessibilityLabel={count.margin(lead)}>
@@ -100,6 +104,7 @@ export function History({ contest }: { readonly contest: Contest }): ReactNode {
           <Step
             key={entry.revision}
             entry={entry}
+            isTimed={hasOwnTime(entry, all)}
             isLatest={index === 0}
             isEarliest={index === shown.length - 1}
             onOpen={setOpened}
@@ -112,7 +117,9 @@ export function History({ contest }: { readonly contest: Contest }): ReactNode {
           onPress={() => setShowsAll(!showsAll)}
         />
       )}
-      {opened && <HistorySheet entry={opened} onClose={() => setOpened(null)} />}
+      {opened && (
+        <HistorySheet entry={opened} isTimed={hasOwnTime(opened, all)} onClose={() => setOpened(null)} />
+      )}
     </Section>
   );
 }

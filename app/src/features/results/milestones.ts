@@ -15,6 +15,15 @@ export function milestones(history: readonly HistoryEntry[]): readonly HistoryEn
   );
 }
 
+/** One file can give a riding's preliminary, validated and recounted figures. Its time is that of the last alone. */
+export function hasOwnTime(entry: HistoryEntry, history: readonly HistoryEntry[]): boolean {
+  const { sha256, fetchedAt } = entry.receipt;
+  return !history.some(
+    ({ revision, receipt }) =>
+      revision > entry.revision && receipt.sha256 === sha256 && receipt.fetchedAt === fetchedAt,
+  );
+}
+
 const figuresOf = ({ stage, pollsReported, candidates }: Contest | HistoryEntry): string =>
   JSON.stringify([stage, pollsReported, ranked(candidates).map(({ votes }) => votes)]);
 

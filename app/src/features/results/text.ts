@@ -112,6 +112,8 @@ export const contestText = defineText(
     copied: 'copied from the source',
     outcomeSource: 'Source',
     followedBy: (day: string) => `See the by-election of ${day}`,
+    laterVote: 'There has been a later vote here',
+    laterVoteNotHeld: (vote: string, day: string) => `${vote}, ${day}: this app has no figures for it.`,
     candidates: (count: number) => countEn(count, 'candidate'),
     tiedAt: (count: number, votes: number) =>
       `${count} candidates are tied at ${countEn(votes, 'vote')} each.`,
@@ -154,6 +156,8 @@ export const contestText = defineText(
     copied: 'chiffres recopiés de la source',
     outcomeSource: 'Source',
     followedBy: (day) => `Voir l’élection partielle du ${day}`,
+    laterVote: 'Un scrutin plus récent a eu lieu ici',
+    laterVoteNotHeld: (vote, day) => `${vote}, ${day}${NBSP}: l’application n’en a pas les chiffres.`,
     candidates: (count) => countFr(count, 'candidature'),
     tiedAt: (count, votes) => `${count} candidatures sont à égalité, avec ${countFr(votes, 'vote')} chacune.`,
     figures: 'En chiffres',

@@ -2,6 +2,7 @@ import { isOpen } from '@election-tracker/core/count/stage';
 import type { ByStage, Summary } from '@election-tracker/core/count/summary';
 import type { Language } from '@election-tracker/core/model/basics';
 import { type Contest, STAGES } from '@election-tracker/core/model/contest';
+import { latestTime, type Timed } from '@election-tracker/core/text/figures-time';
 import { NBSP } from '@election-tracker/core/text/numbers';
 import { offsetOf } from '@election-tracker/core/time/instant';
 import type { Segment } from '../../ui/bar';
@@ -33,13 +34,12 @@ export function ridingSegments({ parties }: Summary, colourOf: (partyId: string)
 }
 
 /** When the latest of these figures changed. A vote across several zones has no clock, so the reader's is used. */
-export function latestUpdate(contests: readonly Contest[]): string | undefined {
-  let latest: string | undefined;
-  for (const { updatedAt } of contests) {
-    if (latest === undefined || Date.parse(updatedAt) > Date.parse(latest)) latest = updatedAt;
-  }
+export function latestUpdate(contests: readonly Contest[]): Timed | undefined {
+  const latest = latestTime(contests);
   const offsets = new Set(contests.map(({ updatedAt }) => offsetOf(updatedAt)));
-  return latest !== undefined && offsets.size > 1 ? onPhoneClock(Date.parse(latest)) : latest;
+  return latest && offsets.size > 1
+    ? { ...latest, updatedAt: onPhoneClock(Date.parse(latest.updatedAt)) }
+    : latest;
 }
 
 /** False where everyone runs as an independent, as in Nunavut: there is then nothing to add up. */

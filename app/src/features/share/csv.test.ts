@@ -37,6 +37,18 @@ test('in French, uses semicolons and a decimal comma, and marks each row of a re
   ]);
 });
 
+test('a time of reading goes in the notes, never in the column of the source’s time', () => {
+  const read = { dated: false, stage: 'validated' } as const;
+  expect(records(csvOf(subjectOf([1], read)))[0]).toMatchObject({
+    'As of': '',
+    Notes: expect.stringMatching(/^Read on October\s18, 2027\. /),
+  });
+  expect(records(csvOf(subjectOf([1], read, { language: 'fr' })), ';')[0]).toMatchObject({
+    'En date du': '',
+    Notes: expect.stringMatching(/^Consulté le 18\soctobre 2027\. /),
+  });
+});
+
 test.each(['=1+1', '+1', '-1+2', '@SUM(A1)', ' =1', '\t=1', 'a\r\n=1', 'a,=1', 'a;=1', 'a";"=1', '＝1'])(
   'no cell starts a formula for the name %j, whichever sign a spreadsheet splits on',
   (name) => {

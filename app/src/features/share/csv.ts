@@ -1,4 +1,5 @@
 import { validVotes } from '@election-tracker/core/count/lead';
+import { sentence } from '@election-tracker/core/share/quote';
 import { joined, reportOf, type Subject } from '@election-tracker/core/share/report';
 import { shareFigure } from '@election-tracker/core/text/numbers';
 import { nameOf } from '@election-tracker/core/text/text';
@@ -20,6 +21,7 @@ export function csvOf(subject: Subject): string {
   const { columns, delimiter, decimalSign } = shareText[language];
   const report = reportOf(subject);
   const total = validVotes(contest.candidates);
+  const timeNote = !contest.dated && sentence(report.asOf);
   const rows = report.rows.map(({ candidate, party }): Record<Column, string | number | null> => {
     const listed = parties.find(({ id }) => id === candidate.partyId);
     return {
@@ -34,10 +36,10 @@ export function csvOf(subject: Subject): string {
       stage: joined([report.stage, report.outcome]),
       pollsReported: contest.pollsReported,
       pollsTotal: contest.pollsTotal,
-      asOf: contest.updatedAt,
+      asOf: contest.dated ? contest.updatedAt : null,
       source: nameOf(source, language),
       sourceUrl: contest.sourceUrl,
-      notes: joined([report.ownTerm, report.entered, report.notice], ' '),
+      notes: joined([timeNote, report.ownTerm, report.entered, report.notice], ' '),
     };
   });
   const keys = (Object.keys(columns) as Column[]).filter((key) => key !== 'mark' || report.mark);

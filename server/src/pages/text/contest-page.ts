@@ -4,6 +4,7 @@ import { contestPath, joined, reportOf, type Subject } from '@election-tracker/c
 import { countText } from '@election-tracker/core/text/count';
 import { formatDay } from '@election-tracker/core/text/dates';
 import { formatPercent } from '@election-tracker/core/text/numbers';
+import { stageMeaning } from '@election-tracker/core/text/stage-meaning';
 import { either } from '@election-tracker/core/text/text';
 import type { Tracker } from '../../tracker.ts';
 import { type Content, html } from '../html.ts';
@@ -28,6 +29,7 @@ export function contestPage(tracker: Tracker, subject: Subject): Page {
   const text = pageText[language];
   const words = countText[language];
   const report = reportOf(subject);
+  const meaning = stageMeaning(contest.stage, election.date, tracker.clock.now(), language);
   const rows = report.rows.map(({ candidate, party, votes, share }) => [
     html`${candidate.name} <small>${joined([party, candidate.incumbent === true && words.incumbent])}</small>`,
     votes,
@@ -38,7 +40,7 @@ export function contestPage(tracker: Tracker, subject: Subject): Page {
     appPath: contestPath(contest.id, language),
     body: html`
       <h1>${report.riding}</h1>
-      <p>${report.province} · <a href="${textPath(language, election.id)}">${report.election}</a></p>
+      <p>${election.jurisdiction === 'federal' && `${report.province} · `}<a href="${textPath(language, election.id)}">${report.election}</a></p>
       ${staleWarning(tracker, subject)}
       ${outcome && outcomeNote(tracker, outcome, language)}
       <p><strong>${joined([report.stage, report.polls, report.margin])}</strong> <small>${report.asOf}</small></p>
@@ -50,7 +52,7 @@ export function contestPage(tracker: Tracker, subject: Subject): Page {
           turnout !== null && text.turnout(formatPercent(String(turnout), language)),
         ]),
       )}
-      ${paragraph(joined([!outcome && words.stageMeaning[contest.stage], report.ownTerm, report.entered], ' '))}
+      ${paragraph(joined([!outcome && meaning, report.ownTerm, report.entered], ' '))}
       ${provenance(tracker, subject, contest.sourceUrl)}`,
   };
 }

@@ -3,9 +3,10 @@ import { compareText, leadOf } from '@election-tracker/core/count/lead';
 import { summarize } from '@election-tracker/core/count/summary';
 import { PROVINCES } from '@election-tracker/core/model/basics';
 import { type Contest, STAGES } from '@election-tracker/core/model/contest';
-import { electionTitle, partyLabel, quotedTime } from '@election-tracker/core/share/report';
+import { electionTitle, partyLabel, quotedFiguresTime } from '@election-tracker/core/share/report';
 import { reportText } from '@election-tracker/core/share/text';
 import { countText } from '@election-tracker/core/text/count';
+import { latestTime } from '@election-tracker/core/text/figures-time';
 import { fold } from '@election-tracker/core/text/fold';
 import { formatCount, formatShare, NOT_AVAILABLE } from '@election-tracker/core/text/numbers';
 import { placeNames } from '@election-tracker/core/text/places';
@@ -23,8 +24,11 @@ function totals({ election, parties, language }: ElectionSubject, contests: read
   const words = countText[language];
   const summary = summarize(contests, (id) => parties.some((party) => party.id === id && party.independent));
   const { stages, polls, validVotes, tied } = summary;
-  const latestMs = Math.max(...contests.map(({ updatedAt }) => Date.parse(updatedAt)));
-  const asOf = quotedTime(instantIn(election.jurisdiction, latestMs), language);
+  const latest = latestTime(contests);
+  const time = latest && {
+    ...latest,
+    updatedAt: instantIn(election.jurisdiction, Date.parse(latest.updatedAt)),
+  };
   const pollCount = polls ? words.polls(polls.reported, polls.total) : '';
   const stageRows = STAGES.filter((stage) => stages[stage] > 0).map((stage) => [
     words.stage[stage],
@@ -39,7 +43,7 @@ function totals({ election, parties, language }: ElectionSubject, contests: read
   if (tied > 0) partyRows.push([text.tied, formatCount(tied, language), NOT_AVAILABLE, NOT_AVAILABLE]);
   return html`
     ${note(contests.length < election.ridingCount && text.partial(contests.length, election.ridingCount))}
-    <p>${polls && polls.ridings < contests.length ? text.pollsOfSome(pollCount, polls.ridings) : pollCount} <small>${reportText[language].asOf(asOf)}</small></p>
+    <p>${polls && polls.ridings < contests.length ? text.pollsOfSome(pollCount, polls.ridings) : pollCount} <small>${time && quotedFiguresTime(time, language)}</small></p>
     ${table('figures', text.stages, [text.stages, text.ridings], stageRows)}
     ${
       validVotes > 0 &&

@@ -1,8 +1,10 @@
+import { contestsResource } from '@election-tracker/core/api/results';
 import { load } from 'cheerio';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { updateFeedState } from '../../ingest/feed-state.ts';
 import { authority } from '../../sources/elections-canada/feature.ts';
-import { type Harness, openHarness } from '../../testing/harness.ts';
+import { resultsTable } from '../../sources/results-table/format.ts';
+import { type Harness, openHarness, TestClock } from '../../testing/harness.ts';
 import { LARKSHAW, NIGHT, NIGHT_CATALOGUE, openNight, PAGES_FEED } from '../../testing/night.ts';
 
 async function open({ api }: Harness, path: string) {
@@ -33,6 +35,23 @@ describe('a contest page', () => {
     const fr = await open(night, en.$('a[hreflang=fr-CA]').attr('href'));
     expect([fr.$('html').attr('lang'), fr.$('h1').text()]).toEqual(['fr-CA', 'Fernholme—Anse-aux-Loutres']);
     expect(fr.rows[0]).toBe('Adèle Bramebois Libéral | 1 200 | 59,9 %');
+  });
+
+  test('of an old provincial table with no time gives the day of reading, and promises nothing', async () => {
+    await using harness = await openHarness({ clock: new TestClock('2027-01-06T13:00:00-05:00') });
+    await harness.import(
+      resultsTable,
+      'election,code,riding,candidate,party,votes,stage,incumbent,source\n' +
+        'on2025,1,Ferncombe,Zoé Aldérault,Independent,900,complete,yes,https://returns.invalid/1',
+    );
+    const [{ id }] = await harness.get(contestsResource, 'on2025');
+    const [en, fr] = [await open(harness, `/text/en/${id}`), await open(harness, `/text/fr/${id}`)];
+    expect(en.$('h1 + p').text()).toMatch(/^Ontario general election/);
+    expect(en.text).toMatch(/Read on January 6, 2027(?! at).*We do not hold the official ones/);
+    expect(fr.text).toMatch(
+      /Consulté le 6 janvier 2027(?! à).*Sortant\(e\).*Nous n’avons pas les résultats officiels/,
+    );
+    expect((await open(harness, '/text/en/on2025')).text).toMatch(/Read on January 6, 2027(?! at)/);
   });
 
   test('answers 304 until the count changes, then shows the change', async () => {

@@ -135,7 +135,7 @@ export const ministryResults: Format<Parsed> = {
     }
     return parsed;
   },
-  records: ({ votes }) => votes.map(({ updatedAt, ...vote }) => vote),
+  records: ({ votes }) => votes.map(({ updatedAt, dated, ...vote }) => vote),
   async store({ votes, leftOut }, context) {
     const held = (await context.change.all(readVotes)).filter(
       ({ authority, voteDay }) => authority === ministry.id && voteDay === votes[0]?.voteDay,

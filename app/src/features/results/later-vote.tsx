@@ -1,0 +1,20 @@
+import type { Election } from '@election-tracker/core/model/election';
+import { countText } from '@election-tracker/core/text/count';
+import { formatDay } from '@election-tracker/core/text/dates';
+import type { ReactNode } from 'react';
+import { useLanguage, useText } from '../../preferences/language';
+import { SourceLink } from '../../ui/link';
+import { Note } from '../../ui/note';
+import { contestText } from './text';
+
+/** Keeps an older result from being taken for the riding's latest. */
+export function LaterVote({ election }: { readonly election: Election }): ReactNode {
+  const language = useLanguage();
+  const text = useText(contestText);
+  const vote = countText[language].election({ ...election, ridingCount: 1 });
+  return (
+    <Note title={text.laterVote} message={text.laterVoteNotHeld(vote, formatDay(election.date, language))}>
+      <SourceLink sourceId={election.authority} url={election.sourceUrl} />
+    </Note>
+  );
+}
