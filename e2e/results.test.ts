@@ -148,6 +148,8 @@ describe.skipIf(!hasBrowser)('results during a count', () => {
           editAnswer(page, 'elections', (elections: Election[]) =>
             Object.assign(elections.find((one) => one.id === TONIGHT) ?? {}, {
               kind: 'by',
+              // The app goes by the Date header, which the test's clock does not move.
+              pollsCloseAt: '2020-01-01T00:00:00Z',
               ridingCodes: [ridingCode],
               status: 'scheduled',
               contestCount: 0,
