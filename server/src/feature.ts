@@ -17,6 +17,8 @@ export interface Feature {
   readonly migrations?: Migrations;
   /** Its tables whose rows must not come back with a restore, such as messages that may have been sent since. */
   readonly transient?: readonly string[];
+  /** Its tables of what people have asked for: a restore over a store in use must not undo an opt-out. */
+  readonly standing?: readonly string[];
   readonly formats?: readonly Format[];
   /** Feeds beside those of elections, which come from the catalogue's addresses. */
   feeds?(tracker: Omit<Tracker, 'feeds'>): Feed[];

@@ -14,6 +14,16 @@ const refuse = (code: string, cell: string, column: string, line: number, cause:
 
 export const asText: CellReader<string> = (cell) => cell;
 
+/** Authorities print these among the candidates, and copied along they would count as votes. */
+const NOT_A_PERSON =
+  /^(?:(?:grand |sous |sub ?)?totals?|totaux|rejected|declined|spoiled|valid|turnout|majority|bulletins|votes|participation|majorite)\b/;
+
+export const asCandidate: CellReader<string> = (cell, column, line) => {
+  if (NOT_A_PERSON.test(fold(cell)))
+    throw refuse('notACandidate', cell, column, line, 'which is not a candidate: remove the row');
+  return cell;
+};
+
 /** `12345`, `12,345`, `12 345`, and the same with a spreadsheet's `.00` or `,00`. */
 export const asCount: CellReader<number> = (cell, column, line) =>
   parseCount(cell.replace(/(?<=\d)[.,]00?$/, ''), column, line);

@@ -2,7 +2,7 @@ import { fold } from '@election-tracker/core/text/fold';
 import { tidy } from './cells.ts';
 import { splitRows } from './csv.ts';
 import { InputError, quote } from './problem.ts';
-import type { CellReader } from './table-cells.ts';
+import { asCount, type CellReader } from './table-cells.ts';
 import { decodeText, refuseWebPage } from './text.ts';
 import { isZip, readWorkbook } from './workbook.ts';
 
@@ -25,7 +25,16 @@ export class TableRow<Column extends string> {
   readonly #cells: readonly string[];
   readonly #positions: ReadonlyMap<Column, number>;
 
-  constructor(line: number, cells: readonly string[], positions: ReadonlyMap<Column, number>) {
+  readonly #beforeUnread: ReadonlySet<number>;
+
+  /** `beforeUnread` holds the positions that a comma parts from a column which nothing checks. */
+  constructor(
+    line: number,
+    cells: readonly string[],
+    positions: ReadonlyMap<Column, number>,
+    beforeUnread: ReadonlySet<number> = new Set(),
+  ) {
+    this.#beforeUnread = beforeUnread;
     this.line = line;
     this.#cells = cells;
     this.#positions = positions;
@@ -33,8 +42,20 @@ export class TableRow<Column extends string> {
 
   /** Undefined when the cell is blank. */
   optional<Value>(column: Column, read: CellReader<Value>): Value | undefined {
-    const cell = this.#cells[this.#positions.get(column) ?? -1];
+    const position = this.#positions.get(column) ?? -1;
+    const cell = this.#cells[position];
     if (!cell) return undefined;
+    const joined =
+      this.#beforeUnread.has(position) &&
+      read === (asCount as unknown) &&
+      `${cell},${this.#cells[position + 1]}`;
+    if (joined && /^\d{1,3},\d{3}$/.test(joined)) {
+      throw new InputError(
+        'ambiguous',
+        `${column} may be ${cell} or ${joined}: write it without the comma, or remove the next column`,
+        this.line,
+      );
+    }
     if (/\p{Cc}/u.test(cell))
       throw new InputError(
         'badCell',
@@ -111,6 +132,12 @@ export async function readTable<Column extends string>(
     else positions.set(column, position);
   }
   const width = header.cells.findLastIndex(Boolean) + 1;
+  const read = new Set(
+    [...positions].flatMap(([column, position]) => (column === 'notes' ? [] : [position])),
+  );
+  const beforeUnread = new Set(
+    layout.separator === ',' ? [...read].filter((position) => !read.has(position + 1)) : [],
+  );
   const repeatsHeader = ({ cells }: Line): boolean =>
     header.cells.every((title, position) => title === (cells[position] ?? ''));
   const rows = layout
@@ -118,7 +145,7 @@ export async function readTable<Column extends string>(
     .filter((row) => row.line > header.line && !repeatsHeader(row))
     .map(({ line, cells }) => {
       const stray = cells.slice(width).find(Boolean);
-      if (stray === undefined) return new TableRow(line, cells, positions);
+      if (stray === undefined) return new TableRow(line, cells, positions, beforeUnread);
       throw new InputError(
         'badRow',
         `${quote(stray)} lies beyond the last column: put quotes around a cell that holds the separator`,
@@ -131,6 +158,7 @@ export async function readTable<Column extends string>(
 /** One way to see the file as cells: a sheet of a workbook, or text cut at one separator. */
 interface Layout {
   readonly sheet?: string;
+  readonly separator?: string;
   readonly top: readonly Line[];
   all(): Line[];
 }
@@ -160,6 +188,7 @@ async function layoutsOf(bytes: Uint8Array): Promise<Layout[]> {
         ),
       );
     return {
+      separator: delimiter,
       top: split({ to: MAX_LINES_ABOVE_HEADER + 1, skip_records_with_error: true }),
       all: () => split({}),
     };

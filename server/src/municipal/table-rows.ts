@@ -10,7 +10,7 @@ import {
   asYesNo,
   type CellReader,
 } from '../input/table-cells.ts';
-import { asName } from '../scheduled/name-cell.ts';
+import { asCandidateName, asName } from '../scheduled/name-cell.ts';
 
 export const COLUMNS = {
   province: { aka: ['province or territory', 'province ou territoire'] },
@@ -115,7 +115,7 @@ export function readRows(rows: readonly TableRow<Column>[]) {
       ward: row.optional('ward', asNumbered),
       seat: row.optional('seat', asNumbered),
       seats: row.optional('seats', asCount),
-      name: row.optional('candidate', asName),
+      name: row.optional('candidate', asCandidateName),
       party: row.optional('party', name),
       status: row.optional('status', status),
       incumbent: row.optional('incumbent', yesNo) ?? null,

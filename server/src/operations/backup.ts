@@ -118,7 +118,11 @@ export function restore(tracker: Tracker, file: string): Promise<string | undefi
         ? join(tracker.dataDir, `before-restore-${new Date().toISOString().replace(/[-:.]/g, '')}.sqlite`)
         : undefined;
       if (kept) await backup(tracker, kept);
-      const tables = (await tablesOf(source)).filter((table) => table !== 'store');
+      const untouched = [
+        'store',
+        ...(holdsData ? tracker.features.flatMap((feature) => feature.standing ?? []) : []),
+      ];
+      const tables = (await tablesOf(source)).filter((table) => !untouched.includes(table));
       const { revision } = await source.db.selectFrom('store').select('revision').executeTakeFirstOrThrow();
       await db.transaction().execute(async (to) => {
         // Revisions go back with a restore. The new id tells clients to forget the ones that they hold.

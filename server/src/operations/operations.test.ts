@@ -115,6 +115,20 @@ describe('a backup', () => {
     expect(await votes(night)).toBe(30);
   });
 
+  test('does not undo an opt-out, yet gives an empty store its subscriptions', async () => {
+    await using night = await openNight();
+    const payload = { platform: 'ios', token: 'ab'.repeat(32), language: 'en', topics: ['riding_two-10001'] };
+    const held = async ({ tracker }) =>
+      (await tracker.store.db.selectFrom('push_subscriptions').selectAll().execute()).length;
+    const file = join(night.tracker.dataDir, 'copy.sqlite');
+    await night.api.inject({ method: 'PUT', url: '/v1/subscription', payload });
+    await backup(night.tracker, file);
+    await night.api.inject({ method: 'DELETE', url: '/v1/subscription', payload });
+    await using empty = await openHarness({ catalogue: [NIGHT_CATALOGUE] });
+    for (const { tracker } of [night, empty]) await restore(tracker, file);
+    expect([await held(night), await held(empty)]).toEqual([0, 1]);
+  });
+
   test('that is cut off, or is no backup, is refused and changes nothing', async () => {
     await using night = await openNight();
     await countTo(night, 10);

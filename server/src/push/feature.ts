@@ -32,6 +32,7 @@ const sends = ({ mode, config }: Tracker): boolean =>
 export const push: Feature = {
   settings: [pushSettings],
   migrations,
+  standing: ['push_subscriptions', 'push_audiences', 'push_activities'],
   transient: ['push_outbox', 'push_watched'],
   afterChange: queueNews,
   routes(api, tracker) {

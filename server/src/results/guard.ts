@@ -140,7 +140,7 @@ async function guardAgainstEarlier(
     const held = await change.heads(contestsTopic(other.id));
     const same = telling.filter(
       ({ ridingCode, candidates }) =>
-        votesOf(candidates) === votesOf(held.get(ridingCode)?.body.candidates ?? []),
+        held.has(ridingCode) && votesOf(candidates) === votesOf(held.get(ridingCode)?.body.candidates ?? []),
     );
     if (same.length > telling.length / 2 || (!results.partial && other.validVotes === total)) {
       throw new InputError('anotherElection', `its figures are those of ${other.id}, not ${vote.id}`);

@@ -21,16 +21,22 @@ export const incumbentsTable: Format<Incumbent[]> = {
     'Our table of the sitting members who ran in an election whose files do not mark them (CSV or XLSX)',
   maxBytes: MEGABYTE,
   async parse(bytes) {
-    const { rows } = await readTable(bytes, {
+    const { rows, ignored } = await readTable(bytes, {
       election: { aka: ['élection'] },
       'riding code': { aka: ['code de circonscription'] },
       candidate: { aka: ['candidat', 'candidature'] },
       source: { aka: ['source link', 'lien'] },
     });
+    // Every row is taken for a sitting member, so a column that says otherwise cannot be passed over.
+    if (ignored.length > 0)
+      throw new InputError(
+        'unknownColumn',
+        `the table lists sitting members alone: remove the column ${quote(ignored[0] ?? '')}`,
+      );
     if (rows.length === 0) throw new InputError('empty', 'the table has no rows');
     return rows.map((row) => ({
       electionId: row.required('election', asText).toLowerCase(),
-      ridingCode: row.required('riding code', asText),
+      ridingCode: row.required('riding code', asText).replace(/[.,]00?$/, ''),
       name: row.required('candidate', asText),
       sourceUrl: row.required('source', asLink),
       line: row.line,
@@ -49,7 +55,7 @@ export const incumbentsTable: Format<Incumbent[]> = {
         if (match === undefined || twin) {
           throw new InputError(
             'unknownCandidate',
-            `riding ${quote(ridingCode)} of ${electionId} has no single candidate called ${quote(name)}; its results must be stored first`,
+            `riding ${quote(ridingCode)} of ${electionId} has no single candidate called ${quote(name)}${contests.size === 0 ? ': its results must be stored first' : ''}`,
             line,
           );
         }

@@ -14,9 +14,18 @@ export class PartyFinder {
   readonly #byLabel = new Map<string, string>();
   readonly #seen = new Map<string, string>();
 
-  constructor(catalogue: Catalogue, jurisdiction: Jurisdiction) {
+  /** In what a person `typed`, our own short names and letters count too; in an authority's file, they could be another party's code. */
+  constructor(catalogue: Catalogue, jurisdiction: Jurisdiction, typed = false) {
     this.#jurisdiction = jurisdiction;
     const parties = catalogue.parties.filter((party) => party.jurisdiction === jurisdiction);
+    const brief = typed
+      ? parties.flatMap(({ id, shortEn, shortFr, lettersEn, lettersFr }) =>
+          [shortEn, shortFr, lettersEn, lettersFr].map((label) => ({ id, key: fold(label) })),
+        )
+      : [];
+    for (const { id, key } of brief) {
+      if (brief.every((other) => other.key !== key || other.id === id)) this.#byLabel.set(key, id);
+    }
     for (const { id, nameEn, nameFr } of parties)
       for (const label of [id, nameEn, nameFr]) this.#byLabel.set(fold(label), id);
     for (const { id, labels } of parties) for (const label of labels) this.#byLabel.set(fold(label), id);

@@ -55,7 +55,11 @@ export function defineResultsFormat({ jurisdiction, parse, ...layout }: ResultsL
         const place =
           jurisdiction ??
           requireElection(context.catalogue, results.electionId ?? context.electionId ?? '').jurisdiction;
-        return recordsOf(results, place, new PartyFinder(context.catalogue, place));
+        return recordsOf(
+          results,
+          place,
+          new PartyFinder(context.catalogue, place, results.role === 'entered'),
+        );
       });
     },
     async store(parsed, context) {

@@ -60,7 +60,7 @@ export async function storeResults(results: Results, vote: Vote, context: StoreC
   const { change, origin, catalogue } = context;
   const placed = await placeResults(results, vote, context);
   await guardResults(results, placed, vote, context);
-  const parties = new PartyFinder(catalogue, vote.jurisdiction);
+  const parties = new PartyFinder(catalogue, vote.jurisdiction, results.role === 'entered');
   const inOrder = placed.toSorted((a, b) =>
     a.ridingCode < b.ridingCode
       ? -1

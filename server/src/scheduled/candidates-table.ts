@@ -4,7 +4,7 @@ import { InputError, quote } from '../input/problem.ts';
 import { ignoredNote, readTable } from '../input/table.ts';
 import { asCount, asLink, type CellReader } from '../input/table-cells.ts';
 import { ridingCodeOf } from '../sources/provincial/names.ts';
-import { asName } from './name-cell.ts';
+import { asCandidateName, asName } from './name-cell.ts';
 import { type ListReading, storeNominees } from './nominees.ts';
 
 const COLUMNS = {
@@ -63,7 +63,7 @@ export const candidatesTable: Format<Parsed> = {
         electionId: vote.id,
         ridingCode: row.required('ridingCode', asRidingOf(vote)),
         ridingName: row.optional('ridingName', asName),
-        name: row.optional('candidate', asName),
+        name: row.optional('candidate', asCandidateName),
         party: row.optional('party', asName) ?? '',
         sourceUrl: row.required('sourceUrl', asLink),
       };

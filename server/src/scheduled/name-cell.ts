@@ -1,5 +1,5 @@
 import { InputError, quote } from '../input/problem.ts';
-import type { CellReader } from '../input/table-cells.ts';
+import { asCandidate, type CellReader } from '../input/table-cells.ts';
 
 const CONTACT_DETAIL = /\S@\S|\d{3}\W{0,2}\d{3}\W?\d{4}|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/;
 const MAX_LENGTH = 150;
@@ -20,3 +20,6 @@ export const asName: CellReader<string> = (cell, column, line) => {
     );
   return cell;
 };
+
+export const asCandidateName: CellReader<string> = (cell, column, line) =>
+  asCandidate(asName(cell, column, line), column, line);

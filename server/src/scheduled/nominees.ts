@@ -32,7 +32,7 @@ export async function storeNominees(
 ): Promise<void> {
   if (!vote.ridingCodes?.includes(ridingCode))
     throw new InputError('anotherElection', `${vote.id} is not a by-election in riding ${quote(ridingCode)}`);
-  const parties = new PartyFinder(catalogue, vote.jurisdiction);
+  const parties = new PartyFinder(catalogue, vote.jurisdiction, true);
   const nominees = candidates
     .map(({ name, party }) => ({ name, partyId: party === '' ? '' : parties.idOf({ key: party }) }))
     .sort((a, b) => compareText(fold(a.name), fold(b.name)) || compareText(a.partyId, b.partyId));

@@ -33,7 +33,7 @@ export class Change extends View {
     heads: Map<string, AnyHead>;
     before: AnyHead | undefined;
   }[] = [];
-  readonly #withdrawn = new Map<string, Set<string>>();
+  readonly #withdrawn = new Map<string, Map<string, { body: string | null }[]>>();
   #lastRevision: number | undefined;
 
   constructor(db: Database, cause: Cause, nowMs: number) {
@@ -70,16 +70,18 @@ export class Change extends View {
 
   /** The bodies of a record that the operator took down, and that must not come back. */
   async withdrawn<Body, Marks>(of: Topic<Body, Marks>, key: string): Promise<Body[]> {
-    const select = this.db
-      .selectFrom('revisions')
-      .where('topic', '=', of.name)
-      .where('withdrawn_at', 'is not', null);
-    const keys =
-      this.#withdrawn.get(of.name) ?? new Set((await select.select('key').execute()).map((row) => row.key));
-    this.#withdrawn.set(of.name, keys);
-    if (!keys.has(key)) return [];
-    const rows = await select.select('body').where('key', '=', key).execute();
-    return rows.flatMap(({ body }) => (body === null ? [] : [JSON.parse(body)]));
+    let bodies = this.#withdrawn.get(of.name);
+    if (bodies === undefined) {
+      const rows = await this.db
+        .selectFrom('revisions')
+        .select(['key', 'body'])
+        .where('topic', '=', of.name)
+        .where('withdrawn_at', 'is not', null)
+        .execute();
+      bodies = Map.groupBy(rows, (row) => row.key);
+      this.#withdrawn.set(of.name, bodies);
+    }
+    return bodies.get(key)?.flatMap(({ body }) => (body === null ? [] : [JSON.parse(body)])) ?? [];
   }
 
   writtenTo<Body, Marks>(of: Topic<Body, Marks>): Written<Body>[] {

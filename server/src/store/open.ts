@@ -30,11 +30,11 @@ async function sqlite(file: string): Promise<KyselyDialect> {
 
 async function postgres(connectionString: string): Promise<KyselyDialect> {
   const [{ Pool }, { default: cursor }] = await Promise.all([import('pg'), import('pg-cursor')]);
-  // The time limits keep a database that hangs, or a replica that froze in a write, from stopping the others.
+  // The time limits keep a query that hangs, or a replica that froze in a write, from stopping the others.
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
-    query_timeout: 60_000,
+    statement_timeout: 60_000,
     idle_in_transaction_session_timeout: 30_000,
     keepAlive: true,
   });

@@ -38,7 +38,7 @@ export const parties: PartyEntry[] = [
     ['Liberal Party', 'Parti libéral'],
     ['Liberal', 'Libéral'],
     ['LIB', 'PLC'],
-    ['Liberal', 'Libéral', 'Liberal Party of Canada', 'Parti libéral du Canada'],
+    ['Liberal', 'Libéral', 'Liberal Party of Canada', 'Parti libéral du Canada', 'LPC'],
   ),
   party(
     'con',
@@ -46,7 +46,7 @@ export const parties: PartyEntry[] = [
     ['Conservative Party', 'Parti conservateur'],
     ['Conservative', 'Conservateur'],
     ['CON', 'PCC'],
-    ['Conservative', 'Conservateur', 'Conservative Party of Canada', 'Parti conservateur du Canada'],
+    ['Conservative', 'Conservateur', 'Conservative Party of Canada', 'Parti conservateur du Canada', 'CPC'],
   ),
   party(
     'bq',
@@ -70,7 +70,7 @@ export const parties: PartyEntry[] = [
     ['Green Party', 'Parti vert'],
     ['Green', 'Vert'],
     ['GRN', 'PV'],
-    ['Green Party', 'Parti Vert', 'Green Party of Canada', 'Le Parti Vert du Canada'],
+    ['Green Party', 'Parti Vert', 'Green Party of Canada', 'Le Parti Vert du Canada', 'GPC'],
   ),
   party(
     'ppc',

@@ -1,6 +1,8 @@
 import { Count } from '@election-tracker/core/model/basics';
 import type { Stage } from '@election-tracker/core/model/contest';
+import { DAY_MS } from '@election-tracker/core/time/instant';
 import { type } from 'arktype';
+import { requireElection } from '../../catalogue/catalogue.ts';
 import type { Address } from '../../catalogue/entries.ts';
 import type { FeedRun } from '../../ingest/feed.ts';
 import { MEGABYTE, type ReadContext } from '../../ingest/format.ts';
@@ -119,13 +121,20 @@ function parse(bytes: Uint8Array, { url }: ReadContext): Results[] {
   ];
 }
 
+const ARCHIVED_WITHIN_MS = 60 * DAY_MS;
+
 async function collect(run: FeedRun, { url, when }: Address, electionId: string): Promise<void> {
   const held = await run.view.all(contestsTopic(electionId));
   // In the middle of a count, a refusal is a fault like any other.
   const underWay = when === 'live' && held.some(({ stage }) => stage === 'counting');
+  // An archive appears some weeks after its vote. Missing long after, it has moved.
+  const overdue =
+    when === 'lasting' &&
+    run.tracker.clock.now() - requireElection(run.tracker.catalogue, electionId).pollsCloseMs >
+      ARCHIVED_WITHIN_MS;
   const answer = await run.fetch(url, {
     maxBytes: quebecResults.maxBytes,
-    allow: underWay ? [] : NOTHING_YET,
+    allow: underWay || overdue ? [] : NOTHING_YET,
   });
   const parsed = answer.status === 200 ? await run.deliver(quebecResults, answer, electionId) : [];
   if (parsed?.length !== 0) return;

@@ -1,9 +1,16 @@
 import { validVotes } from '@election-tracker/core/count/lead';
 import { isOpen } from '@election-tracker/core/count/stage';
 import type { Jurisdiction } from '@election-tracker/core/model/basics';
-import { fold } from '@election-tracker/core/text/fold';
 import { InputError, quote } from '../../input/problem.ts';
-import { asCount, asLink, asMoment, asText, asYesNo, type CellReader } from '../../input/table-cells.ts';
+import {
+  asCandidate,
+  asCount,
+  asLink,
+  asMoment,
+  asText,
+  asYesNo,
+  type CellReader,
+} from '../../input/table-cells.ts';
 import { checkDistinct, checkTotal, type Group } from '../../results/file-checks.ts';
 import type { CandidateReading, ContestReading } from '../../results/reading.ts';
 import { provinceOf } from '../elections-canada/riding.ts';
@@ -11,9 +18,8 @@ import { codeOfName, isUnnumbered, ridingCodeOf } from '../provincial/names.ts';
 import { NO_AFFILIATION } from '../provincial/parties.ts';
 import { asOutcome, asStage, type Column, type Row } from './columns.ts';
 
-/** Authorities print these among the candidates, and copied along they would count as votes. */
-const NOT_A_PERSON =
-  /^(?:(?:grand |sous |sub ?)?totals?|totaux|rejected|declined|spoiled|valid|turnout|majority|bulletins|votes|participation|majorite)\b/;
+/** A list of electors may leave out those who registered at the poll. */
+const MOST_VOTES_PER_ELECTOR = 1.25;
 const WITHOUT_PARTIES: readonly Jurisdiction[] = ['NT', 'NU'];
 
 /** The rows of one riding. What concerns the whole riding may be on any one of them, or the same on several. */
@@ -56,6 +62,10 @@ export function readContest(rows: Group<Row>, place: Jurisdiction): ContestReadi
   const stated = shared('validVotes', asCount);
   if (stated !== undefined) checkTotal(`the votes of ${quote(nameEn)}`, validVotes(candidates), stated, line);
 
+  const electors = shared('electors', asCount);
+  if (electors !== undefined && validVotes(candidates) > electors * MOST_VOTES_PER_ELECTOR)
+    throw refuse('wrongTotal', `has ${validVotes(candidates)} votes from ${electors} electors`);
+
   const ridingCode =
     shared('ridingCode', (cell) => ridingCodeOf(place, cell)) ??
     (isUnnumbered(place) ? codeOfName(nameEn) : null);
@@ -69,7 +79,7 @@ export function readContest(rows: Group<Row>, place: Jurisdiction): ContestReadi
     pollsReported,
     pollsTotal,
     rejected: shared('rejected', asCount),
-    electors: shared('electors', asCount),
+    electors,
     stampMs: shared('time', asMoment(place)),
     sourceUrl,
     candidates,
@@ -84,9 +94,7 @@ function readCandidate(
   marksIncumbents: boolean,
 ): CandidateReading & { line: number } {
   const { line } = row;
-  const name = row.required('candidate', asText);
-  if (NOT_A_PERSON.test(fold(name)))
-    throw new InputError('notACandidate', `${quote(name)} is not a candidate: remove the row`, line);
+  const name = row.required('candidate', asCandidate);
   if (!counted && row.optional('votes', asCount))
     throw new InputError('badStage', `${quote(name)} has votes, in a riding where none were counted`, line);
   const key = WITHOUT_PARTIES.includes(place) ? row.optional('party', asText) : row.required('party', asText);

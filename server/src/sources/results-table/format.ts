@@ -56,7 +56,7 @@ function unknownPartiesNote(
   vote: Vote,
   { catalogue }: ReadContext,
 ): string {
-  const finder = new PartyFinder(catalogue, vote.jurisdiction);
+  const finder = new PartyFinder(catalogue, vote.jurisdiction, true);
   for (const { party } of contests.flatMap(({ candidates }) => candidates)) finder.idOf(party);
   const names = [...finder.unknown.values()].map(({ nameEn }) => quote(nameEn));
   return names.length > 0
