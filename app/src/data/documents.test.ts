@@ -1,9 +1,12 @@
+import { contestsResource } from '@election-tracker/core/api/results';
 import type { Contest } from '@election-tracker/core/model/contest';
 import type { Status } from '@election-tracker/core/model/status';
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { QueryObserver } from '@tanstack/react-query';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { CONTESTS_PATH, FakeDisk, FakeServer, TALLIES_PATH } from '../../testing/fake-server';
 import { openPhone } from '../../testing/phone';
 import { contestOf } from '../../testing/records';
+import { addressOf } from './held';
 import type { Answer } from './request';
 
 const OPENING = [
@@ -222,6 +225,18 @@ describe('freshness', () => {
     server.isDown = false;
     await phone.pull();
     expect(phone.freshness()).toEqual({ kind: 'current' });
+  });
+
+  test('dates nothing on a screen whose figures were never saved, unless it also shows some that were', async () => {
+    const phone = await openPhone(server);
+    server.isDown = true;
+    const { documents } = phone;
+    const neverOpened = documents.optionsFor(addressOf(contestsResource, 'ab2023'));
+    onTestFinished(new QueryObserver(documents.queries, neverOpened).subscribe(() => undefined));
+    await phone.pull();
+    expect(phone.freshness().kind).toBe('saved');
+    phone.leaveScreen();
+    expect(phone.freshness()).toEqual({ kind: 'screenNotSaved' });
   });
 
   test('warns when status comes through but the new figures do not', async () => {

@@ -1,19 +1,23 @@
+import { mapsResource } from '@election-tracker/core/api/maps';
 import {
   contestsResource,
   electionsResource,
   partiesResource,
   ridingsResource,
+  sourcesResource,
 } from '@election-tracker/core/api/results';
 import { isOfficial } from '@election-tracker/core/count/stage';
 import type { Contest } from '@election-tracker/core/model/contest';
-
 import { hasStopped } from '@election-tracker/core/time/overdue';
+import type { Query } from '@tanstack/react-query';
 import { addressOfQuery, type Documents, hasFailed } from './documents';
-import { type Address, announcedRevision, type Held } from './held';
+import { type Address, announcedRevision, type Held, isShapes } from './held';
 
 export type Freshness =
   | { readonly kind: 'current' }
   | { readonly kind: 'nothingSaved' }
+  /** The server cannot be reached, and the screen has no saved figures to date. It says so itself. */
+  | { readonly kind: 'screenNotSaved' }
   /** The server cannot be reached. `asOf` is when the oldest figure on screen was last known to be current. */
   | { readonly kind: 'saved'; readonly asOf: number }
   /** The server answers, but no longer hears from these sources; from any, when the list is empty. */
@@ -21,6 +25,18 @@ export type Freshness =
 
 /** These cite every authority, and hold no figures that could fall behind. */
 const NAME_LISTS = [electionsResource, partiesResource, ridingsResource].map(({ path }) => path);
+
+const WITHOUT_FIGURES = [...NAME_LISTS, sourcesResource.path, mapsResource.path];
+
+/** Whether a screen waits for its figures, and holds nothing but the names and shapes that would go with them. */
+function lacksFigures(onScreen: readonly Query[]): boolean {
+  const wanted = onScreen.filter((query) => {
+    const { path, resource } = addressOfQuery(query);
+    const isMissing = query.state.error !== null && !hasFailed(query);
+    return !isMissing && !WITHOUT_FIGURES.includes(resource.path) && !isShapes(path);
+  });
+  return wanted.length > 0 && wanted.every(({ state }) => state.data === undefined);
+}
 
 /** The sources whose silence would leave a document out of date. */
 function awaitedSources({ resource: { path } }: Address<unknown>, { document }: Held<unknown>): string[] {
@@ -46,6 +62,7 @@ export function freshnessOf(documents: Documents): Freshness {
   });
   const behind = shown.filter(({ isBehind }) => isBehind);
   if (unreachable || behind.some(({ failed }) => failed)) {
+    if (lacksFigures(documents.onScreen())) return { kind: 'screenNotSaved' };
     const times = [status, ...behind.map(({ held }) => held)].map(({ fetchedAt }) => fetchedAt);
     return { kind: 'saved', asOf: Math.min(...times) };
   }

@@ -19,7 +19,7 @@ function FreshnessBanner(): ReactNode {
   const text = useText(uiText);
   const freshness = useFreshness();
   const sources = useSources().data;
-  if (freshness.kind === 'current') return null;
+  if (freshness.kind === 'current' || freshness.kind === 'screenNotSaved') return null;
   if (freshness.kind === 'sourceLost') {
     const names = (sources ?? [])
       .filter(({ id }) => freshness.sourceIds.includes(id))
