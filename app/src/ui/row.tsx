@@ -17,15 +17,29 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   readonly leading?: ReactNode;
   /** Takes the place of the chevron. */
   readonly trailing?: ReactNode;
+  /** In large text, `trailing` goes under the words, which then have the whole width. */
+  readonly stacks?: boolean;
 }
 
 /** One line of a list or of `<Card rows>`. */
-export function Row({ title, detail, icon, leading, trailing, url, style, ...rest }: RowProps): ReactNode {
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  stacks,
+  url,
+  style,
+  ...rest
+}: RowProps): ReactNode {
   const { cramped } = useLayout();
+  const stacked = stacks && cramped;
+  const layout = [styles.row, stacked && styles.stacked, style];
   const content = (
     <>
       {leading ?? (icon && !cramped && <Icon icon={icon} />)}
-      <View style={styles.words}>
+      <View style={!stacked && styles.words}>
         <Text variant="strong">{title}</Text>
         {detail ? (
           <Text variant="small" tone="muted">
@@ -41,12 +55,12 @@ export function Row({ title, detail, icon, leading, trailing, url, style, ...res
   );
   if (!url && !rest.to && !rest.onPress)
     return (
-      <View accessible={rest.accessible} style={[styles.row, style]}>
+      <View accessible={rest.accessible} style={layout}>
         {content}
       </View>
     );
   return (
-    <Touchable url={url} {...rest} style={[styles.row, style]}>
+    <Touchable url={url} {...rest} style={layout}>
       {content}
     </Touchable>
   );
@@ -60,5 +74,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: space.md,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.sm },
   words: { flex: 1 },
 });

@@ -33,6 +33,9 @@ export interface FrameProps {
   readonly width?: 'reading' | 'wide' | 'full';
 }
 
+/** In large text, such a word ("circonscription") is wider than a small phone at the display size. */
+const LONG_WORD = /[^\s—–-]{14}/;
+
 const useIsFirstScreen = (): boolean => isTab(useRoute().name);
 
 /** The centred column that holds a screen's content. */
@@ -97,10 +100,10 @@ export function ScreenHeading({
   banners = true,
 }: FrameProps): ReactNode {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { wide, cramped } = useLayout();
   const isFirst = useIsFirstScreen();
   const heading = title !== '' && (
-    <Text variant="display" heading={1} style={styles.shrink}>
+    <Text variant={cramped && LONG_WORD.test(title) ? 'title' : 'display'} heading={1} style={styles.shrink}>
       {title}
     </Text>
   );

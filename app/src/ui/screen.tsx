@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshLoop } from '../data/client';
+import { useLayout } from '../design/layout';
 import { space } from '../design/tokens';
 import { Divider } from './card';
 import { PullToRefresh } from './pull-to-refresh';
@@ -43,7 +44,7 @@ interface ScreenProps extends FrameProps {
   readonly children?: ReactNode;
   /** False for a screen that fills the window and scrolls its own parts, such as a map. */
   readonly scroll?: boolean;
-  /** Buttons that stay at the foot of a screen that has no tab bar. */
+  /** Buttons that stay at the foot of a screen that has no tab bar. In large text they would cover it, and follow the content instead. */
   readonly buttons?: ReactNode;
 }
 
@@ -51,10 +52,13 @@ interface ScreenProps extends FrameProps {
 export function Screen({ children, scroll = true, buttons, ...frame }: ScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { ref, scrolled, scrollProps, column } = useScrolling(frame.width);
+  const { cramped } = useLayout();
+  const footing = [styles.buttons, { paddingBottom: bottom + space.lg }];
   const content = (
     <>
       <ScreenHeading {...frame} />
       {children}
+      {buttons && cramped ? <View style={footing}>{buttons}</View> : null}
     </>
   );
   return (
@@ -66,9 +70,7 @@ export function Screen({ children, scroll = true, buttons, ...frame }: ScreenPro
       ) : (
         <View style={[column, styles.stack, styles.fill]}>{content}</View>
       )}
-      {buttons ? (
-        <View style={[column, styles.buttons, { paddingBottom: bottom + space.lg }]}>{buttons}</View>
-      ) : null}
+      {buttons && !cramped ? <View style={[column, footing]}>{buttons}</View> : null}
     </ScreenFrame>
   );
 }

@@ -27,12 +27,18 @@ export function ShareRow({ name, aside, figure, percent, ...bar }: Props): React
           {name}
           {aside ? <Text variant="small" tone="muted">{` ${aside}`}</Text> : null}
         </Text>
-        <View style={styles.line}>
+        <View style={[styles.line, cramped && styles.wrapping]}>
           <Text variant="strong" figures>
             {figure}
           </Text>
           {percent !== undefined && (
-            <Text variant="small" tone="muted" align="right" figures style={{ minWidth: 51 * textScale }}>
+            <Text
+              variant="small"
+              tone="muted"
+              align="right"
+              figures
+              style={!cramped && { minWidth: 51 * textScale }}
+            >
               {percent}
             </Text>
           )}
@@ -45,6 +51,7 @@ export function ShareRow({ name, aside, figure, percent, ...bar }: Props): React
 
 const styles = StyleSheet.create({
   row: { gap: space.xs },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
   name: { flex: 1 },
 });

@@ -22,6 +22,7 @@ export function Toggle({
   return (
     <Row
       {...row}
+      stacks
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}

@@ -1,6 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useLayout } from '../../design/layout';
 import { useText } from '../../preferences/language';
 import { onboardedAtom } from '../../preferences/onboarded';
 import { Button } from '../../ui/button';
@@ -21,6 +22,7 @@ export function Onboarding(): ReactNode {
   const { appName, back } = useText(uiText);
   const setOnboarded = useSetAtom(onboardedAtom);
   const hasRiding = useAtomValue(watchedRidingsAtom).length > 0;
+  const { cramped } = useLayout();
   const [index, setIndex] = useState(0);
   const step = STEPS[index] ?? 'welcome';
   const next = () => (index + 1 < STEPS.length ? setIndex(index + 1) : void setOnboarded(true));
@@ -34,6 +36,8 @@ export function Onboarding(): ReactNode {
     return () => listener.remove();
   }, [index]);
 
+  // In large text, the help would push the field and its results out of a short window.
+  const help = <Text tone="muted">{text.ridingHelp}</Text>;
   const isSkipped = step === 'riding' && !hasRiding;
   const buttons = (
     <>
@@ -57,8 +61,9 @@ export function Onboarding(): ReactNode {
       {step === 'welcome' && <Welcome />}
       {step === 'riding' && (
         <>
-          <Text tone="muted">{text.ridingHelp}</Text>
+          {!cramped && help}
           <RidingFinder onDone={next} />
+          {cramped && help}
         </>
       )}
       {step === 'alerts' && <AlertsOptIn />}

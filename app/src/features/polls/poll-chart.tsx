@@ -6,6 +6,7 @@ import { legible } from '../../design/legible';
 import { useColours, useScheme } from '../../design/theme';
 import { space } from '../../design/tokens';
 import { Swatch } from '../../ui/bar';
+import { FigureLine } from '../../ui/figure-line';
 import { Text } from '../../ui/text';
 
 export interface PollBar {
@@ -79,15 +80,21 @@ export const PollChart = memo(function PollChart({ bars, width }: Props): ReactN
               </Text>
             </View>
           ) : (
-            <View key={key} accessible role="listitem" aria-label={`${name} ${figure}`} style={styles.line}>
-              <Swatch colour={colour} />
-              <Text variant="small" style={styles.name}>
-                {name}
-              </Text>
-              <Text variant="smallStrong" figures>
-                {figure}
-              </Text>
-            </View>
+            <FigureLine
+              key={key}
+              accessible
+              role="listitem"
+              aria-label={`${name} ${figure}`}
+              style={styles.line}
+              mark={<Swatch colour={colour} />}
+              figure={
+                <Text variant="smallStrong" figures>
+                  {figure}
+                </Text>
+              }
+            >
+              <Text variant="small">{name}</Text>
+            </FigureLine>
           ),
         )}
       </View>
@@ -106,6 +113,5 @@ const styles = StyleSheet.create({
   },
   labels: { flexDirection: 'row' },
   label: { flex: 1, alignItems: 'center' },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xxs },
-  name: { flex: 1 },
+  line: { paddingVertical: space.xxs },
 });

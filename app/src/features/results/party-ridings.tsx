@@ -11,12 +11,14 @@ import { space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
 import { StackedBar, Swatch } from '../../ui/bar';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/row';
+import { FigureLine } from '../../ui/figure-line';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { hasCount } from './describe';
 import { resultsText } from './text';
 import { ridingSegments, stagesLine } from './totals';
+
+const SWATCH_WIDTH = 12;
 
 interface TotalProps {
   readonly name: string;
@@ -28,18 +30,23 @@ interface TotalProps {
 function Total({ name, detail, colour, count }: TotalProps): ReactNode {
   const language = useLanguage();
   return (
-    <Row
-      accessible
-      title={name}
-      detail={detail}
-      leading={<View style={styles.swatch}>{colour && <Swatch colour={colour} />}</View>}
-      trailing={
-        <Text variant="title" figures>
-          {formatCount(count, language)}
+    <View accessible>
+      <FigureLine
+        mark={<View style={styles.swatch}>{colour && <Swatch colour={colour} />}</View>}
+        figure={
+          <Text variant="title" figures>
+            {formatCount(count, language)}
+          </Text>
+        }
+      >
+        <Text variant="strong">{name}</Text>
+      </FigureLine>
+      {detail ? (
+        <Text variant="small" tone="muted" style={styles.detail}>
+          {detail}
         </Text>
-      }
-      style={styles.total}
-    />
+      ) : null}
+    </View>
   );
 }
 
@@ -93,6 +100,6 @@ export function PartyRidings({
 }
 
 const styles = StyleSheet.create({
-  total: { alignItems: 'flex-start', gap: space.sm, minHeight: 0, paddingVertical: 0 },
-  swatch: { width: 12, paddingTop: 5 },
+  swatch: { width: SWATCH_WIDTH },
+  detail: { paddingLeft: SWATCH_WIDTH + space.sm },
 });

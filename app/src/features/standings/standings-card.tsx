@@ -8,6 +8,7 @@ import { useLayout } from '../../design/layout';
 import { space } from '../../design/tokens';
 import { useText } from '../../preferences/language';
 import { Card } from '../../ui/card';
+import { FigureLine } from '../../ui/figure-line';
 import { TextLink } from '../../ui/link';
 import { Section } from '../../ui/section';
 import { LoadingState } from '../../ui/states';
@@ -31,21 +32,21 @@ export function StandingsSummary({ document }: { readonly document: Document<Sta
       <SeatDiagram benches={benches} total={document.data.totalSeats} small={narrow} />
       <View role="list" style={styles.benches}>
         {benches.map((bench) => (
-          <View
+          <FigureLine
             key={bench.key}
             accessible
             role="listitem"
             aria-label={text.seatsOf(bench.name, bench.seats)}
-            style={[styles.bench, narrow && styles.whole]}
+            style={narrow ? styles.whole : styles.half}
+            mark={<BenchMark bench={bench} />}
+            figure={
+              <Text variant="strong" figures>
+                {bench.seats}
+              </Text>
+            }
           >
-            <BenchMark bench={bench} />
-            <Text variant="small" style={styles.name}>
-              {bench.short}
-            </Text>
-            <Text variant="strong" figures>
-              {bench.seats}
-            </Text>
-          </View>
+            <Text variant="small">{bench.short}</Text>
+          </FigureLine>
         ))}
       </View>
       <StandingsSource document={document} />
@@ -67,7 +68,6 @@ export function StandingsCard(): ReactNode {
 
 const styles = StyleSheet.create({
   benches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
-  bench: { width: '47%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  half: { width: '48%' },
   whole: { width: '100%' },
-  name: { flex: 1 },
 });

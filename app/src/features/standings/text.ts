@@ -23,7 +23,7 @@ export const standingsText = defineText(
     house: 'Chambre des communes',
     title: 'Répartition des sièges',
     details: 'Par province',
-    vacant: 'Vacants',
+    vacant: 'Vacant',
     seats: 'sièges',
     seatsOf: (name, seats) => `${name}${NBSP}: ${countFr(seats, 'siège')}`,
     asOf: (time) => `Relevé${NBSP}: ${time}`,

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useLayout } from '../design/layout';
+import { space } from '../design/tokens';
+
+interface Props extends ViewProps {
+  /** A swatch. */
+  readonly mark: ReactNode;
+  readonly figure: ReactNode;
+}
+
+/** A mark, a name (the children) and a figure. In large text the figure drops a line rather than split the name. */
+export function FigureLine({ mark, figure, children, style, ...rest }: Props): ReactNode {
+  const { cramped } = useLayout();
+  return (
+    <View {...rest} style={[styles.line, cramped && styles.wrapping, style]}>
+      <View style={[styles.line, styles.shrink]}>
+        {mark}
+        <View style={styles.shrink}>{children}</View>
+      </View>
+      <View style={styles.figure}>{figure}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  shrink: { flexShrink: 1 },
+  figure: { marginLeft: 'auto' },
+});
