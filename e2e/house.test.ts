@@ -42,6 +42,16 @@ const idsOf = async (page: Page): Promise<string> =>
 const labelsOf = (scope: Pick<Page, 'getByRole'>): Promise<(string | null)[]> =>
   scope.getByRole('listitem').evaluateAll((items) => items.map((item) => item.getAttribute('aria-label')));
 
+const rewrite = (page: Page, addresses: string, change: (body: string) => string): Promise<unknown> =>
+  page.route(addresses, async (route) => {
+    const reply = await fetch(route.request().url());
+    await route.fulfill({
+      status: reply.status,
+      contentType: 'application/json',
+      body: change(await reply.text()),
+    });
+  });
+
 describe.skipIf(!hasBrowser)('the House and the polls', () => {
   let server: TestServer;
   beforeAll(async () => {
@@ -115,17 +125,66 @@ describe.skipIf(!hasBrowser)('the House and the polls', () => {
     await expect.poll(() => idsOf(page)).toBe('e-12343,e-998');
   });
 
+  test('a saved list keeps a petition that has closed since, says so with the year, and offers no signing', async () => {
+    const { page } = await openApp(`${server.url}/petitions`, {
+      prepare: async (blank) => {
+        await blank.clock.install();
+        await rewrite(blank, '**/v1/**', (body) => body.replace('"mode":"live"', '"mode":"saved"'));
+      },
+    });
+    const row = rowsOf(page).filter({ hasText: 'e-40' });
+    await expect.poll(() => row.innerText()).toMatch(/closes\s.*, \d{4}$/);
+    await page.route('**/v1/**', (route) => route.abort());
+    await page.clock.fastForward(2 * DAY_MS + HOUR_MS);
+    await expect.poll(() => row.innerText()).toMatch(/closed\s.*, \d{4}$/);
+    expect(await rowsOf(page).first().innerText()).toContain('closes');
+    await row.click();
+    await page.getByText(/^Closed .*, \d{4} at .* It can no longer be signed/).waitFor();
+    expect(await page.getByRole('button', { name: /^Sign/ }).count()).toBe(0);
+  });
+
+  test('the French list says when petitions are in English only', async () => {
+    const { page } = await openApp(`${server.url}/petitions`, {
+      language: 'fr',
+      prepare: (blank) =>
+        rewrite(blank, '**/v1/petitions', (body) => body.replace(/"titleFr":"[^"]*"/, '"titleFr":""')),
+    });
+    await expect
+      .poll(() => page.getByRole('main').innerText())
+      .toMatch(/certaines de ces pétitions .* qu’en anglais/);
+  });
+
+  test('offline, a screen that was never opened does not claim to show saved results', async () => {
+    const { page } = await openApp(`${server.url}/more`);
+    await page.waitForLoadState('networkidle');
+    await page.route('**/v1/**', (route) => route.abort());
+    await page.goto(`${server.url}/polls`);
+    await page.getByText('no copy is saved on this device').waitFor();
+    expect(await page.getByRole('main').innerText()).not.toContain('Showing saved results');
+  });
+
+  test.each(['polls', 'standings'])(
+    'in large French text on a small phone, no figure of /%s leaves its line',
+    async (path) => {
+      const { page } = await openApp(`${server.url}/${path}`, {
+        language: 'fr',
+        largeText: true,
+        width: 320,
+      });
+      const lines = page.getByRole('listitem');
+      await lines.getByText('Conservateur').first().waitFor();
+      expect(
+        await lines.evaluateAll((all) =>
+          all.filter((line) => line.scrollWidth > line.clientWidth).map((line) => line.textContent),
+        ),
+      ).toEqual([]);
+    },
+  );
+
   test("a signing link that is not on the House's hosts is not offered", async () => {
     const { page } = await openApp(`${server.url}/petitions/e-40`, {
-      prepare: async (blank) => {
-        await blank.route('**/v1/petitions', async (route) => {
-          const body = await (await fetch(route.request().url())).text();
-          await route.fulfill({
-            contentType: 'application/json',
-            body: body.replaceAll('www.ourcommons.ca', 'example.org'),
-          });
-        });
-      },
+      prepare: (blank) =>
+        rewrite(blank, '**/v1/petitions', (body) => body.replaceAll('www.ourcommons.ca', 'example.org')),
     });
     await page.getByRole('heading', { name: 'Lighthouses' }).waitFor();
     expect(await page.getByRole('button', { name: /Sign|Share/ }).count()).toBe(0);

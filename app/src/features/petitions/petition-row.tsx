@@ -13,8 +13,10 @@ import { petitionsText } from './text';
 
 export const PetitionRow = memo(function PetitionRow({
   petition,
+  closed,
 }: {
   readonly petition: Petition;
+  readonly closed: boolean;
 }): ReactNode {
   const language = useLanguage();
   const text = useText(petitionsText);
@@ -41,7 +43,7 @@ export const PetitionRow = memo(function PetitionRow({
         </View>
       </View>
       <Text variant="small" tone="muted">
-        {text.byAndUntil(sponsor, formatDay(closesAt, language, { short: true, year: false }))}
+        {text[closed ? 'byAndClosed' : 'byAndUntil'](sponsor, formatDay(closesAt, language, { short: true }))}
       </Text>
     </Touchable>
   );

@@ -2,9 +2,11 @@ import type { Document } from '@election-tracker/core/api/document';
 import type { Petition } from '@election-tracker/core/model/petition';
 import { formatDateTime, formatDay } from '@election-tracker/core/text/dates';
 import { formatCount } from '@election-tracker/core/text/numbers';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { serverNow } from '../../data/client';
 import { useLayout } from '../../design/layout';
 import { space } from '../../design/tokens';
 import type { ScreenProps } from '../../navigation/go';
@@ -12,6 +14,7 @@ import { useLanguage, useText } from '../../preferences/language';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/line';
 import { SourceLink } from '../../ui/link';
+import { Note } from '../../ui/note';
 import { phoneMoment } from '../../ui/phone-clock';
 import { Screen } from '../../ui/screen';
 import { Columns, Section } from '../../ui/section';
@@ -20,7 +23,7 @@ import { Text } from '../../ui/text';
 import { dotted } from '../results/describe';
 import { SourceNotice } from '../results/source-notice';
 import { SignaturesByProvince } from './breakdown';
-import { categoryOf, keywordsOf } from './describe';
+import { categoryOf, hasClosed, keywordsOf } from './describe';
 import { pageLink } from './house-link';
 import { PetitionWording } from './petition-wording';
 import { PostButton } from './post-button';
@@ -38,6 +41,8 @@ function CountCard({ petition, document }: Props): ReactNode {
   const text = useText(petitionText);
   const { noEndorsement } = useText(petitionsText);
   const { signatures, countedAt, closesAt } = petition;
+  const closing = formatDateTime(closesAt, language, { short: true });
+  const closed = hasClosed(petition, serverNow());
   return (
     <Card>
       <Stack gap="xxs">
@@ -52,9 +57,13 @@ function CountCard({ petition, document }: Props): ReactNode {
         </Text>
         <SourceLink sourceId={document.sources[0]} url={pageLink(petition, language)} />
       </Stack>
-      <Text variant="small">{text.closes(formatDateTime(closesAt, language, { short: true }))}</Text>
+      {closed ? (
+        <Note icon={CalendarX} message={text.closed(closing)} />
+      ) : (
+        <Text variant="small">{text.closes(closing)}</Text>
+      )}
       <Stack>
-        <SignButton petition={petition} />
+        {!closed && <SignButton petition={petition} />}
         <PostButton petition={petition} mode={document.mode} />
       </Stack>
       <Text variant="caption" tone="muted" align="center">

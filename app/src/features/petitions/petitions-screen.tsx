@@ -6,6 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
+import { serverNow } from '../../data/client';
 import { useDocument } from '../../data/use-document';
 import { useLanguage, useText } from '../../preferences/language';
 import { Line } from '../../ui/line';
@@ -16,6 +17,7 @@ import { ListScreen, Screen } from '../../ui/screen';
 import { EmptyState, Pending, SkippedNote } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { SourceNotice } from '../results/source-notice';
+import { hasClosed, isTitledIn } from './describe';
 import { houseLink } from './house-link';
 import { PetitionFilters } from './petition-filters';
 import { PetitionRow } from './petition-row';
@@ -26,7 +28,9 @@ import { useSearchReady } from './use-search-ready';
 const UNFILTERED: PetitionFilter = { query: '', category: null, order: 'mostSigned' };
 
 const keyOf = ({ id }: Petition): string => id;
-const renderItem = (petition: Petition): ReactNode => <PetitionRow petition={petition} />;
+const renderItem = (petition: Petition): ReactNode => (
+  <PetitionRow petition={petition} closed={hasClosed(petition, serverNow())} />
+);
 
 function ListNote({ list, saved }: { readonly list: PetitionList; readonly saved: boolean }): ReactNode {
   const text = useText(petitionsText);
@@ -79,6 +83,7 @@ export function PetitionsScreen(): ReactNode {
       </Screen>
     );
   }
+  const untranslated = petitions.data.filter((petition) => !isTitledIn(petition, language)).length;
   const countedAt = petitions.data[0]?.countedAt ?? about.asOf;
   return (
     <ListScreen
@@ -90,6 +95,14 @@ export function PetitionsScreen(): ReactNode {
       header={
         <>
           <ListNote list={about} saved={mode === 'saved'} />
+          {untranslated > 0 && (
+            <Note
+              icon={Info}
+              message={
+                untranslated === petitions.data.length ? text.allOtherLanguage : text.someOtherLanguage
+              }
+            />
+          )}
           <SkippedNote count={petitions.skipped} />
           <PetitionFilters
             key={resets}
