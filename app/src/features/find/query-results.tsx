@@ -7,6 +7,7 @@ import { LoadingState, Pending } from '../../ui/states';
 import { AnswerView } from './answer-view';
 import { type Asked, ask } from './ask';
 import { NameResults } from './name-results';
+import { UnlistedNote } from './unlisted-note';
 import { useKnownRidings } from './use-known-ridings';
 import { useResult } from './use-result';
 
@@ -42,16 +43,26 @@ export function QueryResults({ typed, query, settled, onChoose }: Props): ReactN
   const [last, setLast] = useState(answer);
   if (answer !== undefined && answer !== last) setLast(answer);
 
-  if (names.length > 0) return <NameResults matches={names} />;
+  const unlisted = isName && ridings.data && <UnlistedNote ridings={ridings.data} />;
+  if (names.length > 0)
+    return (
+      <>
+        <NameResults matches={names} />
+        {unlisted}
+      </>
+    );
   if (isName && ridings.data === undefined) return <Pending of={ridings} />;
   const shown = answer ?? (query.kind === 'address' && isAList(last) ? last : undefined);
   if (shown === undefined) return wanted ? <LoadingState rows={2} /> : null;
   return (
-    <AnswerView
-      answer={isName && shown.kind === 'unreachable' ? { kind: 'nothing' } : shown}
-      settled={settled && answer !== undefined}
-      onChoose={onChoose}
-      onRetry={() => setAttempt({})}
-    />
+    <>
+      <AnswerView
+        answer={isName && shown.kind === 'unreachable' ? { kind: 'nothing' } : shown}
+        settled={settled && answer !== undefined}
+        onChoose={onChoose}
+        onRetry={() => setAttempt({})}
+      />
+      {unlisted}
+    </>
   );
 }

@@ -22,7 +22,11 @@ export const findText = defineText(
     namesOnly:
       'These match by name only. A town can hold several ridings: an address or a postal code tells which.',
     moreNames: (count: string) => `Keep typing to narrow down these ${count} ridings.`,
-    noName: 'No riding has that name. For an address, start with its number, or try a postal code.',
+    noName:
+      'No riding in our list has that name. For an address, start with its number, or try a postal code.',
+    unlisted: (places: string) =>
+      `Our list lacks the provincial or territorial ridings of these places: ${places}.`,
+    federalOnly: 'Our list holds no provincial or territorial ridings.',
     town: (names: string) =>
       `A place name does not settle the riding (${names}). Add the number and the street, or try a postal code.`,
 
@@ -89,7 +93,10 @@ export const findText = defineText(
       'Seul le nom correspond. Une ville peut compter plusieurs circonscriptions\u00a0: une adresse ou un code postal indique la vôtre.',
     moreNames: (count) => `Continuez à écrire pour choisir parmi ces ${count} circonscriptions.`,
     noName:
-      'Aucune circonscription ne porte ce nom. Pour une adresse, commencez par le numéro, ou essayez un code postal.',
+      'Aucune circonscription de notre liste ne porte ce nom. Pour une adresse, commencez par le numéro, ou essayez un code postal.',
+    unlisted: (places) =>
+      `Notre liste ne contient pas les circonscriptions provinciales ou territoriales de ces endroits\u00a0: ${places}.`,
+    federalOnly: 'Notre liste ne contient aucune circonscription provinciale ou territoriale.',
     town: (names) =>
       `Un nom de lieu ne suffit pas à trouver la circonscription (${names}). Ajoutez le numéro et la rue, ou essayez un code postal.`,
 

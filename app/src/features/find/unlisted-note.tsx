@@ -1,0 +1,25 @@
+import { compareText } from '@election-tracker/core/count/lead';
+import { PROVINCES } from '@election-tracker/core/model/basics';
+import type { Riding } from '@election-tracker/core/model/riding';
+import { fold } from '@election-tracker/core/text/fold';
+import { placeNames } from '@election-tracker/core/text/places';
+import type { ReactNode } from 'react';
+import { useText } from '../../preferences/language';
+import { Text } from '../../ui/text';
+import { findText } from './text';
+import { unlistedPlaces } from './unlisted';
+
+/** Says whose ridings were not searched, so that a real riding is not taken for one that does not exist. */
+export function UnlistedNote({ ridings }: { readonly ridings: readonly Riding[] }): ReactNode {
+  const text = useText(findText);
+  const places = useText(placeNames);
+  const names = unlistedPlaces(ridings)
+    .map((place) => places[place])
+    .sort((a, b) => compareText(fold(a), fold(b)));
+  if (names.length === 0) return null;
+  return (
+    <Text variant="small" tone="muted">
+      {names.length === PROVINCES.length ? text.federalOnly : text.unlisted(names.join(', '))}
+    </Text>
+  );
+}
