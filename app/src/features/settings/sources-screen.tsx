@@ -1,6 +1,7 @@
 import { JURISDICTIONS, type Language } from '@election-tracker/core/model/basics';
 import type { Source } from '@election-tracker/core/model/source';
 import type { SourceHealth } from '@election-tracker/core/model/status';
+import { formatDay } from '@election-tracker/core/text/dates';
 import { placeNames } from '@election-tracker/core/text/places';
 import { nameOf } from '@election-tracker/core/text/text';
 import Info from 'lucide-react-native/icons/info';
@@ -26,11 +27,13 @@ import { settingsText } from './text';
 
 function healthLine({ changedAt, checkedAt }: SourceHealth, isSaved: boolean, language: Language): string {
   const text = settingsText[language];
-  const [changed, checked] = [changedAt, checkedAt].map((at) => at && phoneMoment(Date.parse(at), language));
-  const latest = checked ?? changed;
+  const latest = checkedAt ?? changedAt;
   if (!latest) return text.neverRead;
-  if (isSaved) return text.savedOn(latest);
-  return changed && checked ? text.changedAndChecked(changed, checked) : text.checked(latest);
+  if (isSaved) return text.savedOn(formatDay(latest, language));
+  const moment = (at: string): string => phoneMoment(Date.parse(at), language);
+  return changedAt && checkedAt
+    ? text.changedAndChecked(moment(changedAt), moment(checkedAt))
+    : text.checked(moment(latest));
 }
 
 function SourceCard({ source }: { readonly source: Source }): ReactNode {

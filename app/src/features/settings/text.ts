@@ -32,7 +32,7 @@ export const settingsText = defineText(
     changedAndChecked: (changed: string, checked: string) =>
       `Source last changed ${changed}; checked ${checked}`,
     checked: (checked: string) => `Checked ${checked}`,
-    savedOn: (moment: string) => `Latest file saved ${moment}`,
+    savedOn: (day: string) => `Latest file saved on ${day}`,
     neverRead: 'Not read yet',
     health: { ok: '', failing: 'Not answering', paused: 'Paused' } satisfies Record<
       SourceHealth['state'],
@@ -70,7 +70,7 @@ export const settingsText = defineText(
     changedAndChecked: (changed, checked) =>
       `Dernier changement à la source${NBSP}: ${changed}; vérification${NBSP}: ${checked}`,
     checked: (checked) => `Vérification${NBSP}: ${checked}`,
-    savedOn: (moment) => `Dernier fichier enregistré${NBSP}: ${moment}`,
+    savedOn: (day) => `Dernier fichier enregistré le ${day}`,
     neverRead: 'Aucune lecture pour l’instant',
     health: { ok: '', failing: 'Ne répond pas', paused: 'En pause' },
     authorities: 'Autorités électorales',
