@@ -150,6 +150,25 @@ describe.skipIf(!hasBrowser)('the map in a rehearsal', () => {
     expect(own.map(({ id }) => id)).toEqual(expect.arrayContaining(await linkedContests(page)));
   });
 
+  test('a reload keeps the list and the chosen party, and an unknown party is ignored', async () => {
+    const { page } = await openApp(`${settled()}&parties=nobody`, WIDE);
+    const own = contests.filter((contest) => frontOf(contest) === 'ca-harbour');
+    const listed = (count: number) =>
+      page
+        .getByRole('status')
+        .filter({ hasText: new RegExp(`^${count} ridings`) })
+        .waitFor();
+    const chip = page.getByRole('button', { name: `Harbour ${own.length}:` });
+    await page.getByRole('button', { name: 'Show as a list' }).click();
+    await listed(contests.length);
+    await chip.click();
+    await page.waitForURL(/parties=ca-harbour/);
+    await page.reload();
+    await listed(own.length);
+    await chip.click();
+    await expect.poll(() => page.url()).toBe(`${settled()}&view=list`);
+  });
+
   test('a finger pinches, drags, double-taps and opens a downtown riding', async () => {
     const { page } = await openApp(settled(), { context: STILL });
     const view = await boxOf(page);

@@ -1,7 +1,8 @@
 /** Every screen, with what it takes. Parameters are strings from an address, so a screen must expect any value. */
 export type Routes = {
   Home: undefined;
-  Map: { election?: string } | undefined;
+  /** `view` is `map` or `list`, and `parties` the ids of the chips that are on, with commas between. */
+  Map: { election?: string; view?: string; parties?: string } | undefined;
   Municipal: { province?: string } | undefined;
   Petitions: undefined;
   More: undefined;

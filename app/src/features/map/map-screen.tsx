@@ -21,7 +21,7 @@ import { BareMap } from './bare-map';
 import { ElectionList } from './election-list';
 import { ElectionMap } from './election-map';
 import { mapText } from './text';
-import { useReading } from './use-reading';
+import { type PartyChoice, useReading } from './use-reading';
 import { useAtlas, useMaps } from './use-shapes';
 
 /** A count that is running, else the latest federal general election, else whatever is latest. */
@@ -32,16 +32,16 @@ function usualElection(elections: readonly Election[], counting: readonly string
   return among.find(({ jurisdiction, kind }) => jurisdiction === 'federal' && kind === 'general') ?? among[0];
 }
 
-interface Props {
+interface Props extends PartyChoice {
   readonly election: Election;
   readonly frame: FrameProps;
   readonly asList: boolean;
   readonly setAsList: (asList: boolean) => void;
 }
 
-function MapOrList({ election, frame, asList, setAsList }: Props): ReactNode {
+function MapOrList({ election, frame, asList, setAsList, ...choice }: Props): ReactNode {
   const text = useText(mapText);
-  const reading = useReading(election);
+  const reading = useReading(election, choice);
   const atlas = useAtlas(election.mapId);
   if (atlas.state !== 'ready' && atlas.state !== 'loading')
     return (
@@ -74,14 +74,14 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactNode 
   const { wide } = useLayout();
   const federalMap = useMaps()?.find(({ jurisdiction }) => jurisdiction === 'federal');
   const [choosing, setChoosing] = useState(false);
-  const [asList, setAsList] = useState(false);
+  const [screenReader, setScreenReader] = useState(false);
   useEffect(() => {
     // A browser cannot tell, and always says yes.
-    if (Platform.OS !== 'web') void AccessibilityInfo.isScreenReaderEnabled().then(setAsList);
+    if (Platform.OS !== 'web') void AccessibilityInfo.isScreenReaderEnabled().then(setScreenReader);
   }, []);
 
   const all = elections.data ?? [];
-  const wantedId = route.params?.election;
+  const { election: wantedId, view, parties } = route.params ?? {};
   const election =
     wantedId === undefined ? usualElection(all, counting) : all.find(({ id }) => id === wantedId);
   const titleAction = { label: results.chooseElection, onPress: () => setChoosing(true) };
@@ -100,8 +100,10 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactNode 
           key={election.id}
           election={election}
           frame={frame}
-          asList={asList}
-          setAsList={setAsList}
+          asList={view === undefined ? screenReader : view === 'list'}
+          setAsList={(asList) => navigation.setParams({ view: asList ? 'list' : 'map' })}
+          parties={parties}
+          setParties={(chosen) => navigation.setParams({ parties: chosen })}
         />
       );
     const hasAny = all.some(({ contestCount }) => contestCount > 0);
@@ -132,7 +134,9 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map'>): ReactNode 
         open={choosing}
         elections={all.filter(({ id, contestCount }) => contestCount > 0 || id === election?.id)}
         selectedId={election?.id}
-        onSelect={({ id }) => navigation.setParams({ election: id })}
+        onSelect={({ id }) =>
+          navigation.setParams({ election: id, parties: id === election?.id ? parties : undefined })
+        }
         onClose={() => setChoosing(false)}
       />
     </>

@@ -1,7 +1,7 @@
 import type { Summary } from '@election-tracker/core/count/summary';
 import type { Contest } from '@election-tracker/core/model/contest';
 import type { Election } from '@election-tracker/core/model/election';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useContests } from '../../data/hooks';
 import type { Loadable } from '../../data/use-document';
 import { useSummary } from '../results/use-summary';
@@ -19,17 +19,31 @@ export interface Reading extends PartyLooks {
   toggleParty(partyId: string): void;
 }
 
-export function useReading(election: Election): Reading {
+export interface PartyChoice {
+  /** Ids with commas between, as in the address. */
+  readonly parties: string | undefined;
+  setParties(parties: string | undefined): void;
+}
+
+export function useReading(election: Election, { parties, setParties }: PartyChoice): Reading {
   const contests = useContests(election.id);
-  const [chosen, setChosen] = useState<readonly string[]>([]);
+  const summary = useSummary(contests).data;
+  // An address may name a party that has no chip here, and so could never be turned off.
+  const known = String(parties ?? '')
+    .split(',')
+    .filter((id) => summary?.parties.some(({ partyId }) => partyId === id))
+    .join();
+  const only = useMemo(() => new Set(known.split(',').filter(Boolean)), [known]);
   return {
     ...usePartyLooks(contests.data),
     election,
     contests,
-    summary: useSummary(contests).data,
+    summary,
     comparing: useComparison(election, contests),
-    only: useMemo(() => new Set(chosen), [chosen]),
+    only,
     toggleParty: (id) =>
-      setChosen((before) => (before.includes(id) ? before.filter((other) => other !== id) : [...before, id])),
+      setParties(
+        (only.has(id) ? [...only].filter((other) => other !== id) : [...only, id]).join() || undefined,
+      ),
   };
 }
