@@ -155,9 +155,11 @@ describe.skipIf(!hasBrowser)('the House and the polls', () => {
   });
 
   test('offline, a screen that was never opened does not claim to show saved results', async () => {
-    const { page } = await openApp(`${server.url}/more`);
-    await page.waitForLoadState('networkidle');
+    const { page } = await openApp(`${server.url}/petitions`);
+    await rowsOf(page).first().waitFor();
     await page.route('**/v1/**', (route) => route.abort());
+    await page.reload();
+    await page.getByText('Showing saved results').waitFor();
     await page.goto(`${server.url}/polls`);
     await page.getByText('no copy is saved on this device').waitFor();
     expect(await page.getByRole('main').innerText()).not.toContain('Showing saved results');
