@@ -24,7 +24,7 @@ export function FigureLine({ mark, figure, children, style, ...rest }: Props): R
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
   wrapping: { flexWrap: 'wrap' },
   shrink: { flexShrink: 1 },
   figure: { marginLeft: 'auto' },

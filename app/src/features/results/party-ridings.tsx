@@ -7,7 +7,6 @@ import { either } from '@election-tracker/core/text/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePartyOf } from '../../data/hooks';
-import { space } from '../../design/tokens';
 import { useLanguage, useText } from '../../preferences/language';
 import { StackedBar, Swatch } from '../../ui/bar';
 import { Card } from '../../ui/card';
@@ -17,8 +16,6 @@ import { Text } from '../../ui/text';
 import { hasCount } from './describe';
 import { resultsText } from './text';
 import { ridingSegments, stagesLine } from './totals';
-
-const SWATCH_WIDTH = 12;
 
 interface TotalProps {
   readonly name: string;
@@ -30,23 +27,22 @@ interface TotalProps {
 function Total({ name, detail, colour, count }: TotalProps): ReactNode {
   const language = useLanguage();
   return (
-    <View accessible>
-      <FigureLine
-        mark={<View style={styles.swatch}>{colour && <Swatch colour={colour} />}</View>}
-        figure={
-          <Text variant="title" figures>
-            {formatCount(count, language)}
-          </Text>
-        }
-      >
-        <Text variant="strong">{name}</Text>
-      </FigureLine>
+    <FigureLine
+      accessible
+      mark={<View style={styles.swatch}>{colour && <Swatch colour={colour} />}</View>}
+      figure={
+        <Text variant="title" figures>
+          {formatCount(count, language)}
+        </Text>
+      }
+    >
+      <Text variant="strong">{name}</Text>
       {detail ? (
-        <Text variant="small" tone="muted" style={styles.detail}>
+        <Text variant="small" tone="muted">
           {detail}
         </Text>
       ) : null}
-    </View>
+    </FigureLine>
   );
 }
 
@@ -100,6 +96,5 @@ export function PartyRidings({
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: SWATCH_WIDTH },
-  detail: { paddingLeft: SWATCH_WIDTH + space.sm },
+  swatch: { width: 12 },
 });

@@ -19,8 +19,8 @@ import { StandingsSource } from './standings-source';
 import { standingsText } from './text';
 import { useBenches } from './use-benches';
 
-/** The window that fits "Conservative 137" twice across. */
-const TWO_COLUMNS_FROM = 372;
+/** The window that fits "Conservateur 137" twice across. */
+const TWO_COLUMNS_FROM = 388;
 
 /** The diagram, each caucus's seats, the time and the source. */
 export function StandingsSummary({ document }: { readonly document: Document<Standings> }): ReactNode {
