@@ -68,7 +68,7 @@ const WORDS = {
     stale: 'Les mises à jour ont cessé',
     choose: 'Choisissez votre circonscription',
     unavailable: 'non disponible',
-    house: ['OAKf', '170', 'INDf', 'Vacants', 'Source : Chambre des communes'],
+    house: ['OAKf', '170', 'INDf', 'Vacant', 'Source : Chambre des communes'],
   },
 };
 

@@ -15,7 +15,7 @@ export const widgetText = defineText(
     chooseRiding: 'Choisissez votre circonscription dans l’appli pour voir ses résultats ici.',
     noResults: 'Résultats non disponibles. Ouvrez l’appli pour réessayer.',
     noStandings: 'Répartition des sièges non disponible. Ouvrez l’appli pour réessayer.',
-    vacant: 'Vacants',
+    vacant: 'Vacant',
     seats: (count) => countFr(count, 'siège'),
   },
 );
