@@ -10,7 +10,7 @@ import type { Tracker } from '../tracker.ts';
 import { numberBetween } from './arguments.ts';
 import type { Checkout } from './checkout.ts';
 import type { Session } from './session.ts';
-import { describeStatus } from './status.ts';
+import { describeProgress, describeStatus } from './status.ts';
 
 interface StartOptions extends ServeOptions {
   readonly saved?: string | true;
@@ -23,6 +23,7 @@ interface StartOptions extends ServeOptions {
 
 const DEFAULT_PORT = 8080;
 const MAX_SPEED = 3600;
+const PROGRESS_MS = 10_000;
 
 export function savedFiles({ saved }: Checkout): NonNullable<Checkout['saved']> {
   if (saved === undefined)
@@ -121,7 +122,12 @@ async function start(
   const firstRun = await isEmpty(tracker);
   const server = await serve(tracker, options);
   if (!firstRun) return server;
+  const progress = setInterval(
+    () => void describeProgress(tracker).then(console.log, () => undefined),
+    PROGRESS_MS,
+  );
   await server.firstRound;
+  clearInterval(progress);
   if (!(await isEmpty(tracker))) {
     console.log(
       [
